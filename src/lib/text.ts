@@ -1,0 +1,11 @@
+export const MAX_MESSAGE_LENGTH = 500;
+
+/** Counts as the server does: code points, after converting CRLF to LF and trimming. */
+export function countCharacters(text: string): number {
+  return Array.from(text.replace(/\r\n/g, '\n').trim()).length;
+}
+
+/** Formats a URL for display by removing its scheme. */
+export function formatLink(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {cwd: __dirname, alias: {'@sotto': './src'}}],
+    // The worklets plugin must be listed last.
+    'react-native-worklets/plugin',
+  ],
+};

@@ -6,11 +6,7 @@ export interface NetworkMonitor {
 }
 
 export type SessionEndReason =
-  | 'signed_out'
-  | 'revoked'
-  | 'expired'
-  | 'password_reset'
-  | 'account_deleted';
+  'signed_out' | 'revoked' | 'expired' | 'password_reset' | 'account_deleted';
 
 /** Socket.IO events and their payloads. None holds message text. */
 export interface LiveEvents {

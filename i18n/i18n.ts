@@ -1,0 +1,27 @@
+import i18next from 'i18next';
+
+import account from './strings/account.json';
+import ads from './strings/ads.json';
+import en from './strings/en.json';
+import native from './strings/native.json';
+import stickers from './strings/stickers.json';
+import viewer from './strings/viewer.json';
+
+const englishResources = {
+  translation: {...en, ...account, ...ads, ...native, ...stickers, ...viewer},
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof englishResources;
+  }
+}
+
+i18next.init({
+  lng: 'en',
+  resources: {en: englishResources},
+  // React renders interpolated values as text, so HTML escaping would show as entities.
+  interpolation: {escapeValue: false},
+});
+
+export const i18n = i18next;

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface HintProps {
+  icon: IconName;
+  text: string;
+}
+
+export function Hint({icon, text}: HintProps): ReactNode {
+  return (
+    <View style={styles.hint}>
+      <Icon name={icon} size={15} color="textMuted" />
+      <Text variant="caption" color="textMuted" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  text: {flexShrink: 1},
+});

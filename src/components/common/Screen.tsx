@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
+
+import {OfflineBar} from './OfflineBar';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** When false, the children fill the screen with no gutter and handle their own scrolling. */
+  isScrollable?: boolean;
+  offlineDetail?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  offlineDetail,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}>
+      <View style={[styles.fill, safeAreaPadding]}>
+        <OfflineBar detail={offlineDetail} />
+        <View style={styles.column}>
+          {header}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.scrollContent}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.canvas},
+  fill: {flex: 1},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+  },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footer: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
+}));

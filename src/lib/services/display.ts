@@ -1,0 +1,8 @@
+export interface FontLoader {
+  /** Resolves when text can be drawn in `fontFamily`. */
+  loadFont(fontFamily: string): Promise<void>;
+}
+
+export interface SplashScreen {
+  hide(): Promise<void>;
+}

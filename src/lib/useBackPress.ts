@@ -1,0 +1,24 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** While `isEnabled`, Android's Back button calls `onBackPress` instead of navigating. */
+export function useBackPress(
+  isEnabled: boolean,
+  onBackPress: () => void,
+): void {
+  const handleBackPress = useEffectEvent(onBackPress);
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBackPress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

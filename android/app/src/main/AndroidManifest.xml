@@ -55,7 +55,7 @@
             tools:replace="android:foregroundServiceType">
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-                android:value="Keeps a connection to the Sotto server open, at the user's request, to notify them of new messages without a third-party push service." />
+                android:value="Keeps a connection to the Sotto server open to announce new messages without a third-party push service. The user can turn it off in Settings." />
         </service>
     </application>
 </manifest>

@@ -1,4 +1,5 @@
 export const MAX_MESSAGE_LENGTH = 500;
+export const MAX_HEADLINE_LENGTH = 100;
 
 /** Counts as the server does: code points, after converting CRLF to LF and trimming. */
 export function countCharacters(text: string): number {
@@ -8,4 +9,8 @@ export function countCharacters(text: string): number {
 /** Formats a URL for display by removing its scheme. */
 export function formatLink(url: string): string {
   return url.replace(/^https?:\/\//, '');
+}
+
+export function formatCappedCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
 }

@@ -11,3 +11,9 @@ export function useServerInfoQuery(): UseQueryResult<Schemas['ServerInfo']> {
     meta: {isPersisted: true},
   });
 }
+
+/** Returns the website's origin. The API serves the same pages, so it stands in until that loads. */
+export function useWebsiteUrl(): string {
+  const {api} = useServices();
+  return useServerInfoQuery().data?.publicUrl ?? api.baseUrl;
+}

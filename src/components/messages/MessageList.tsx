@@ -1,0 +1,131 @@
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+
+import {FlashList} from '@shopify/flash-list';
+
+import {ErrorState} from '@sotto/components/common/ErrorState';
+import type {MessageListQuery} from '@sotto/lib/queries/messages';
+import {spacing, useTheme} from '@sotto/lib/themes';
+import {formatRelativeTime} from '@sotto/lib/time/format';
+import {useNow} from '@sotto/lib/time/useNow';
+
+import {MessageListFooter} from './MessageListFooter';
+import {MessageListSkeleton} from './MessageListSkeleton';
+import {MessageRow} from './MessageRow';
+import {useNewMessageCount} from './useNewMessageCount';
+
+/** Near the top the list follows new messages. Further down it keeps the reader's position. */
+const SCROLL_ANCHORING = {autoscrollToTopThreshold: 80};
+
+interface MessageListProps {
+  query: MessageListQuery;
+  emptyState: ReactElement;
+  /** Shows the rows as checkboxes. */
+  isSelectable?: boolean;
+  selectedIds?: string[];
+  /** Both callbacks must be stable, or every row renders again. */
+  onPressMessage: (id: string) => void;
+  onLongPressMessage?: (id: string) => void;
+}
+
+export function MessageList({
+  query,
+  emptyState,
+  isSelectable = false,
+  selectedIds = [],
+  onPressMessage,
+  onLongPressMessage,
+}: MessageListProps): ReactNode {
+  const {colors} = useTheme();
+  const now = useNow();
+  const {
+    data: messages,
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  } = query;
+  const newMessageCount = useNewMessageCount(messages);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  // The id of the last row when the reader reached it.
+  const [reachedMessageId, setReachedMessageId] = useState<string>();
+  const isAtEnd =
+    messages?.length === 0 || reachedMessageId === messages?.at(-1)?.id;
+
+  // Fetching a page during a refetch would cancel the refetch, so it waits.
+  useEffect(() => {
+    if (isAtEnd && hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [isAtEnd, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  async function refreshMessages(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshMessages}
+      tintColor={colors.textMuted}
+      colors={[colors.accentText]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+
+  function renderPlaceholder(): ReactNode {
+    if (messages !== undefined && !hasNextPage) {
+      return emptyState;
+    }
+    if (isError && !isFetching) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return <MessageListSkeleton rowCount={6} />;
+  }
+
+  if (!messages?.length) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.placeholder]}>
+        {renderPlaceholder()}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={messages}
+      keyExtractor={message => message.id}
+      renderItem={({item: message, index}) => (
+        <MessageRow
+          id={message.id}
+          text={message.text}
+          timeLabel={formatRelativeTime(message.createdAt, now)}
+          isRead={message.read}
+          hasReply={message.reply !== null}
+          isNew={index < newMessageCount && !message.read}
+          isSelectable={isSelectable}
+          isSelected={selectedIds.includes(message.id)}
+          onPress={onPressMessage}
+          onLongPress={onLongPressMessage}
+        />
+      )}
+      ListFooterComponent={<MessageListFooter query={query} />}
+      onEndReached={() => setReachedMessageId(messages.at(-1)?.id)}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  placeholder: {flexGrow: 1},
+});

@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useTranslation} from 'react-i18next';
+
+import {Icon} from '@sotto/components/common/Icon';
+import {IconButton} from '@sotto/components/common/IconButton';
+import {TextField} from '@sotto/components/common/TextField';
+import {sizes, spacing} from '@sotto/lib/themes';
+
+export const SEARCH_DEBOUNCE_DELAY_MS = 250;
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        role="searchbox"
+        label={t('search.label')}
+        isLabelHidden
+        placeholder={t('search.placeholder')}
+        value={value}
+        onChangeText={onChangeText}
+        autoFocus={value === ''}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        prefix={<Icon name="magnify" size={20} color="textMuted" />}
+        suffix={
+          value !== '' && (
+            <View style={styles.clearButton}>
+              <IconButton
+                label={t('search.clear')}
+                icon="close"
+                color="textMuted"
+                onPress={() => onChangeText('')}
+              />
+            </View>
+          )
+        }
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {flex: 1},
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
+  clearButton: {marginRight: -spacing.md},
+});

@@ -1,0 +1,30 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
+import {accountKey} from '@sotto/lib/queries/account';
+import {useToast} from '@sotto/lib/toasts/context';
+
+import {useSession} from './SessionProvider';
+import {useSessionEnd} from './useSessionEnd';
+
+/** Follows changes to the account on the server, including the end of its session. */
+export function useAccountSync(): void {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const {endSession} = useSession();
+
+  useLiveEvent('account:changed', () =>
+    queryClient.invalidateQueries({queryKey: accountKey}),
+  );
+
+  useSessionEnd(reason => {
+    endSession();
+    if (reason === 'account_deleted') {
+      showToast(t('session.accountDeleted'), 'info');
+    } else if (reason !== 'signed_out') {
+      showToast(t('session.ended'), 'info');
+    }
+  });
+}

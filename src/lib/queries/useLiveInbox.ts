@@ -1,0 +1,48 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useThrottledCallback} from 'use-debounce';
+
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
+import {useServices} from '@sotto/lib/services/context';
+
+import {
+  mergeNewestPage,
+  type MessageFilter,
+  messageKeys,
+  type MessagePages,
+  restartMessageFetches,
+} from './messageCache';
+import {fetchMessagePage} from './messages';
+
+/** A popular link can deliver many messages a second. */
+const REFRESH_INTERVAL_MS = 1000;
+
+/** Adds arriving messages to the cached lists, and catches up after a reconnection. */
+export function useLiveInbox(): void {
+  const {api} = useServices();
+  const queryClient = useQueryClient();
+
+  async function loadNewestPage(filter: MessageFilter): Promise<void> {
+    const newestPage = await fetchMessagePage(api, {filter}, null);
+    queryClient.setQueryData<MessagePages>(messageKeys.list({filter}), list =>
+      mergeNewestPage(list, newestPage),
+    );
+  }
+
+  const {mutate: loadNewMessages} = useMutation({
+    mutationFn: () =>
+      Promise.all([loadNewestPage('all'), loadNewestPage('unanswered')]),
+    onSuccess() {
+      restartMessageFetches(queryClient);
+      queryClient.invalidateQueries({queryKey: messageKeys.counts});
+    },
+    // Mutations in one scope run in order, so an older page never replaces a newer one.
+    scope: {id: 'loadNewMessages'},
+    meta: {hasInlineError: true},
+  });
+
+  useLiveEvent(
+    'message:created',
+    useThrottledCallback(() => loadNewMessages(), REFRESH_INTERVAL_MS),
+  );
+  useLiveEvent('connect', () => queryClient.invalidateQueries());
+}

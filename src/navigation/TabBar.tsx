@@ -1,0 +1,18 @@
+import type {ReactNode} from 'react';
+
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+
+import {BottomTabs} from '@sotto/components/tabs/BottomTabs';
+import type {TabName} from '@sotto/components/tabs/tabIcons';
+
+export function TabBar({state, navigation}: BottomTabBarProps): ReactNode {
+  const tabNames = state.routeNames as TabName[];
+
+  return (
+    <BottomTabs
+      tabNames={tabNames}
+      selectedName={tabNames[state.index]}
+      onSelect={name => navigation.navigate(name)}
+    />
+  );
+}

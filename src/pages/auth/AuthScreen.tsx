@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '@sotto/components/common/Button';
+import {ErrorText} from '@sotto/components/common/ErrorText';
+import {Screen} from '@sotto/components/common/Screen';
+import {StackHeader} from '@sotto/components/common/StackHeader';
+import {Text} from '@sotto/components/common/Text';
+import {getErrorMessage} from '@sotto/lib/api/ApiError';
+import {spacing} from '@sotto/lib/themes';
+
+interface AuthScreenProps {
+  title: string;
+  description: string;
+  submitLabel: string;
+  onSubmit: () => void;
+  isSubmitting: boolean;
+  error: Error | null;
+  children: ReactNode;
+}
+
+export function AuthScreen({
+  title,
+  description,
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  error,
+  children,
+}: AuthScreenProps): ReactNode {
+  return (
+    <Screen
+      header={<StackHeader />}
+      footer={
+        <>
+          {error && <ErrorText message={getErrorMessage(error)} />}
+          <Button
+            label={submitLabel}
+            onPress={onSubmit}
+            isLoading={isSubmitting}
+          />
+        </>
+      }>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <Text color="textMuted">{description}</Text>
+      <View style={styles.fields}>{children}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.lg, marginTop: spacing.md},
+});

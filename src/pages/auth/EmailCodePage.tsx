@@ -1,0 +1,106 @@
+import type {ReactNode} from 'react';
+
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {CodeField} from '@sotto/components/common/CodeField';
+import {TextButton} from '@sotto/components/common/TextButton';
+import {hasStatus} from '@sotto/lib/api/ApiError';
+import {
+  EMAIL_CODE_LENGTH,
+  normalizeEmailCode,
+} from '@sotto/lib/auth/credentials';
+import {
+  useConfirmEmailCode,
+  useRequestEmailCode,
+} from '@sotto/lib/queries/auth';
+import {useToast} from '@sotto/lib/toasts/context';
+import type {StackPageProps} from '@sotto/navigation/routes';
+
+import {AuthScreen} from './AuthScreen';
+
+export function EmailCodePage({
+  navigation,
+  route,
+}: StackPageProps<'EmailCode'>): ReactNode {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {purpose, credentials} = route.params;
+  const {email} = credentials;
+  const confirmCode = useConfirmEmailCode(purpose, credentials);
+  const requestCode = useRequestEmailCode();
+  const {control, handleSubmit, reset} = useForm({
+    defaultValues: {code: ''},
+    reValidateMode: 'onSubmit',
+  });
+  const {field, fieldState} = useController({
+    control,
+    name: 'code',
+    rules: {
+      validate: code =>
+        code.length === EMAIL_CODE_LENGTH || t('emailCode.incomplete'),
+    },
+  });
+  const submitForm = handleSubmit(({code}) => confirmCode.mutate(code));
+
+  function changeCode(text: string): void {
+    const code = normalizeEmailCode(text);
+    field.onChange(code);
+    if (code.length === EMAIL_CODE_LENGTH && code !== field.value) {
+      submitForm();
+    }
+  }
+
+  function resendCode(): void {
+    reset();
+    confirmCode.reset();
+    requestCode.mutate(email, {
+      onSuccess: () => showToast(t('emailCode.resent')),
+    });
+  }
+
+  function restartAt(name: 'SignIn' | 'SignUp'): void {
+    navigation.reset({
+      index: 1,
+      routes: [{name: 'Welcome'}, {name, params: {email}}],
+    });
+  }
+
+  return (
+    <AuthScreen
+      title={t('emailCode.title')}
+      description={t('emailCode.description', {email})}
+      submitLabel={t('emailCode.submit')}
+      onSubmit={submitForm}
+      isSubmitting={confirmCode.isPending}
+      error={confirmCode.error ?? requestCode.error}>
+      <CodeField
+        label={t('emailCode.label')}
+        length={EMAIL_CODE_LENGTH}
+        value={field.value}
+        onChangeText={changeCode}
+        errorMessage={fieldState.error?.message}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      {hasStatus(confirmCode.error, 409) && (
+        <TextButton
+          label={t('emailCode.signInInstead')}
+          onPress={() => restartAt('SignIn')}
+        />
+      )}
+      {hasStatus(confirmCode.error, 404) && (
+        <TextButton
+          label={t('emailCode.signUpInstead')}
+          onPress={() => restartAt('SignUp')}
+        />
+      )}
+      <TextButton
+        label={t('emailCode.resend')}
+        onPress={resendCode}
+        isDisabled={requestCode.isPending}
+      />
+    </AuthScreen>
+  );
+}

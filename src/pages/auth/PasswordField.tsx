@@ -1,0 +1,78 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {FormTextField} from '@sotto/components/common/FormTextField';
+import {IconButton} from '@sotto/components/common/IconButton';
+import {
+  type Credentials,
+  hasValidPasswordLength,
+  PASSWORD_LIMITS,
+} from '@sotto/lib/auth/credentials';
+import {spacing} from '@sotto/lib/themes';
+
+interface PasswordFieldProps {
+  label: string;
+  isNewPassword?: boolean;
+  onSubmit?: () => void;
+}
+
+export function PasswordField({
+  label,
+  isNewPassword = false,
+  onSubmit,
+}: PasswordFieldProps): ReactNode {
+  const {t} = useTranslation();
+  const {control} = useFormContext<Credentials>();
+  const [isVisible, setIsVisible] = useState(false);
+
+  function validateLength(password: string): true | string {
+    return (
+      hasValidPasswordLength(password) ||
+      t('credentials.passwordLength', PASSWORD_LIMITS)
+    );
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name="password"
+      rules={{
+        required: t('credentials.passwordRequired'),
+        validate: isNewPassword ? validateLength : undefined,
+      }}
+      label={label}
+      hint={
+        isNewPassword
+          ? t('credentials.passwordHint', PASSWORD_LIMITS)
+          : undefined
+      }
+      secureTextEntry={!isVisible}
+      autoComplete={isNewPassword ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint={onSubmit ? 'go' : 'done'}
+      onSubmitEditing={() => onSubmit?.()}
+      suffix={
+        <View style={styles.toggle}>
+          <IconButton
+            label={t(
+              isVisible
+                ? 'credentials.hidePassword'
+                : 'credentials.showPassword',
+            )}
+            icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+            color="textMuted"
+            onPress={() => setIsVisible(!isVisible)}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {marginRight: -spacing.md},
+});

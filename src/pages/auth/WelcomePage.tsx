@@ -1,0 +1,61 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@sotto/components/common/Button';
+import {Screen} from '@sotto/components/common/Screen';
+import {Text} from '@sotto/components/common/Text';
+import {Wordmark} from '@sotto/components/common/Wordmark';
+import {sizes, spacing} from '@sotto/lib/themes';
+
+import {ExampleBubbles} from './ExampleBubbles';
+
+const COMPACT_WINDOW_HEIGHT = 760;
+
+export function WelcomePage(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <Wordmark />
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            label={t('welcome.signUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            label={t('welcome.signIn')}
+            variant="secondary"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }>
+      <ExampleBubbles isCompact={isCompact} />
+      <Text
+        role="heading"
+        variant="display"
+        style={!isCompact && styles.largeTitle}>
+        {t('welcome.title')}
+      </Text>
+      <Text color="textMuted">{t('welcome.description')}</Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  largeTitle: {fontSize: 42, lineHeight: 45, letterSpacing: -1},
+});

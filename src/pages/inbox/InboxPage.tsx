@@ -1,0 +1,71 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {IconButton} from '@sotto/components/common/IconButton';
+import {Screen} from '@sotto/components/common/Screen';
+import {TabHeader} from '@sotto/components/common/TabHeader';
+import {MessageFilterTabs} from '@sotto/components/messages/MessageFilterTabs';
+import type {MessageFilter} from '@sotto/lib/queries/messageCache';
+import {useMessageListQuery} from '@sotto/lib/queries/messages';
+import {spacing} from '@sotto/lib/themes';
+
+import {EmptyInbox} from './EmptyInbox';
+import {MarkAllReadButton} from './MarkAllReadButton';
+import {SelectableMessageList} from './SelectableMessageList';
+import {SelectionHeader} from './SelectionHeader';
+import {useMessageSelection} from './useMessageSelection';
+
+export function InboxPage(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const selection = useMessageSelection();
+  const [filter, setFilter] = useState<MessageFilter>('all');
+  // Both lists stay loaded, so each tab opens at once and is saved for offline reading.
+  const queries = {
+    all: useMessageListQuery({filter: 'all'}),
+    unanswered: useMessageListQuery({filter: 'unanswered'}),
+  };
+
+  const header = selection.isActive ? (
+    <SelectionHeader selection={selection} />
+  ) : (
+    <TabHeader title={t('inbox.title')}>
+      <IconButton
+        label={t('search.open')}
+        icon="magnify"
+        hasBackground
+        onPress={() => navigation.navigate('Search')}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      offlineDetail={queries[filter].data && t('inbox.offlineDetail')}>
+      <View style={styles.toolbar}>
+        <MessageFilterTabs filter={filter} onChange={setFilter} />
+        <MarkAllReadButton />
+      </View>
+      <SelectableMessageList
+        key={filter}
+        query={queries[filter]}
+        selection={selection}
+        emptyState={<EmptyInbox filter={filter} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+});

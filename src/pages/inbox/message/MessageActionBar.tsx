@@ -1,0 +1,56 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import type {Message} from '@sotto/lib/api/types';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+import {spacing} from '@sotto/lib/themes';
+
+import {MESSAGE_ACTIONS, type MessageAction} from '../messageActions';
+import {MessageActionSheets} from '../MessageActionSheets';
+import {useOpenMessageSticker} from '../useOpenMessageSticker';
+import {ActionTile} from './ActionTile';
+
+interface MessageActionBarProps {
+  message: Message;
+}
+
+export function MessageActionBar({message}: MessageActionBarProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const openSticker = useOpenMessageSticker(message);
+  const [openAction, setOpenAction] = useState<MessageAction | null>(null);
+
+  return (
+    <View style={styles.bar}>
+      <ActionTile
+        label={t('common.makeSticker')}
+        icon="sticker-emoji"
+        iconColor="accentText"
+        onPress={openSticker}
+      />
+      {MESSAGE_ACTIONS.map(({action, icon}) => (
+        <ActionTile
+          key={action}
+          label={t(`message.${action}`)}
+          icon={icon}
+          onPress={() => setOpenAction(action)}
+          isDisabled={!isOnline}
+        />
+      ))}
+      <MessageActionSheets
+        messageId={message.id}
+        action={openAction}
+        onClose={() => setOpenAction(null)}
+        onRemoved={navigation.goBack}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {GradientView} from '@sotto/components/common/GradientView';
+import {Logo} from '@sotto/components/common/Logo';
+import {Text} from '@sotto/components/common/Text';
+import {radii, spacing} from '@sotto/lib/themes';
+
+interface HeadlineCardProps {
+  handle: string;
+  headline: string;
+  children?: ReactNode;
+}
+
+export function HeadlineCard({
+  handle,
+  headline,
+  children,
+}: HeadlineCardProps): ReactNode {
+  return (
+    <GradientView style={styles.card}>
+      <Logo size={44} />
+      <Text
+        variant="bodyStrong"
+        color="onAccent"
+        align="center"
+        style={styles.text}>
+        @{handle}
+      </Text>
+      <Text variant="title" color="onAccent" align="center" style={styles.text}>
+        {headline}
+      </Text>
+      {children}
+    </GradientView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  text: {alignSelf: 'stretch'},
+});

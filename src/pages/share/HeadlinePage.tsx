@@ -1,0 +1,87 @@
+import type {ReactNode} from 'react';
+
+import {useNavigation} from '@react-navigation/native';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@sotto/components/common/Button';
+import {CharacterCounter} from '@sotto/components/common/CharacterCounter';
+import {FormTextField} from '@sotto/components/common/FormTextField';
+import {OfflineHint} from '@sotto/components/common/OfflineHint';
+import {Screen} from '@sotto/components/common/Screen';
+import {StackHeader} from '@sotto/components/common/StackHeader';
+import {Text} from '@sotto/components/common/Text';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+import {useAccount, useUpdateAccount} from '@sotto/lib/queries/account';
+import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
+import {countCharacters, MAX_HEADLINE_LENGTH} from '@sotto/lib/text';
+import {useToast} from '@sotto/lib/toasts/context';
+
+import {HeadlineCard} from './HeadlineCard';
+
+export function HeadlinePage(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const {sendPageHeadline} = useAccount();
+  const {handle} = usePersonalLink();
+  const updateAccount = useUpdateAccount();
+  const {control} = useForm({
+    defaultValues: {headline: sendPageHeadline ?? ''},
+  });
+  const headline = useWatch({control, name: 'headline'}).trim();
+  const length = countCharacters(headline);
+  const excessLength = length - MAX_HEADLINE_LENGTH;
+
+  function saveHeadline(): void {
+    updateAccount.mutate(
+      {sendPageHeadline: headline || null},
+      {
+        onSuccess() {
+          showToast(t('headline.saved'));
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('headline.title')} />}
+      footer={
+        <>
+          <OfflineHint />
+          <Button
+            label={t('common.save')}
+            onPress={saveHeadline}
+            isDisabled={!isOnline || excessLength > 0}
+            isLoading={updateAccount.isPending}
+          />
+        </>
+      }>
+      <Text color="textMuted">{t('headline.description')}</Text>
+      <FormTextField
+        control={control}
+        name="headline"
+        label={t('headline.label')}
+        placeholder={t('headline.placeholder')}
+        hint={t('headline.hint')}
+        errorMessage={
+          excessLength > 0
+            ? t('common.tooLong', {count: excessLength})
+            : undefined
+        }
+        suffix={
+          <CharacterCounter length={length} maxLength={MAX_HEADLINE_LENGTH} />
+        }
+        enterKeyHint="done"
+        autoFocus
+      />
+      <HeadlineCard
+        handle={handle}
+        headline={headline || t('share.defaultHeadline')}
+      />
+    </Screen>
+  );
+}

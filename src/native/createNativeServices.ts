@@ -1,13 +1,5 @@
 import {Platform} from 'react-native';
 
-import {createApiClient} from '@sotto/lib/api/client';
-import {createSocketLiveUpdates} from '@sotto/lib/api/liveUpdates';
-import {
-  handleBackgroundFetch,
-  subscribeInBackground,
-} from '@sotto/lib/notifications/background';
-import {createBackendPushGateway} from '@sotto/lib/notifications/pushGateway';
-import type {PhoneServices} from '@sotto/lib/services/services';
 import {clipboard} from './clipboard';
 import {createCrashReporter} from './crashReporter';
 import {fileStore} from './fileStore';
@@ -20,6 +12,14 @@ import {trackPresses} from './notifications/presses';
 import {shareSheet} from './shareSheet';
 import {splashScreen} from './splashScreen';
 import {openStores} from './storage/openStores';
+import {createApiClient} from '@sotto/lib/api/client';
+import {createSocketLiveUpdates} from '@sotto/lib/api/liveUpdates';
+import {
+  handleBackgroundFetch,
+  subscribeInBackground,
+} from '@sotto/lib/notifications/background';
+import {createBackendPushGateway} from '@sotto/lib/notifications/pushGateway';
+import type {PhoneServices} from '@sotto/lib/services/services';
 
 export async function createNativeServices(
   baseUrl: string,

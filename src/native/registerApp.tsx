@@ -1,11 +1,11 @@
 import {type ComponentType, type ReactNode, useEffect, useState} from 'react';
 import {AppRegistry, Platform} from 'react-native';
 
+import {name as appName} from '../../app.json';
+import {registerHeadlessFetch} from './notifications/backgroundFetch';
 import {handleBackgroundFetch} from '@sotto/lib/notifications/background';
 import {hasPushToken} from '@sotto/lib/notifications/registration';
 import type {PhoneServices} from '@sotto/lib/services/services';
-import {name as appName} from '../../app.json';
-import {registerHeadlessFetch} from './notifications/backgroundFetch';
 
 type ServicesFactory = () => Promise<PhoneServices>;
 

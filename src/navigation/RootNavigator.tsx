@@ -5,12 +5,11 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useIsRestoring} from '@tanstack/react-query';
 
+import {SignedInNavigator} from './SignedInNavigator';
+import {SignedOutNavigator} from './SignedOutNavigator';
 import {useSession} from '@sotto/lib/auth/SessionProvider';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useTheme} from '@sotto/lib/themes';
-
-import {SignedInNavigator} from './SignedInNavigator';
-import {SignedOutNavigator} from './SignedOutNavigator';
 
 export function RootNavigator(): ReactNode {
   const {splashScreen} = usePhoneServices();

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {createThemedStyles} from '@sotto/lib/themes';
-
 import {GradientView} from './GradientView';
 import {Icon, type IconName} from './Icon';
 import {Logo} from './Logo';
+import {createThemedStyles} from '@sotto/lib/themes';
 
 interface ArtworkProps {
   /** Replaces the logo. */

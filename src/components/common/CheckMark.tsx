@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {createThemedStyles, radii} from '@sotto/lib/themes';
-
 import {Icon} from './Icon';
+import {createThemedStyles, radii} from '@sotto/lib/themes';
 
 interface CheckMarkProps {
   isChecked: boolean;

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {createThemedStyles, radii} from '@sotto/lib/themes';
-
 import {Text} from './Text';
+import {createThemedStyles, radii} from '@sotto/lib/themes';
 
 interface CodeCellsProps {
   code: string;

@@ -1,6 +1,9 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 import {
   radii,
   sizes,
@@ -8,10 +11,6 @@ import {
   type ThemeColors,
   useTheme,
 } from '@sotto/lib/themes';
-
-import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface CompactButtonProps {
   label: string;

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
 import {
   createThemedStyles,
   radii,
@@ -8,9 +10,6 @@ import {
   spacing,
   type ThemeColors,
 } from '@sotto/lib/themes';
-
-import {Icon, type IconName} from './Icon';
-import {Touchable} from './Touchable';
 
 interface IconButtonProps {
   label: string;

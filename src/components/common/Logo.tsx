@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {type ThemeColors, useTheme} from '@sotto/lib/themes';
-
 import LogoMark from '../../../assets/images/logo-mark.svg';
+import {type ThemeColors, useTheme} from '@sotto/lib/themes';
 
 interface LogoProps {
   size: number;

@@ -3,11 +3,10 @@ import {View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-import {createThemedStyles, spacing} from '@sotto/lib/themes';
-
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+import {createThemedStyles, spacing} from '@sotto/lib/themes';
 
 interface OfflineBarProps {
   detail?: string;

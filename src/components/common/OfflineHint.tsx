@@ -2,9 +2,8 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-
 import {Hint} from './Hint';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 
 interface OfflineHintProps {
   text?: string;

@@ -4,9 +4,8 @@ import {ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
-
 import {OfflineBar} from './OfflineBar';
+import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
 
 interface ScreenProps {
   header?: ReactNode;

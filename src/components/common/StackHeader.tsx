@@ -4,10 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {sizes, spacing} from '@sotto/lib/themes';
-
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {sizes, spacing} from '@sotto/lib/themes';
 
 interface StackHeaderProps {
   title?: string;

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {sizes, spacing} from '@sotto/lib/themes';
-
 import {Text} from './Text';
+import {sizes, spacing} from '@sotto/lib/themes';
 
 interface TabHeaderProps {
   title: string;

@@ -10,6 +10,8 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
 import {
   createThemedStyles,
   durationsMs,
@@ -21,9 +23,6 @@ import {
   ToastContext,
   type ToastKind,
 } from '@sotto/lib/toasts/context';
-
-import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
 
 const TOAST_OPTIONS: Record<ToastKind, {icon: IconName; durationMs: number}> = {
   success: {icon: 'check-circle', durationMs: 2500},

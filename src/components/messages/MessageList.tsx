@@ -3,16 +3,15 @@ import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
 import {FlashList} from '@shopify/flash-list';
 
+import {MessageListFooter} from './MessageListFooter';
+import {MessageListSkeleton} from './MessageListSkeleton';
+import {MessageRow} from './MessageRow';
+import {useNewMessageCount} from './useNewMessageCount';
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
 import {spacing, useTheme} from '@sotto/lib/themes';
 import {formatRelativeTime} from '@sotto/lib/time/format';
 import {useNow} from '@sotto/lib/time/useNow';
-
-import {MessageListFooter} from './MessageListFooter';
-import {MessageListSkeleton} from './MessageListSkeleton';
-import {MessageRow} from './MessageRow';
-import {useNewMessageCount} from './useNewMessageCount';
 
 /** Near the top the list follows new messages. Further down it keeps the reader's position. */
 const SCROLL_ANCHORING = {autoscrollToTopThreshold: 80};
@@ -20,6 +19,8 @@ const SCROLL_ANCHORING = {autoscrollToTopThreshold: 80};
 interface MessageListProps {
   query: MessageListQuery;
   emptyState: ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
   /** Shows the rows as checkboxes. */
   isSelectable?: boolean;
   selectedIds?: string[];
@@ -31,6 +32,7 @@ interface MessageListProps {
 export function MessageList({
   query,
   emptyState,
+  header,
   isSelectable = false,
   selectedIds = [],
   onPressMessage,
@@ -91,6 +93,7 @@ export function MessageList({
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, styles.placeholder]}>
+        {header}
         {renderPlaceholder()}
       </ScrollView>
     );
@@ -114,6 +117,7 @@ export function MessageList({
           onLongPress={onLongPressMessage}
         />
       )}
+      ListHeaderComponent={header}
       ListFooterComponent={<MessageListFooter query={query} />}
       onEndReached={() => setReachedMessageId(messages.at(-1)?.id)}
       onEndReachedThreshold={1}

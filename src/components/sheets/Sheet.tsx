@@ -4,6 +4,8 @@ import {Keyboard, View} from 'react-native';
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {SheetBackdrop} from './SheetBackdrop';
+import {SheetBackground} from './SheetBackground';
 import {Text} from '@sotto/components/common/Text';
 import {
   createThemedStyles,
@@ -12,9 +14,6 @@ import {
   spacing,
 } from '@sotto/lib/themes';
 import {useBackPress} from '@sotto/lib/useBackPress';
-
-import {SheetBackdrop} from './SheetBackdrop';
-import {SheetBackground} from './SheetBackground';
 
 const ANIMATION_CONFIG = {duration: durationsMs.medium};
 

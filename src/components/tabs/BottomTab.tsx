@@ -3,13 +3,12 @@ import {View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
+import {TAB_ICONS, type TabName} from './tabIcons';
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {formatCappedCount} from '@sotto/lib/text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
-
-import {TAB_ICONS, type TabName} from './tabIcons';
 
 interface BottomTabProps {
   name: TabName;

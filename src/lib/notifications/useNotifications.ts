@@ -1,15 +1,15 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {stopNotifications} from './background';
+import {subscribeToNotifications} from './delivery';
+import {catchErrors} from './errors';
+import {deletePushToken, keepDeviceRegistered} from './registration';
 import {
   useInstantNotifications,
   useNotificationStatus,
 } from '@sotto/lib/queries/notifications';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import type {BackgroundTask} from '@sotto/lib/services/notifications';
-import {stopNotifications} from './background';
-import {subscribeToNotifications} from './delivery';
-import {catchErrors} from './errors';
-import {deletePushToken, keepDeviceRegistered} from './registration';
 
 interface NotificationOptions {
   onOpenMessage: (messageId: string) => void;

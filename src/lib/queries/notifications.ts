@@ -5,8 +5,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import {usePhoneServices} from '@sotto/lib/services/context';
 import {useAccount, useCacheAccount} from './account';
+import {usePhoneServices} from '@sotto/lib/services/context';
 
 type NotificationStatus = 'on' | 'off' | 'denied' | 'undetermined';
 

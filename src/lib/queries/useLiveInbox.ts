@@ -1,9 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useThrottledCallback} from 'use-debounce';
 
-import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
-import {useServices} from '@sotto/lib/services/context';
-
 import {
   mergeNewestPage,
   type MessageFilter,
@@ -12,6 +9,8 @@ import {
   restartMessageFetches,
 } from './messageCache';
 import {fetchMessagePage} from './messages';
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
+import {useServices} from '@sotto/lib/services/context';
 
 /** A popular link can deliver many messages a second. */
 const REFRESH_INTERVAL_MS = 1000;

@@ -1,8 +1,7 @@
 import {createContext} from 'react';
 
-import {useRequiredContext} from '@sotto/lib/useRequiredContext';
-
 import type {PhoneServices, Services} from './services';
+import {useRequiredContext} from '@sotto/lib/useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const PhoneServicesContext = createContext<PhoneServices | null>(null);

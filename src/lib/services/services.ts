@@ -1,5 +1,3 @@
-import type {ApiClient} from '@sotto/lib/api/client';
-
 import type {CrashReporter} from './crashReporter';
 import type {FontLoader, SplashScreen} from './display';
 import type {FileStore, Gallery} from './files';
@@ -7,6 +5,7 @@ import type {LiveUpdates, NetworkMonitor} from './network';
 import type {BackgroundTask, Notifier, PushGateway} from './notifications';
 import type {Clipboard, ShareSheet} from './sharing';
 import type {KeyValueStore, TokenStore} from './storage';
+import type {ApiClient} from '@sotto/lib/api/client';
 
 /** The capabilities that both the phone app and the web viewer have. */
 export interface Services {

@@ -2,17 +2,24 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  useEffect,
   useMemo,
 } from 'react';
-import {useColorScheme} from 'react-native';
+import {Appearance, useColorScheme} from 'react-native';
 
+import {type ThemeColors, themeColors} from './colors';
 import {useServices} from '@sotto/lib/services/context';
 import {useStoredState} from '@sotto/lib/storage/useStoredState';
 import {useRequiredContext} from '@sotto/lib/useRequiredContext';
 
-import {type ThemeColors, themeColors} from './colors';
-
 export type ThemePreference = 'system' | keyof typeof themeColors;
+
+const COLOR_SCHEMES = {
+  system: 'auto',
+  light: 'light',
+  dark: 'dark',
+  black: 'dark',
+} as const;
 
 interface Theme {
   colors: ThemeColors;
@@ -32,6 +39,11 @@ export function ThemeProvider({children}: PropsWithChildren): ReactNode {
   );
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = preference === 'system' ? systemThemeName : preference;
+
+  // The system bars, the keyboard and the share sheet follow the app's color scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(COLOR_SCHEMES[preference]);
+  }, [preference]);
 
   const theme = useMemo(
     () => ({

@@ -1,5 +1,5 @@
-import type {TokenStore} from '@sotto/lib/services/storage';
 import {deleteSecret, readSecret, writeSecret} from './keychain';
+import type {TokenStore} from '@sotto/lib/services/storage';
 
 export async function loadTokenStore(): Promise<TokenStore> {
   let currentToken = await readSecret('sessionToken');

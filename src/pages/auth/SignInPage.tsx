@@ -3,13 +3,12 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {TextButton} from '@sotto/components/common/TextButton';
-import {useSignIn} from '@sotto/lib/queries/auth';
-import type {StackPageProps} from '@sotto/navigation/routes';
-
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {PasswordField} from './PasswordField';
+import {TextButton} from '@sotto/components/common/TextButton';
+import {useSignIn} from '@sotto/lib/queries/auth';
+import type {StackPageProps} from '@sotto/navigation/routes';
 
 export function SignInPage({
   navigation,

@@ -4,19 +4,19 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@sotto/components/common/IconButton';
-import {Screen} from '@sotto/components/common/Screen';
-import {TabHeader} from '@sotto/components/common/TabHeader';
-import {MessageFilterTabs} from '@sotto/components/messages/MessageFilterTabs';
-import type {MessageFilter} from '@sotto/lib/queries/messageCache';
-import {useMessageListQuery} from '@sotto/lib/queries/messages';
-import {spacing} from '@sotto/lib/themes';
-
 import {EmptyInbox} from './EmptyInbox';
 import {MarkAllReadButton} from './MarkAllReadButton';
 import {SelectableMessageList} from './SelectableMessageList';
 import {SelectionHeader} from './SelectionHeader';
 import {useMessageSelection} from './useMessageSelection';
+import {IconButton} from '@sotto/components/common/IconButton';
+import {Screen} from '@sotto/components/common/Screen';
+import {TabHeader} from '@sotto/components/common/TabHeader';
+import {MessageFilterTabs} from '@sotto/components/messages/MessageFilterTabs';
+import {NotificationPrompt} from '@sotto/components/notifications/NotificationPrompt';
+import type {MessageFilter} from '@sotto/lib/queries/messageCache';
+import {useMessageListQuery} from '@sotto/lib/queries/messages';
+import {spacing} from '@sotto/lib/themes';
 
 export function InboxPage(): ReactNode {
   const {t} = useTranslation();
@@ -55,6 +55,7 @@ export function InboxPage(): ReactNode {
         key={filter}
         query={queries[filter]}
         selection={selection}
+        header={<NotificationPrompt style={styles.notice} />}
         emptyState={<EmptyInbox filter={filter} />}
       />
     </Screen>
@@ -62,6 +63,7 @@ export function InboxPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  notice: {marginBottom: spacing.md},
   toolbar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
-
 import type {MessageAction} from './messageActions';
+import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
 
 interface MessageActionSheetsProps {
   messageId: string;

@@ -3,27 +3,26 @@ import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 
+import type {MessageAction} from './messageActions';
+import {MessageActionSheets} from './MessageActionSheets';
+import {MessageOptionsSheet} from './MessageOptionsSheet';
+import type {MessageSelection} from './useMessageSelection';
 import {MessageList} from '@sotto/components/messages/MessageList';
 import type {Message} from '@sotto/lib/api/types';
 import {findListedMessage} from '@sotto/lib/queries/messageCache';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
 
-import type {MessageAction} from './messageActions';
-import {MessageActionSheets} from './MessageActionSheets';
-import {MessageOptionsSheet} from './MessageOptionsSheet';
-import type {MessageSelection} from './useMessageSelection';
-
 interface SelectableMessageListProps {
   query: MessageListQuery;
   selection: MessageSelection;
   emptyState: ReactElement;
+  header?: ReactElement;
 }
 
 /** A message list in which a press opens or selects a message, and a long press shows its actions. */
 export function SelectableMessageList({
-  query,
   selection,
-  emptyState,
+  ...listProps
 }: SelectableMessageListProps): ReactNode {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -46,8 +45,7 @@ export function SelectableMessageList({
   return (
     <>
       <MessageList
-        query={query}
-        emptyState={emptyState}
+        {...listProps}
         isSelectable={selection.isActive}
         selectedIds={selection.ids}
         onPressMessage={

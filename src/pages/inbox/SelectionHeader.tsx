@@ -3,12 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
+import type {MessageSelection} from './useMessageSelection';
 import {IconButton} from '@sotto/components/common/IconButton';
 import {Text} from '@sotto/components/common/Text';
 import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
 import {sizes, spacing} from '@sotto/lib/themes';
-
-import type {MessageSelection} from './useMessageSelection';
 
 interface SelectionHeaderProps {
   selection: MessageSelection;

@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 
 import {CharacterCounter} from '@sotto/components/common/CharacterCounter';
 import {ErrorText} from '@sotto/components/common/ErrorText';
-import {TextInput} from '@sotto/components/common/TextInput';
 import {Hint} from '@sotto/components/common/Hint';
 import {Icon} from '@sotto/components/common/Icon';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
+import {TextInput} from '@sotto/components/common/TextInput';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import type {Message} from '@sotto/lib/api/types';

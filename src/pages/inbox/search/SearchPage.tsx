@@ -3,6 +3,9 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 
+import {SelectionHeader} from '../SelectionHeader';
+import {useMessageSelection} from '../useMessageSelection';
+import {SearchResults} from './SearchResults';
 import {EmptyState} from '@sotto/components/common/EmptyState';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
@@ -11,10 +14,6 @@ import {
   SearchField,
 } from '@sotto/components/messages/SearchField';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-
-import {SelectionHeader} from '../SelectionHeader';
-import {useMessageSelection} from '../useMessageSelection';
-import {SearchResults} from './SearchResults';
 
 export function SearchPage(): ReactNode {
   const {t} = useTranslation();

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 
-import {NoSearchResults} from '@sotto/components/messages/NoSearchResults';
-import {useMessageListQuery} from '@sotto/lib/queries/messages';
-
 import {SelectableMessageList} from '../SelectableMessageList';
 import type {MessageSelection} from '../useMessageSelection';
+import {NoSearchResults} from '@sotto/components/messages/NoSearchResults';
+import {useMessageListQuery} from '@sotto/lib/queries/messages';
 
 interface SearchResultsProps {
   searchText: string;

@@ -1,0 +1,77 @@
+import {PermissionsAndroid} from 'react-native';
+
+import {
+  CameraRoll,
+  iosRequestAddOnlyGalleryPermission,
+} from '@react-native-camera-roll/camera-roll';
+
+import {mockPlatform} from '../../test/mockPlatform';
+import {gallery} from './gallery';
+
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: {saveAsset: jest.fn()},
+  iosRequestAddOnlyGalleryPermission: jest.fn(),
+}));
+
+const URI = 'file:///cache/sticker.png';
+const saveAsset = jest.mocked(CameraRoll.saveAsset);
+const requestIosPermission = jest.mocked(iosRequestAddOnlyGalleryPermission);
+const requestAndroidPermission = jest.spyOn(PermissionsAndroid, 'request');
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('on Android', () => {
+  it('requests no permission from API 29', async () => {
+    mockPlatform('android', 29);
+
+    await expect(gallery.saveImage(URI)).resolves.toBe('saved');
+    expect(requestAndroidPermission).not.toHaveBeenCalled();
+  });
+
+  it('saves on API 28 once storage permission is granted', async () => {
+    mockPlatform('android', 28);
+    requestAndroidPermission.mockResolvedValueOnce('granted');
+
+    await gallery.saveImage(URI);
+
+    expect(saveAsset).toHaveBeenCalledWith(URI, {type: 'photo'});
+  });
+
+  it('saves nothing on API 28 when storage permission is denied', async () => {
+    mockPlatform('android', 28);
+    requestAndroidPermission.mockResolvedValueOnce('never_ask_again');
+
+    await expect(gallery.saveImage(URI)).resolves.toBe('denied');
+    expect(saveAsset).not.toHaveBeenCalled();
+  });
+});
+
+describe('on iOS', () => {
+  beforeEach(() => {
+    mockPlatform('ios');
+    requestIosPermission.mockResolvedValue('granted');
+  });
+
+  it('saves nothing when add-only access is denied', async () => {
+    requestIosPermission.mockResolvedValue('denied');
+
+    await expect(gallery.saveImage(URI)).resolves.toBe('denied');
+    expect(saveAsset).not.toHaveBeenCalled();
+  });
+
+  it('succeeds when the saved photo cannot be read back', async () => {
+    saveAsset.mockRejectedValueOnce({
+      code: 'E_UNABLE_TO_SAVE',
+      domain: 'RCTErrorDomain',
+    });
+
+    await expect(gallery.saveImage(URI)).resolves.toBe('saved');
+  });
+
+  it('rejects when Photos fails to save', async () => {
+    const error = {code: 'E_UNABLE_TO_SAVE', domain: 'PHPhotosErrorDomain'};
+    saveAsset.mockRejectedValueOnce(error);
+
+    await expect(gallery.saveImage(URI)).rejects.toBe(error);
+  });
+});

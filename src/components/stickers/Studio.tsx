@@ -1,0 +1,125 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useTranslation} from 'react-i18next';
+
+import {ContentMenu} from './ContentMenu';
+import {CustomTextEditor} from './CustomTextEditor';
+import {DesignPicker} from './DesignPicker';
+import {ExportActions} from './ExportActions';
+import {StickerPreview} from './StickerPreview';
+import {ToolButton} from './ToolButton';
+import {TabHeader} from '@sotto/components/common/TabHeader';
+import {useServices} from '@sotto/lib/services/context';
+import {getDesign} from '@sotto/lib/stickers/designs';
+import type {StickerSource} from '@sotto/lib/stickers/stickerSource';
+import {useContentSelection} from '@sotto/lib/stickers/useContentSelection';
+import {useStoredState} from '@sotto/lib/storage/useStoredState';
+import {spacing} from '@sotto/lib/themes';
+import {useLayoutSize} from '@sotto/lib/useLayoutSize';
+
+const DEFAULT_SOURCE: StickerSource = {kind: 'link'};
+const MIN_TWO_COLUMN_WIDTH = 900;
+
+interface StudioProps {
+  link: string;
+  /** The send page's headline, or null for the default. */
+  headline: string | null;
+  /** Compared by identity: a new object replaces the text on the sticker. */
+  source?: StickerSource;
+}
+
+/** Fills its parent, and has its own header. */
+export function Studio({
+  link,
+  headline,
+  source = DEFAULT_SOURCE,
+}: StudioProps): ReactNode {
+  const {t} = useTranslation();
+  const {deviceStore} = useServices();
+  const [designIndex, setDesignIndex] = useStoredState(
+    deviceStore,
+    'stickerDesignIndex',
+    0,
+  );
+  const [isLinkShown, setIsLinkShown] = useStoredState(
+    deviceStore,
+    'isStickerLinkShown',
+    true,
+  );
+  const {
+    options,
+    content,
+    selectKind,
+    customText,
+    setCustomText,
+    isEditing,
+    stopEditing,
+  } = useContentSelection(source, headline);
+  const [{width}, handleLayout] = useLayoutSize();
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
+  const sticker = {
+    design: getDesign(designIndex),
+    content,
+    link: isLinkShown ? link : null,
+  };
+
+  return (
+    <View onLayout={handleLayout} style={styles.fill}>
+      <TabHeader title={t('studio.title')}>
+        <ContentMenu
+          options={options}
+          selectedKind={content.kind}
+          onSelect={selectKind}
+        />
+      </TabHeader>
+      <View style={[styles.fill, hasTwoColumns && styles.columns]}>
+        <StickerPreview
+          content={content}
+          link={sticker.link}
+          selectedIndex={designIndex}
+          onSelect={setDesignIndex}>
+          <ToolButton
+            label={t('studio.tools.linkLabel')}
+            caption={t('studio.tools.link')}
+            icon={isLinkShown ? 'link-variant' : 'link-variant-off'}
+            isOn={isLinkShown}
+            onPress={() => setIsLinkShown(!isLinkShown)}
+          />
+          {!isEditing && (
+            <ToolButton
+              label={t('studio.tools.typeLabel')}
+              caption={t('studio.tools.type')}
+              icon="pencil-outline"
+              onPress={() => selectKind('custom')}
+            />
+          )}
+        </StickerPreview>
+        <View style={hasTwoColumns && styles.sidePanel}>
+          {isEditing ? (
+            <CustomTextEditor
+              text={customText}
+              onChangeText={setCustomText}
+              onDone={stopEditing}
+            />
+          ) : (
+            <>
+              <DesignPicker
+                isExpanded={hasTwoColumns}
+                selectedIndex={designIndex}
+                onSelect={setDesignIndex}
+              />
+              <ExportActions sticker={sticker} />
+            </>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  columns: {flexDirection: 'row', paddingBottom: spacing.lg},
+  sidePanel: {width: 560},
+});

@@ -1,0 +1,74 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {defineConfig, type Plugin, runnerImport} from 'vite';
+import {compression} from 'vite-plugin-compression2';
+
+import type * as ColorsModule from '@sotto/lib/themes/colors';
+
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+const COLORS_MODULE_ID = 'virtual:colors.css';
+const TEMPLATE_IMAGE_PATHS = [
+  'assets/images/logo.svg',
+  'web/public/images/apple-touch-icon.png',
+  'web/public/images/favicon.ico',
+  'web/public/images/link-preview.jpg',
+];
+
+function formatCssVariables(colors: Record<string, string>): string {
+  return Object.entries(colors)
+    .map(([name, value]) => `--${name}: ${value};`)
+    .join('');
+}
+
+async function createColorsStylesheet(): Promise<string> {
+  const {module} = await runnerImport<typeof ColorsModule>(
+    path.join(ROOT_DIRECTORY, 'src/lib/themes/colors.ts'),
+  );
+  const darkVariables = formatCssVariables(module.themeColors.dark);
+  return `
+    :root {${formatCssVariables(module.brandColors)}}
+    :root, .theme-light {${formatCssVariables(module.themeColors.light)}}
+    .theme-dark {${darkVariables}}
+    @media (prefers-color-scheme: dark) {:root {${darkVariables}}}`;
+}
+
+function provideColorVariables(): Plugin {
+  return {
+    name: 'color-variables',
+    resolveId: id => (id === COLORS_MODULE_ID ? id : null),
+    load: id => (id === COLORS_MODULE_ID ? createColorsStylesheet() : null),
+  };
+}
+
+/** No module imports these images, so they are emitted here to get a hashed name in the manifest. */
+function emitTemplateImages(): Plugin {
+  return {
+    name: 'template-images',
+    buildStart() {
+      for (const imagePath of TEMPLATE_IMAGE_PATHS) {
+        this.emitFile({
+          type: 'asset',
+          name: path.basename(imagePath),
+          originalFileName: imagePath,
+          source: readFileSync(path.join(ROOT_DIRECTORY, imagePath)),
+        });
+      }
+    },
+  };
+}
+
+export default defineConfig({
+  root: ROOT_DIRECTORY,
+  base: '/static/site/',
+  publicDir: false,
+  resolve: {alias: {'@sotto': path.join(ROOT_DIRECTORY, 'src')}},
+  plugins: [provideColorVariables(), emitTemplateImages(), compression()],
+  build: {
+    outDir: 'server/sotto/static/site',
+    manifest: true,
+    // The in-app browsers of social apps are as old as the phone's operating system.
+    target: ['chrome105', 'firefox121', 'safari15.4'],
+    rolldownOptions: {input: 'web/public/main.ts'},
+  },
+});

@@ -1,0 +1,103 @@
+import {getElement, isBusy, setBusy} from '../lib/dom';
+import {fetchWithTimeout} from '../lib/http';
+import {insertIdea} from '../lib/ideas';
+import {saveSentMessage} from '../lib/sentMessages';
+import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
+
+const SEND_FAILURE_MESSAGE =
+  'We couldn’t reach Sotto. Your message is still here, so check your connection and send it again.';
+const IDEA_FAILURE_MESSAGE =
+  'We couldn’t get an idea. Check your connection and try again.';
+
+export function initializeSendPage(): void {
+  const form = getElement<HTMLFormElement>('#send-form');
+  const textArea = getElement<HTMLTextAreaElement>('#message-text');
+  const keyInput = getElement<HTMLInputElement>('[name=idempotency_key]');
+  const ideaButton = getElement<HTMLButtonElement>('#idea-button');
+  const sendButton = getElement('#send-button');
+  const counter = getElement('#character-count');
+  const errorMessage = getElement('#form-error');
+
+  function updateCounter() {
+    const characterCount = countCharacters(textArea.value);
+    counter.textContent = `${characterCount}/${MAX_MESSAGE_LENGTH}`;
+    counter.classList.toggle('is-invalid', characterCount > MAX_MESSAGE_LENGTH);
+  }
+
+  function clearError() {
+    errorMessage.textContent = '';
+  }
+
+  async function fillInIdea() {
+    const response = await fetchWithTimeout('/prompts/random');
+    if (!response.ok) {
+      errorMessage.textContent = IDEA_FAILURE_MESSAGE;
+      return;
+    }
+    const {text: idea} = await response.json();
+    textArea.value = insertIdea(textArea.value, ideaButton.value, idea);
+    textArea.scrollTop = textArea.scrollHeight;
+    ideaButton.value = idea;
+    updateCounter();
+  }
+
+  async function sendMessage() {
+    const response = await fetchWithTimeout(
+      `/s/${form.dataset.handle}/messages`,
+      {
+        method: 'POST',
+        headers: {
+          'Content-Type': 'application/json',
+          'Idempotency-Key': keyInput.value,
+        },
+        body: JSON.stringify({text: textArea.value}),
+      },
+    );
+    if (response.ok) {
+      const {replyToken} = await response.json();
+      saveSentMessage(replyToken);
+      location.assign(`/reply/${replyToken}`);
+    } else if (response.status === 403 || response.status === 404) {
+      // The link was paused or deleted. The form's own route renders that notice.
+      form.submit();
+    } else {
+      const {message} = await response.json();
+      errorMessage.textContent = message;
+    }
+  }
+
+  function createRequestHandler(
+    button: HTMLElement,
+    sendRequest: () => Promise<void>,
+    failureMessage: string,
+  ) {
+    return async (event: Event) => {
+      event.preventDefault();
+      if (isBusy(button)) {
+        return;
+      }
+      clearError();
+      setBusy(button, true);
+      try {
+        await sendRequest();
+      } catch {
+        errorMessage.textContent = failureMessage;
+      }
+      setBusy(button, false);
+    };
+  }
+
+  form.addEventListener(
+    'submit',
+    createRequestHandler(sendButton, sendMessage, SEND_FAILURE_MESSAGE),
+  );
+  ideaButton.addEventListener(
+    'click',
+    createRequestHandler(ideaButton, fillInIdea, IDEA_FAILURE_MESSAGE),
+  );
+  textArea.addEventListener('input', updateCounter);
+  textArea.addEventListener('input', clearError);
+  // After Back, the browser restores the text without an input event.
+  window.addEventListener('pageshow', updateCounter);
+  updateCounter();
+}

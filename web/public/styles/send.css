@@ -1,0 +1,63 @@
+.recipient {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.avatar {
+  border-radius: 50%;
+  background: var(--canvas);
+  color: var(--accent);
+  font-family: var(--displayFont);
+  font-weight: 800;
+  text-transform: uppercase;
+}
+
+.composer {
+  border-radius: 20px;
+  background: var(--canvas);
+}
+
+.composer:has(textarea:focus) {
+  outline: 2px solid var(--accentText);
+}
+
+.composer textarea {
+  display: block;
+  width: 100%;
+  height: clamp(5.5rem, 17vh, 8.5rem);
+  padding: 14px 16px 0;
+  outline: 0;
+  font-size: 1.125rem;
+  resize: none;
+}
+
+.composer ::placeholder {
+  color: var(--textMuted);
+  opacity: 1;
+}
+
+.composer-toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  padding: 8px 12px 12px;
+}
+
+.composer-toolbar .button {
+  gap: 4px;
+  min-height: 44px;
+  padding: 0 12px;
+  background: var(--surface);
+  font-size: 0.875rem;
+}
+
+.character-count {
+  font-variant-numeric: tabular-nums;
+}
+
+.character-count.is-invalid {
+  color: var(--danger);
+  font-weight: 600;
+}

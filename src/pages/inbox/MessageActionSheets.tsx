@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
 
-import type {MessageAction} from './messageActions';
+import {BlockSenderSheet} from '@sotto/components/sheets/BlockSenderSheet';
 import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
+import {ReportSheet} from '@sotto/components/sheets/ReportSheet';
+
+import type {MessageAction} from './messageActions';
 
 interface MessageActionSheetsProps {
   messageId: string;
@@ -19,11 +22,24 @@ export function MessageActionSheets({
   onRemoved,
 }: MessageActionSheetsProps): ReactNode {
   return (
-    <DeleteMessagesSheet
-      messageIds={[messageId]}
-      isOpen={action === 'delete'}
-      onClose={onClose}
-      onDeleted={onRemoved}
-    />
+    <>
+      <ReportSheet
+        messageId={messageId}
+        isOpen={action === 'report'}
+        onClose={onClose}
+        onReported={onRemoved}
+      />
+      <BlockSenderSheet
+        messageId={messageId}
+        isOpen={action === 'block'}
+        onClose={onClose}
+      />
+      <DeleteMessagesSheet
+        messageIds={[messageId]}
+        isOpen={action === 'delete'}
+        onClose={onClose}
+        onDeleted={onRemoved}
+      />
+    </>
   );
 }

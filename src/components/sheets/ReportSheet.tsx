@@ -1,0 +1,102 @@
+import {type ReactNode, useState} from 'react';
+
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@sotto/components/common/Button';
+import {Hint} from '@sotto/components/common/Hint';
+import {OfflineHint} from '@sotto/components/common/OfflineHint';
+import {RadioRow} from '@sotto/components/common/rows/RadioRow';
+import {RowGroup} from '@sotto/components/common/rows/RowGroup';
+import {SwitchRow} from '@sotto/components/common/rows/SwitchRow';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+import {useBlockSender} from '@sotto/lib/queries/blocks';
+import {
+  REPORT_REASONS,
+  type ReportReason,
+  useReportMessage,
+} from '@sotto/lib/queries/reports';
+import {useToast} from '@sotto/lib/toasts/context';
+
+import {Sheet} from './Sheet';
+
+interface ReportSheetProps {
+  messageId: string;
+  isOpen: boolean;
+  onClose: () => void;
+  onReported?: () => void;
+}
+
+export function ReportSheet({
+  messageId,
+  isOpen,
+  onClose,
+  onReported,
+}: ReportSheetProps): ReactNode {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const reportMessage = useReportMessage(messageId);
+  const blockSender = useBlockSender();
+  const [selectedReason, setSelectedReason] = useState<ReportReason>();
+  const [shouldBlock, setShouldBlock] = useState(false);
+  const isSubmitting = blockSender.isPending || reportMessage.isPending;
+
+  function handleReported(): void {
+    showToast(t(shouldBlock ? 'report.doneAndBlocked' : 'report.done'));
+    onClose();
+    onReported?.();
+  }
+
+  function sendReport(reason: ReportReason): void {
+    reportMessage.mutate(reason, {onSuccess: handleReported});
+  }
+
+  function submitReport(reason: ReportReason): void {
+    if (shouldBlock) {
+      // The block goes first: if it fails, the message is still visible for a retry.
+      blockSender.mutate(messageId, {onSuccess: () => sendReport(reason)});
+    } else {
+      sendReport(reason);
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('report.title')}
+      description={t('report.description')}>
+      <RowGroup role="radiogroup">
+        {REPORT_REASONS.map(reason => (
+          <RadioRow
+            key={reason}
+            label={t(`report.reasons.${reason}.label`)}
+            description={t(`report.reasons.${reason}.description`)}
+            isSelected={reason === selectedReason}
+            onSelect={() => setSelectedReason(reason)}
+            isDisabled={isSubmitting}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          label={t('report.block.label')}
+          description={t('report.block.description')}
+          isOn={shouldBlock}
+          onChange={setShouldBlock}
+          isDisabled={isSubmitting}
+        />
+      </RowGroup>
+      {selectedReason === 'threat' && (
+        <Hint icon="phone-alert-outline" text={t('report.emergencyHint')} />
+      )}
+      <OfflineHint text={t('report.offlineHint')} />
+      <Button
+        label={t('report.submit')}
+        onPress={() => selectedReason && submitReport(selectedReason)}
+        isDisabled={!isOnline || selectedReason === undefined}
+        isLoading={isSubmitting}
+      />
+    </Sheet>
+  );
+}

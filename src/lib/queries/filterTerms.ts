@@ -1,0 +1,53 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {Schemas} from '@sotto/lib/api/types';
+import {useServices} from '@sotto/lib/services/context';
+
+export type FilterTerm = Schemas['FilterTerm'];
+
+export const MAX_FILTER_TERM_LENGTH = 50;
+export const MAX_FILTER_TERM_COUNT = 200;
+
+const filterTermsKey = ['filterTerms'];
+
+export function useFilterTermsQuery(): UseQueryResult<FilterTerm[]> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: filterTermsKey,
+    queryFn: () => api.get('/filter-terms'),
+    select: response => response.items,
+    meta: {isPersisted: true},
+  });
+}
+
+function useRefetchFilterTerms(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({queryKey: filterTermsKey});
+}
+
+export function useAddFilterTerm(): UseMutationResult<
+  FilterTerm,
+  Error,
+  string
+> {
+  const {api} = useServices();
+  return useMutation({
+    mutationFn: term => api.post('/filter-terms', {body: {term}}),
+    onSuccess: useRefetchFilterTerms(),
+    meta: {hasInlineError: true},
+  });
+}
+
+export function useDeleteFilterTerm(): UseMutationResult<void, Error, string> {
+  const {api} = useServices();
+  return useMutation({
+    mutationFn: id => api.delete('/filter-terms/{id}', {path: {id}}),
+    onSuccess: useRefetchFilterTerms(),
+  });
+}

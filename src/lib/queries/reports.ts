@@ -1,0 +1,38 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {useServices} from '@sotto/lib/services/context';
+import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
+
+import {removeListedMessages} from './messageCache';
+
+export const REPORT_REASONS = [
+  'threat',
+  'harassment',
+  'targeting',
+  'spam',
+  'other',
+] as const;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export function useReportMessage(
+  messageId: string,
+): UseMutationResult<void, Error, ReportReason> {
+  const {api, accountStore} = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: reason =>
+      api.post('/messages/{id}/report', {
+        path: {id: messageId},
+        body: {reason},
+      }),
+    onSuccess() {
+      removeListedMessages(queryClient, [messageId]);
+      deleteReplyDraft(accountStore, messageId);
+    },
+  });
+}

@@ -8,7 +8,14 @@ import {useNotifications} from '@sotto/lib/notifications/useNotifications';
 import {useLiveInbox} from '@sotto/lib/queries/useLiveInbox';
 import {MessagePage} from '@sotto/pages/inbox/message/MessagePage';
 import {SearchPage} from '@sotto/pages/inbox/search/SearchPage';
+import {AboutPage} from '@sotto/pages/settings/about/AboutPage';
+import {AppearancePage} from '@sotto/pages/settings/appearance/AppearancePage';
+import {BlockedSendersPage} from '@sotto/pages/settings/BlockedSendersPage';
+import {ChangeHandlePage} from '@sotto/pages/settings/ChangeHandlePage';
+import {DeleteAccountPage} from '@sotto/pages/settings/DeleteAccountPage';
+import {FilteredWordsPage} from '@sotto/pages/settings/filters/FilteredWordsPage';
 import {NotificationsPage} from '@sotto/pages/settings/NotificationsPage';
+import {PausePage} from '@sotto/pages/settings/pause/PausePage';
 import {HeadlinePage} from '@sotto/pages/share/HeadlinePage';
 
 /** The screens of an owner who has a handle. */
@@ -26,6 +33,13 @@ export function OwnerNavigator(): ReactNode {
       <Stack.Screen name="Search" component={SearchPage} />
       <Stack.Screen name="Headline" component={HeadlinePage} />
       <Stack.Screen name="Notifications" component={NotificationsPage} />
+      <Stack.Screen name="ChangeHandle" component={ChangeHandlePage} />
+      <Stack.Screen name="FilteredWords" component={FilteredWordsPage} />
+      <Stack.Screen name="Pause" component={PausePage} />
+      <Stack.Screen name="BlockedSenders" component={BlockedSendersPage} />
+      <Stack.Screen name="Appearance" component={AppearancePage} />
+      <Stack.Screen name="About" component={AboutPage} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountPage} />
     </Stack.Navigator>
   );
 }

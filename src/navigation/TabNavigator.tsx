@@ -9,7 +9,10 @@ import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 import {TabPageInsets} from './TabPageInsets';
 import {InboxPage} from '@sotto/pages/inbox/InboxPage';
+import {PromptsPage} from '@sotto/pages/prompts/PromptsPage';
+import {SettingsPage} from '@sotto/pages/settings/SettingsPage';
 import {SharePage} from '@sotto/pages/share/SharePage';
+import {StudioPage} from '@sotto/pages/stickers/StudioPage';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -28,7 +31,10 @@ export function TabNavigator(): ReactNode {
       screenOptions={{headerShown: false}}
       screenLayout={renderPageLayout}>
       <Tab.Screen name="Inbox" component={InboxPage} />
+      <Tab.Screen name="Prompts" component={PromptsPage} />
       <Tab.Screen name="Share" component={SharePage} />
+      <Tab.Screen name="Studio" component={StudioPage} />
+      <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );
 }

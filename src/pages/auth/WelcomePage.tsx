@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -10,13 +10,12 @@ import {Screen} from '@sotto/components/common/Screen';
 import {Text} from '@sotto/components/common/Text';
 import {Wordmark} from '@sotto/components/common/Wordmark';
 import {sizes, spacing} from '@sotto/lib/themes';
-
-const COMPACT_WINDOW_HEIGHT = 760;
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 export function WelcomePage(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
 
   return (
     <Screen

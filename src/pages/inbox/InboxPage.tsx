@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyInbox} from './EmptyInbox';
 import {MarkAllReadButton} from './MarkAllReadButton';
+import {PausedBanner} from './PausedBanner';
 import {SelectableMessageList} from './SelectableMessageList';
 import {SelectionHeader} from './SelectionHeader';
 import {useMessageSelection} from './useMessageSelection';
@@ -51,6 +52,7 @@ export function InboxPage(): ReactNode {
         <MessageFilterTabs filter={filter} onChange={setFilter} />
         <MarkAllReadButton />
       </View>
+      <PausedBanner />
       <SelectableMessageList
         key={filter}
         query={queries[filter]}

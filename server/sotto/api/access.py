@@ -1,0 +1,69 @@
+"""Authentication of owner routes. A web session is refused unless the view opts in."""
+
+from collections.abc import Callable
+from typing import TypeVar
+
+from apiflask import APIBlueprint
+from flask import Request, current_app, request
+from flask_login import LoginManager, UserMixin, current_user
+
+from sotto.errors import ForbiddenError, SessionEndedError
+from sotto.models import AuthSession, SessionKind, User
+from sotto.services.sessions import find_active_session
+
+OWNER_TAG = "Owner"
+PUBLIC_TAG = "Public"
+
+View = TypeVar("View", bound=Callable[..., object])
+
+login_manager = LoginManager()
+login_manager.session_protection = None
+web_session_views: set[Callable[..., object]] = set()
+
+
+class Principal(UserMixin):
+    def __init__(self, session: AuthSession) -> None:
+        self.id = session.owner_id
+        self.session = session
+
+
+@login_manager.request_loader
+def load_principal(incoming_request: Request) -> Principal | None:
+    authorization = incoming_request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        return None
+    session = find_active_session(authorization.token)
+    return Principal(session) if session else None
+
+
+def create_public_blueprint(name: str) -> APIBlueprint:
+    return APIBlueprint(name, __name__, tag=PUBLIC_TAG)
+
+
+def create_owner_blueprint(name: str) -> APIBlueprint:
+    blueprint = APIBlueprint(name, __name__, tag=OWNER_TAG)
+    blueprint.before_request(_authorize_request)
+    return blueprint
+
+
+def allow_web_session(view: View) -> View:
+    """Must be the outermost decorator, so that it receives the registered view."""
+    web_session_views.add(view)
+    return view
+
+
+def get_session() -> AuthSession:
+    session: AuthSession = current_user.session
+    return session
+
+
+def get_owner() -> User:
+    return get_session().owner
+
+
+def _authorize_request() -> None:
+    if not current_user.is_authenticated:
+        raise SessionEndedError
+    view = current_app.view_functions[str(request.endpoint)]
+    if get_session().kind is SessionKind.WEB and view not in web_session_views:
+        raise ForbiddenError("read_only_session", "This browser can only read. Use the app.")

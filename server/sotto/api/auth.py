@@ -1,0 +1,74 @@
+from http import HTTPStatus
+
+from apiflask import EmptySchema
+from pydantic import StrictBool
+
+from sotto.api.access import create_owner_blueprint, create_public_blueprint, get_session
+from sotto.api.schemas.account import Authentication
+from sotto.api.schemas.base import InputText, Schema
+from sotto.services import authentication
+from sotto.services.email_codes import create_code_mail
+from sotto.tasks import enqueue_mail
+from sotto.web.sign_in import verify_sign_in
+from sotto.web.throttles import limiter, throttle_credential_failures
+
+blueprint = create_owner_blueprint("auth")
+public_blueprint = create_public_blueprint("public_auth")
+
+
+class CodeRequest(Schema):
+    email: InputText
+
+
+class SignInRequest(Schema):
+    email: InputText
+    password: InputText
+
+
+class PasswordResetRequest(SignInRequest):
+    code: InputText
+
+
+class SignUpRequest(SignInRequest):
+    code: InputText
+    has_accepted_rules: StrictBool
+
+
+@public_blueprint.post("/auth/code")
+@public_blueprint.input(CodeRequest, arg_name="body")
+@public_blueprint.output(EmptySchema, HTTPStatus.ACCEPTED)
+@limiter.limit("20 per hour")
+def request_code(body: CodeRequest) -> None:
+    enqueue_mail(*create_code_mail(body.email))
+
+
+@public_blueprint.post("/auth/signup")
+@public_blueprint.input(SignUpRequest, arg_name="body")
+@public_blueprint.output(Authentication, HTTPStatus.CREATED)
+@throttle_credential_failures
+def sign_up(body: SignUpRequest) -> Authentication:
+    session = authentication.sign_up(body.email, body.code, body.password, body.has_accepted_rules)
+    return Authentication.from_session(session)
+
+
+@public_blueprint.post("/auth/signin")
+@public_blueprint.input(SignInRequest, arg_name="body")
+@public_blueprint.output(Authentication)
+def sign_in(body: SignInRequest) -> Authentication:
+    owner = verify_sign_in(body.email, body.password)
+    return Authentication.from_session(authentication.start_phone_session(owner))
+
+
+@public_blueprint.post("/auth/password-reset")
+@public_blueprint.input(PasswordResetRequest, arg_name="body")
+@public_blueprint.output(Authentication)
+@throttle_credential_failures
+def reset_password(body: PasswordResetRequest) -> Authentication:
+    session = authentication.reset_password(body.email, body.code, body.password)
+    return Authentication.from_session(session)
+
+
+@blueprint.post("/auth/signout")
+@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+def sign_out() -> None:
+    authentication.sign_out(get_session())

@@ -1,0 +1,33 @@
+from typing import Literal
+
+from pydantic import Field
+
+from sotto.api.access import create_owner_blueprint, get_owner
+from sotto.api.schemas.account import Account
+from sotto.api.schemas.base import Schema
+from sotto.services import purchases
+from sotto.web.throttles import limiter
+
+blueprint = create_owner_blueprint("purchases")
+
+# Verification spends the Play Developer API's daily quota.
+throttle_purchases = limiter.limit("30 per hour", key_func=lambda: get_owner().id)
+
+
+class PurchaseRequest(Schema):
+    product_id: Literal["remove_ads"]
+    purchase_token: str = Field(max_length=2000, pattern=r"^[A-Za-z0-9_-][!-~]*$")
+
+
+class PurchaseResult(Schema):
+    state: Literal["pending", "completed"]
+    account: Account
+
+
+@blueprint.post("/purchases")
+@blueprint.input(PurchaseRequest, arg_name="body")
+@blueprint.output(PurchaseResult)
+@throttle_purchases
+def submit_purchase(body: PurchaseRequest) -> PurchaseResult:
+    state = purchases.submit_purchase(get_owner(), body.product_id, body.purchase_token)
+    return PurchaseResult(state=state.value, account=Account.from_owner(get_owner()))

@@ -1,0 +1,58 @@
+from pathlib import Path
+from typing import Annotated
+
+from flask import current_app
+from pydantic import AfterValidator, Field, HttpUrl, NonNegativeInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
+MAX_REQUEST_BYTES = 64 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+
+Url = Annotated[str, AfterValidator(lambda url: str(HttpUrl(url)).rstrip("/"))]
+
+
+class Settings(BaseSettings):
+    """Settings that every entry point has, read from the environment and the root `.env`."""
+
+    model_config = SettingsConfigDict(
+        env_file=REPOSITORY_DIRECTORY / ".env",
+        env_ignore_empty=True,
+        extra="ignore",
+        hide_input_in_errors=True,
+    )
+
+    database_url: str
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    public_url: Url
+    trusted_proxy_count: NonNegativeInt
+    contact_email: str
+    source_code_url: Url
+    play_store_url: Url | None = None
+    app_store_url: Url | None = None
+    prompts_path: Path = REPOSITORY_DIRECTORY / "assets" / "data" / "prompts.json"
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    def create_flask_config(self) -> dict[str, object]:
+        return {
+            "SECRET_KEY": self.secret_key.get_secret_value(),
+            "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+            "SQLALCHEMY_DATABASE_URI": self.sqlalchemy_url,
+            "SQLALCHEMY_ENGINE_OPTIONS": {
+                "hide_parameters": True,
+                "pool_pre_ping": True,
+                "connect_args": {
+                    "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+                    "options": "-c timezone=UTC",
+                },
+            },
+        }
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

@@ -1,0 +1,72 @@
+from sqlalchemy import select
+
+from sotto.errors import ConflictError, InvalidInputError, NotFoundError
+from sotto.models import AuthSession, SessionKind, User, db
+from sotto.services.credentials import clean_email, hash_password, verify_password
+from sotto.services.email_codes import consume_code
+from sotto.services.pairing import cancel_pairing_code
+from sotto.services.push import unregister_device
+from sotto.services.sessions import (
+    SessionEndReason,
+    add_session,
+    publish_session_end,
+    revoke_sessions,
+)
+from sotto.services.transactions import lock_owner
+
+
+def sign_up(email: str, code: str, password: str, has_accepted_rules: bool) -> AuthSession:
+    if not has_accepted_rules:
+        raise InvalidInputError(
+            "rules_not_accepted", "Confirm that you’re 18 or over and accept the rules."
+        )
+    email = clean_email(email)
+    consume_code(email, code)
+    if _find_owner_by_email(email) is not None:
+        raise ConflictError("account_exists", "You already have an account. Sign in instead.")
+    owner = User(email=email, password_hash=hash_password(password))
+    db.session.add(owner)
+    db.session.flush()
+    return start_phone_session(owner)
+
+
+def verify_credentials(email: str, password: str) -> User:
+    owner = _find_owner_by_email(clean_email(email))
+    is_correct = verify_password(owner.password_hash if owner else None, password)
+    if owner is None or not is_correct:
+        raise InvalidInputError("invalid_credentials", "Wrong e-mail or password.")
+    return owner
+
+
+def start_phone_session(owner: User) -> AuthSession:
+    session = add_session(owner.id, SessionKind.PHONE)
+    db.session.commit()
+    return session
+
+
+def reset_password(email: str, code: str, password: str) -> AuthSession:
+    email = clean_email(email)
+    consume_code(email, code)
+    owner = _find_owner_by_email(email)
+    if owner is None:
+        raise NotFoundError("account_not_found", "No account uses this e-mail. Sign up instead.")
+    owner.password_hash = hash_password(password)
+    cancel_pairing_code(owner)
+    revoked_ids = revoke_sessions(AuthSession.owner_id == owner.id)
+    unregister_device(owner)
+    session = start_phone_session(owner)
+    publish_session_end(revoked_ids, SessionEndReason.PASSWORD_RESET)
+    return session
+
+
+def sign_out(session: AuthSession) -> None:
+    lock_owner(session.owner)
+    revoked_ids = revoke_sessions(AuthSession.id == session.id)
+    if session.owner.push_session_id == session.id:
+        unregister_device(session.owner)
+    db.session.commit()
+    publish_session_end(revoked_ids, SessionEndReason.SIGNED_OUT)
+
+
+def _find_owner_by_email(email: str) -> User | None:
+    return db.session.scalar(select(User).filter_by(email=email))

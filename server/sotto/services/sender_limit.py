@@ -1,0 +1,47 @@
+from datetime import UTC, datetime, timedelta
+from ipaddress import IPv6Address, IPv6Network
+
+from sqlalchemy import bindparam
+from sqlalchemy.dialects.postgresql import insert
+
+from sotto.errors import RateLimitError
+from sotto.models import SenderQuota, db
+from sotto.services.hashing import compute_keyed_hash
+
+MAX_MESSAGES_PER_WINDOW = 10
+SENDER_LIMIT_WINDOW = timedelta(hours=1)
+IPV6_PREFIX_LENGTH = 64
+
+INSERT_QUOTA = insert(SenderQuota)
+# PostgreSQL arrays start at 1, and a subscript past the end is NULL.
+OLDEST_COUNTED_SEND = SenderQuota.send_times[MAX_MESSAGES_PER_WINDOW]
+# The upsert locks the sender's row, so concurrent requests can't exceed the limit.
+RECORD_SEND = INSERT_QUOTA.on_conflict_do_update(
+    index_elements=[SenderQuota.sender_ip_hash],
+    set_={
+        "send_times": INSERT_QUOTA.excluded.send_times
+        + SenderQuota.send_times[1 : MAX_MESSAGES_PER_WINDOW - 1]
+    },
+    where=OLDEST_COUNTED_SEND.is_(None) | (bindparam("window_start") >= OLDEST_COUNTED_SEND),
+).returning(SenderQuota.owner_id)
+
+
+def get_network_id(ip_address: str) -> str:
+    """Returns the /64 of an IPv6 address, since one subscriber controls all of it."""
+    try:
+        address = IPv6Address(ip_address)
+    except ValueError:
+        return ip_address
+    return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
+
+
+def consume_quota(owner_id: str, ip_address: str) -> None:
+    now = datetime.now(UTC)
+    parameters = {
+        "sender_ip_hash": compute_keyed_hash("sender-ip", owner_id, get_network_id(ip_address)),
+        "owner_id": owner_id,
+        "send_times": [now],
+        "window_start": now - SENDER_LIMIT_WINDOW,
+    }
+    if db.session.connection().scalar(RECORD_SEND, parameters) is None:
+        raise RateLimitError

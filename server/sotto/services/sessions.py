@@ -1,0 +1,63 @@
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from enum import StrEnum, auto
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam, select, update
+
+from sotto.models import IS_ACTIVE_SESSION, AuthSession, SessionKind, db
+from sotto.services.events import LiveEvent, publish_event
+from sotto.services.hashing import compute_keyed_hash
+
+SESSION_LIFETIMES = {SessionKind.PHONE: timedelta(days=365), SessionKind.WEB: timedelta(hours=12)}
+JWT_ALGORITHM = "HS256"
+
+SELECT_ACTIVE_SESSION = select(AuthSession).where(
+    AuthSession.id == bindparam("session_id"), IS_ACTIVE_SESSION
+)
+
+
+class SessionEndReason(StrEnum):
+    SIGNED_OUT = auto()
+    REVOKED = auto()
+    EXPIRED = auto()
+    PASSWORD_RESET = auto()
+    ACCOUNT_DELETED = auto()
+
+
+def add_session(owner_id: str, kind: SessionKind) -> AuthSession:
+    expires_at = datetime.now(UTC) + SESSION_LIFETIMES[kind]
+    session = AuthSession(owner_id=owner_id, kind=kind, expires_at=expires_at)
+    db.session.add(session)
+    return session
+
+
+def encode_token(session: AuthSession) -> str:
+    """The token only names the session row, which decides expiry and revocation."""
+    return jwt.encode({"sid": session.id}, _get_signing_key(), JWT_ALGORITHM)
+
+
+def find_active_session(token: str) -> AuthSession | None:
+    try:
+        claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    return db.session.scalar(SELECT_ACTIVE_SESSION, {"session_id": claims["sid"]})
+
+
+def revoke_sessions(*conditions: ColumnElement[bool]) -> Sequence[str]:
+    """Revokes the active sessions that match `conditions`, and returns their ids."""
+    return db.session.scalars(
+        update(AuthSession)
+        .where(IS_ACTIVE_SESSION, *conditions)
+        .values(revoked=True)
+        .returning(AuthSession.id)
+    ).all()
+
+
+def publish_session_end(session_ids: Sequence[str], reason: SessionEndReason) -> None:
+    publish_event(LiveEvent.SESSION_ENDED, session_ids, {"reason": reason.value})
+
+
+def _get_signing_key() -> bytes:
+    return compute_keyed_hash("session-token")

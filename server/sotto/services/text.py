@@ -1,0 +1,48 @@
+import unicodedata
+
+import regex
+
+from sotto.errors import InvalidInputError
+
+MAX_MESSAGE_LENGTH = 500
+
+UNSTORABLE_PATTERN = regex.compile(r"[\x00\p{Surrogate}]")
+BLANK_PATTERN = regex.compile(
+    r"[\s\p{Control}\p{Default_Ignorable_Code_Point}\N{BRAILLE PATTERN BLANK}]*"
+)
+IGNORABLE_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]")
+APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u201b\u02bc]")
+CODE_SEPARATOR_PATTERN = regex.compile(r"[\s\p{Dash}]")
+
+
+def clean_text(text: str, max_length: int = MAX_MESSAGE_LENGTH) -> str:
+    """Returns `text` as it is stored: trimmed, with LF line breaks, and otherwise as typed."""
+    cleaned_text = validate_characters(text).replace("\r\n", "\n").strip()
+    if is_blank(cleaned_text):
+        raise InvalidInputError("empty_text", "Write something first.")
+    if len(cleaned_text) > max_length:
+        raise InvalidInputError("text_too_long", f"Keep it to {max_length} characters or fewer.")
+    return cleaned_text
+
+
+def validate_characters(text: str) -> str:
+    """Rejects NUL and lone surrogates, which PostgreSQL can't store."""
+    if UNSTORABLE_PATTERN.search(text):
+        raise InvalidInputError("invalid_characters", "That has a character that can’t be used.")
+    return text
+
+
+def is_blank(text: str) -> bool:
+    return BLANK_PATTERN.fullmatch(text) is not None
+
+
+def normalize_text(text: str) -> str:
+    """Returns the form in which the filter and search compare text."""
+    folded_text = unicodedata.normalize("NFKC", IGNORABLE_PATTERN.sub("", text)).casefold()
+    # Case folding can decompose a character, so NFKC runs again.
+    composed_text = unicodedata.normalize("NFKC", folded_text)
+    return " ".join(APOSTROPHE_PATTERN.sub("'", composed_text).split())
+
+
+def normalize_code(code: str) -> str:
+    return CODE_SEPARATOR_PATTERN.sub("", normalize_text(code)).upper()

@@ -1,0 +1,1 @@
+"""Request handling that the JSON API and the HTML site share."""

@@ -1,3 +1,7 @@
+import type {ComponentType} from 'react';
+
+import type {AdSlot, VideoPlayerProps} from './ads';
+import type {Billing} from './billing';
 import type {CrashReporter} from './crashReporter';
 import type {FontLoader, SplashScreen} from './display';
 import type {FileStore, Gallery} from './files';
@@ -35,4 +39,9 @@ export interface PhoneServices extends Services {
   backgroundFetch: BackgroundTask;
   /** Null on iOS. */
   foregroundService: BackgroundTask | null;
+  /** Null on iOS. */
+  adSlot: AdSlot | null;
+  /** Null on iOS. */
+  billing: Billing | null;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }

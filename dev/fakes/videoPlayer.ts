@@ -1,0 +1,17 @@
+import {type ComponentType, useEffect} from 'react';
+
+import type {FakeDevice} from './FakeDevice';
+import type {VideoPlayerProps} from '@sotto/lib/services/ads';
+
+/** Draws nothing. A test reads the recorded props and calls their event handlers. */
+export function createFakeVideoPlayer(
+  device: FakeDevice,
+): ComponentType<VideoPlayerProps> {
+  return function FakeVideoPlayer(props) {
+    useEffect(() => {
+      device.setRecords({videoPlayer: props});
+      return () => device.setRecords({videoPlayer: null});
+    }, [props]);
+    return null;
+  };
+}

@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+
+import {useTranslation} from 'react-i18next';
+import Animated from 'react-native-reanimated';
+
+import {StreakFlame} from './StreakFlame';
+import {usePopAnimation} from './usePopAnimation';
+import {Text} from '@sotto/components/common/Text';
+import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
+
+interface StreakPillProps {
+  dayCount: number;
+}
+
+/** The web viewer shows this too, so it imports no ad code. */
+export function StreakPill({dayCount}: StreakPillProps): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const popStyle = usePopAnimation(dayCount);
+
+  return (
+    <Animated.View
+      role="img"
+      aria-label={t('streak.title', {count: dayCount})}
+      style={[styles.pill, popStyle]}>
+      <StreakFlame dayCount={dayCount} size={20} />
+      <Text variant="bodyStrong">{dayCount}</Text>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: 14,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+}));

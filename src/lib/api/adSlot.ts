@@ -1,0 +1,12 @@
+import type {ApiClient} from './client';
+import type {AdSlot} from '@sotto/lib/services/ads';
+
+export function createBackendAdSlot(api: ApiClient): AdSlot {
+  return {
+    async load(kind) {
+      const {ad} = await api.get(`/ads/${kind}`);
+      return ad;
+    },
+    show: videoAd => api.post('/ads/rewards', {body: {adId: videoAd.id}}),
+  };
+}

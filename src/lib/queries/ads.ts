@@ -1,0 +1,49 @@
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {useAccount, useCacheAccount} from './account';
+import {ApiError} from '@sotto/lib/api/ApiError';
+import type {Account} from '@sotto/lib/api/types';
+import type {Ad, AdKind, AdSlot} from '@sotto/lib/services/ads';
+import {usePhoneServices} from '@sotto/lib/services/context';
+
+const MAX_REDEEM_RETRY_COUNT = 3;
+
+/** Requests nothing on iOS or after ads are removed. */
+export function useAdQuery(kind: AdKind): UseQueryResult<Ad | null> {
+  const {adSlot} = usePhoneServices();
+  const {adsRemoved} = useAccount();
+  return useQuery({
+    queryKey: ['ads', kind, {adsRemoved}],
+    queryFn: adSlot && !adsRemoved ? () => adSlot.load(kind) : skipToken,
+    // `mediaUrl` is signed and expires, so an ad is not reused.
+    gcTime: 0,
+  });
+}
+
+export function useShowVideoAd(
+  adSlot: AdSlot,
+): UseMutationResult<{rewardToken: string}, Error, Ad> {
+  return useMutation({mutationFn: videoAd => adSlot.show(videoAd)});
+}
+
+export function useRedeemReward(
+  rewardToken: string,
+): UseMutationResult<Account, Error, void> {
+  const {api} = usePhoneServices();
+  return useMutation({
+    mutationFn: () => api.post('/ads/rewards/redeem', {body: {rewardToken}}),
+    onSuccess: useCacheAccount(),
+    // `durationSeconds` is rounded, so playback can end slightly before the server expects it.
+    retry: (retryCount, error) =>
+      retryCount < MAX_REDEEM_RETRY_COUNT &&
+      error instanceof ApiError &&
+      error.code === 'video_unfinished',
+    meta: {hasInlineError: true},
+  });
+}

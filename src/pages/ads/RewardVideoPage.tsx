@@ -1,0 +1,55 @@
+import {type ReactNode, useState} from 'react';
+
+import {useTranslation} from 'react-i18next';
+
+import {RewardFailure} from './RewardFailure';
+import {RewardPlayback} from './RewardPlayback';
+import {RewardSuccess} from './RewardSuccess';
+import {getErrorMessage} from '@sotto/lib/api/ApiError';
+import {useRedeemReward} from '@sotto/lib/queries/ads';
+import type {StackPageProps} from '@sotto/navigation/routes';
+
+export function RewardVideoPage({
+  route,
+  navigation,
+}: StackPageProps<'RewardVideo'>): ReactNode {
+  const {ad, rewardToken} = route.params;
+  const {t} = useTranslation();
+  const redeemReward = useRedeemReward(rewardToken);
+  const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
+
+  if (redeemReward.isSuccess) {
+    return <RewardSuccess onClose={navigation.goBack} />;
+  }
+  if (redeemReward.isError) {
+    return (
+      <RewardFailure
+        icon="snowflake-alert"
+        title={t('rewardVideo.redeemFailed')}
+        description={getErrorMessage(redeemReward.error)}
+        onRetry={() => redeemReward.mutate()}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  if (hasPlaybackFailed) {
+    return (
+      <RewardFailure
+        icon="movie-open-off-outline"
+        title={t('rewardVideo.playbackFailed.title')}
+        description={t('rewardVideo.playbackFailed.description')}
+        onRetry={() => setHasPlaybackFailed(false)}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <RewardPlayback
+      ad={ad}
+      hasEnded={redeemReward.isPending}
+      onEnd={() => redeemReward.mutate()}
+      onError={() => setHasPlaybackFailed(true)}
+      onClose={navigation.goBack}
+    />
+  );
+}

@@ -8,12 +8,13 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 // Each layer may import only the layers that follow it.
 const LAYERS = [
-  ['./index.js', './web', './src/native'],
-  ['./App.tsx'],
-  ['./src/navigation'],
-  ['./src/pages'],
-  ['./src/components'],
-  ['./src/lib', './i18n'],
+  ['./index.*', './web/**', './src/native/**'],
+  ['./App.*'],
+  // Every layer may import the route parameter types.
+  ['./src/navigation/**/!(routes.ts)'],
+  ['./src/pages/**'],
+  ['./src/components/**'],
+  ['./src/lib/**', './i18n/**'],
 ];
 
 const PHONE_ONLY_PACKAGES = [
@@ -45,7 +46,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 
 const developmentZone = {
   target: LAYERS.flat(),
-  from: ['./dev', './test', './e2e'],
+  from: ['./dev/**', './test/**', './e2e/**'],
   message: 'Production code must not import development or test code.',
 };
 
@@ -69,7 +70,8 @@ module.exports = [
           groups: [
             'builtin',
             'external',
-            ['internal', 'parent', 'sibling', 'index'],
+            'internal',
+            ['parent', 'sibling', 'index'],
           ],
           pathGroups: [{pattern: '{react,react-native}', group: 'builtin'}],
           pathGroupsExcludedImportTypes: [],

@@ -1,0 +1,69 @@
+import path from 'node:path';
+
+import babel, {defineRolldownBabelPreset} from '@rolldown/plugin-babel';
+import react from '@vitejs/plugin-react';
+import type {ConfigEnv, UserConfig} from 'vite';
+import svgr from 'vite-plugin-svgr';
+
+export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+
+const SOURCE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
+const EXTENSIONS = [
+  ...SOURCE_EXTENSIONS.map(extension => `.web${extension}`),
+  ...SOURCE_EXTENSIONS,
+];
+
+// Babel dominates the build time, so it only receives files that can define a worklet.
+const workletsPreset = defineRolldownBabelPreset({
+  preset: () => ({
+    plugins: [
+      [
+        'react-native-worklets/plugin',
+        {disableSourceMaps: true, omitNativeOnlyData: true},
+      ],
+    ],
+  }),
+  rolldown: {
+    filter: {
+      code: /['"](worklet|react-native-(gesture-handler|reanimated|worklets))['"]/,
+    },
+  },
+});
+
+function createWorkletsPlugin(): ReturnType<typeof babel> {
+  // The default `exclude` skips node_modules, whose libraries define worklets too.
+  return babel({presets: [workletsPreset], exclude: /\/\.vite\//});
+}
+
+/** The options that run React Native source in a browser, for the preview and the viewer. */
+export function createReactNativeWebConfig({mode}: ConfigEnv): UserConfig {
+  return {
+    define: {__DEV__: mode === 'development', global: 'globalThis'},
+    resolve: {
+      extensions: EXTENSIONS,
+      alias: {
+        '@sotto': path.join(ROOT_DIRECTORY, 'src'),
+        'react-native': 'react-native-web',
+      },
+    },
+    plugins: [
+      react(),
+      createWorkletsPlugin(),
+      svgr({
+        include: '**/*.svg',
+        svgrOptions: {
+          native: true,
+          plugins: ['@svgr/plugin-svgo', '@svgr/plugin-jsx'],
+          // Element ids are global in a document, so equal ids in two files would collide.
+          svgoConfig: {plugins: ['removeXMLNS', 'prefixIds']},
+        },
+      }),
+    ],
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: {extensions: EXTENSIONS},
+        plugins: [createWorkletsPlugin()],
+      },
+    },
+  };
+}

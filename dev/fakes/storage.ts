@@ -1,0 +1,28 @@
+import type {KeyValueStore, TokenStore} from '@sotto/lib/services/storage';
+
+export function createMemoryStore(): KeyValueStore {
+  const items = new Map<string, string>();
+
+  return {
+    getItem: key => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    removeItem: key => items.delete(key),
+    clear: () => items.clear(),
+  };
+}
+
+export function createMemoryTokenStore(
+  initialToken: string | null = null,
+): TokenStore {
+  let storedToken = initialToken;
+
+  return {
+    getToken: () => storedToken,
+    async setToken(token) {
+      storedToken = token;
+    },
+    async clearToken() {
+      storedToken = null;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+@import '../../web/reactNativeRoot.css';
+@import './panel/panel.css';
+@import './system/system.css';

@@ -1,0 +1,72 @@
+import {randomBytes} from 'node:crypto';
+
+import axios, {type AxiosInstance} from 'axios';
+
+import {type ApiClient, createApiClient} from '@sotto/lib/api/client';
+
+import {createMemoryTokenStore} from '../../dev/fakes/storage';
+
+export interface Owner {
+  id: string;
+  email: string;
+  password: string;
+  handle: string;
+  link: string;
+  token: string;
+  /** The app's API client, signed in as this owner. */
+  api: ApiClient;
+}
+
+/** Calls the public and the development-only routes of a running server. */
+export class DevelopmentServer {
+  private readonly httpClient: AxiosInstance;
+
+  constructor(readonly url: string) {
+    this.httpClient = axios.create({baseURL: url});
+  }
+
+  /** Pass `{handle: null}` for an account that has not claimed a handle. */
+  async createOwner(overrides: {handle?: string | null} = {}): Promise<Owner> {
+    const name = `owner_${randomBytes(4).toString('hex')}`;
+    const password = randomBytes(8).toString('hex');
+    const {data} = await this.httpClient.post('/_dev/accounts', {
+      email: `${name}@example.com`,
+      password,
+      handle: name,
+      ...overrides,
+    });
+    const {id, email, handle, link} = data.account;
+    const api = createApiClient({
+      baseUrl: this.url,
+      tokenStore: createMemoryTokenStore(data.token),
+    });
+    return {id, email, password, handle, link, token: data.token, api};
+  }
+
+  /** Resolves to the reply token. */
+  async sendMessage(handle: string, text: string): Promise<string> {
+    const {data} = await this.httpClient.post(`/s/${handle}/messages`, {text});
+    return data.replyToken;
+  }
+
+  async readMailedCode(email: string): Promise<string> {
+    const {data} = await this.httpClient.get('/_dev/outbox');
+    const latestMail = data.items.findLast(mail => mail.recipient === email);
+    return latestMail.body.match(/\b\d{6}\b/)[0];
+  }
+
+  async listReports(): Promise<
+    {messageId: string; reason: string; state: string}[]
+  > {
+    const {data} = await this.httpClient.get('/_dev/reports');
+    return data.items;
+  }
+
+  async advanceClock(advanceSeconds: number): Promise<void> {
+    await this.httpClient.post('/_dev/clock', {advanceSeconds});
+  }
+
+  async resetClockAndThrottles(): Promise<void> {
+    await this.httpClient.post('/_dev/reset');
+  }
+}

@@ -9,6 +9,8 @@ import type {Prompt} from '@sotto/lib/prompts/prompts';
 import {sizes, spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
+const MAX_DISPLAY_SIZE_LENGTH = 64;
+
 interface PromptCardContentProps {
   prompt: Prompt;
   action?: ReactNode;
@@ -20,6 +22,7 @@ export function PromptCardContent({
 }: PromptCardContentProps): ReactNode {
   const {t} = useTranslation();
   const isCompact = useIsCompactWindow();
+  const isLong = prompt.text.length > MAX_DISPLAY_SIZE_LENGTH;
 
   return (
     <View style={[styles.content, isCompact && styles.compactContent]}>
@@ -30,7 +33,7 @@ export function PromptCardContent({
         role="heading"
         variant="display"
         color="onAccent"
-        style={isCompact && styles.compactText}>
+        style={[isLong && styles.longText, isCompact && styles.compactText]}>
         {prompt.text}
       </Text>
       <View style={styles.footer}>
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   compactContent: {padding: spacing.lg, paddingBottom: spacing.sm},
+  longText: {fontSize: 28, lineHeight: 32},
   compactText: {fontSize: 22, lineHeight: 25, letterSpacing: -0.3},
   footer: {
     minHeight: sizes.touchTarget,

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
@@ -41,11 +41,8 @@ export function RouletteContent({
         selectedCategory={roulette.category}
         onSelect={spinRoulette}
       />
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.deckArea}>
-        <PromptDeck roulette={roulette} action={renderCardAction?.(text)} />
-      </ScrollView>
+
+      <PromptDeck roulette={roulette} action={renderCardAction?.(text)} />
       <View style={styles.actions}>
         <Button
           label={t('prompts.spin')}
@@ -74,13 +71,6 @@ export function RouletteContent({
 }
 
 const styles = StyleSheet.create({
-  deckArea: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.lg,
-  },
   actions: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
   buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   equalButton: {flex: 1},

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@sotto/components/common/Button';
+import {CharacterCounter} from '@sotto/components/common/CharacterCounter';
 import {TextField} from '@sotto/components/common/TextField';
 import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 import {spacing} from '@sotto/lib/themes';
@@ -20,20 +21,22 @@ export function CustomTextEditor({
   onDone,
 }: CustomTextEditorProps): ReactNode {
   const {t} = useTranslation();
-  const lengths = {
-    length: countCharacters(text),
-    maxLength: MAX_MESSAGE_LENGTH,
-  };
-  const isTooLong = lengths.length > MAX_MESSAGE_LENGTH;
+  const length = countCharacters(text);
+  const excessLength = length - MAX_MESSAGE_LENGTH;
 
   return (
     <View style={styles.editor}>
       <TextField
-        label={t('studio.content.kinds.custom')}
+        label={t('studio.content.title')}
+        isLabelHidden
         placeholder={t('studio.editor.placeholder')}
-        hint={t('studio.editor.counter', lengths)}
         errorMessage={
-          isTooLong ? t('studio.editor.tooLong', lengths) : undefined
+          excessLength > 0
+            ? t('common.tooLong', {count: excessLength})
+            : undefined
+        }
+        suffix={
+          <CharacterCounter length={length} maxLength={MAX_MESSAGE_LENGTH} />
         }
         value={text}
         onChangeText={onChangeText}
@@ -44,13 +47,13 @@ export function CustomTextEditor({
       <Button
         label={t('studio.editor.done')}
         onPress={onDone}
-        isDisabled={isTooLong}
+        isDisabled={excessLength > 0}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
+  editor: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
   input: {height: 84, textAlignVertical: 'top'},
 });

@@ -10,26 +10,24 @@ import {
 import {useTranslation} from 'react-i18next';
 
 import {Sticker, type StickerOptions} from './Sticker';
-import {CANVAS_ASPECT_RATIO} from '@sotto/lib/stickers/canvas';
 import {
   type DesignSelection,
   stickerDesigns,
 } from '@sotto/lib/stickers/designs';
 import {joinContent} from '@sotto/lib/stickers/stickerContent';
-import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
+import {createThemedStyles, radii} from '@sotto/lib/themes';
 import type {Size} from '@sotto/lib/useLayoutSize';
-
-/** Leaves room for the tool buttons beside the sticker. */
-const HORIZONTAL_MARGIN = 68;
 
 interface StickerPagerProps
   extends DesignSelection, Omit<StickerOptions, 'design'> {
   pageSize: Size;
+  stickerWidth: number;
 }
 
 /** One page per design. Only the selected page and its neighbors render their stickers. */
 export function StickerPager({
   pageSize,
+  stickerWidth,
   selectedIndex,
   onSelect,
   content,
@@ -39,10 +37,6 @@ export function StickerPager({
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const visibleIndexRef = useRef(0);
-  const stickerWidth = Math.min(
-    pageSize.width - 2 * HORIZONTAL_MARGIN,
-    (pageSize.height - spacing.xs) * CANVAS_ASPECT_RATIO,
-  );
 
   const scrollToSelection = useCallback(() => {
     // A swipe selects the visible page, and scrolling then would interrupt it.

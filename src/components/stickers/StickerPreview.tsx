@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {StickerOptions} from './Sticker';
 import {StickerPager} from './StickerPager';
+import {CANVAS_ASPECT_RATIO} from '@sotto/lib/stickers/canvas';
 import type {DesignSelection} from '@sotto/lib/stickers/designs';
 import {spacing} from '@sotto/lib/themes';
 import {useLayoutSize} from '@sotto/lib/useLayoutSize';
 
-const MIN_VISIBLE_HEIGHT = 48;
+const TOOLBAR_WIDTH = 68;
 
 interface StickerPreviewProps
   extends DesignSelection, Omit<StickerOptions, 'design'> {
@@ -20,23 +21,41 @@ export function StickerPreview({
   ...pagerProps
 }: StickerPreviewProps): ReactNode {
   const [size, handleLayout] = useLayoutSize();
+  const stickerWidth = Math.min(
+    size.width - 2 * TOOLBAR_WIDTH,
+    (size.height - spacing.sm) * CANVAS_ASPECT_RATIO,
+  );
+  const toolbarPosition = {
+    top: (size.height - stickerWidth / CANVAS_ASPECT_RATIO) / 2,
+    left: (size.width + stickerWidth) / 2,
+  };
 
   return (
     <View
       testID="sticker-preview"
       onLayout={handleLayout}
       style={styles.preview}>
-      <View style={StyleSheet.absoluteFill}>
-        {size.height >= MIN_VISIBLE_HEIGHT && (
-          <StickerPager key={size.width} pageSize={size} {...pagerProps} />
-        )}
-      </View>
-      <View style={styles.tools}>{children}</View>
+      {stickerWidth > 0 && (
+        <View style={StyleSheet.absoluteFill}>
+          <StickerPager
+            key={size.width}
+            pageSize={size}
+            stickerWidth={stickerWidth}
+            {...pagerProps}
+          />
+          <View style={[styles.toolbar, toolbarPosition]}>{children}</View>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   preview: {flex: 1},
-  tools: {position: 'absolute', top: 0, right: spacing.md, gap: spacing.md},
+  toolbar: {
+    position: 'absolute',
+    width: TOOLBAR_WIDTH,
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

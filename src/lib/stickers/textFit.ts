@@ -5,6 +5,7 @@ import {countCharacters} from '@sotto/lib/text';
 
 const TYPICAL_TEXT_LENGTH = 43;
 const MAX_SHORT_TEXT_SCALE = 2.5;
+const REPLY_SCALE = 0.82;
 /** A longer word wraps, because one line would make the whole text tiny. */
 const MAX_UNBROKEN_WORD_LENGTH = 20;
 /** White space, and the characters between which a line may break without it. */
@@ -98,11 +99,13 @@ export function getMaxFontSize(
   design: StickerDesign,
   content: StickerContent,
 ): number {
-  const scale = Math.cbrt(
+  const lengthScale = Math.cbrt(
     TYPICAL_TEXT_LENGTH / countCharacters(joinContent(content)),
   );
+  const baseSize =
+    design.fontSize * (content.replyText === null ? 1 : REPLY_SCALE);
   return Math.round(
-    design.fontSize * Math.min(Math.max(scale, 1), MAX_SHORT_TEXT_SCALE),
+    baseSize * Math.min(Math.max(lengthScale, 1), MAX_SHORT_TEXT_SCALE),
   );
 }
 

@@ -7,6 +7,7 @@ import type {PhoneServices} from '@sotto/lib/services/services';
 import type {TokenStore} from '@sotto/lib/services/storage';
 
 import {FakePushGateway} from '../FakePushGateway';
+import {createFakeAdServices} from './ads';
 import type {FakeDevice} from './FakeDevice';
 import {createFakeFileStore, createFakeGallery} from './files';
 import {
@@ -16,6 +17,7 @@ import {
 } from './network';
 import {createFakeBackgroundTask, createFakeNotifier} from './notifications';
 import {createMemoryStore} from './storage';
+import {createFakeVideoPlayer} from './videoPlayer';
 
 /** A connection to Flask or to the in-memory server. */
 interface Backend {
@@ -34,6 +36,7 @@ export function createFakeServices(
     tokenStore,
     adapter: createSwitchableAdapter(device, adapter),
   });
+  const deviceStore = createMemoryStore();
   const isAndroid = device.switches.platform === 'android';
 
   return {
@@ -41,7 +44,7 @@ export function createFakeServices(
     liveUpdates: createSwitchableLiveUpdates(device, liveUpdates),
     networkMonitor: createFakeNetworkMonitor(device),
     tokenStore,
-    deviceStore: createMemoryStore(),
+    deviceStore,
     accountStore: createMemoryStore(),
     clipboard: {
       copyText: async text => device.appendRecord('copiedTexts', text),
@@ -68,5 +71,7 @@ export function createFakeServices(
     foregroundService: isAndroid
       ? createFakeBackgroundTask(device, 'isForegroundServiceRunning')
       : null,
+    ...createFakeAdServices(device, {api, deviceStore}),
+    VideoPlayer: createFakeVideoPlayer(device),
   };
 }

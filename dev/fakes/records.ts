@@ -1,3 +1,4 @@
+import type {AdKind, VideoPlayerProps} from '@sotto/lib/services/ads';
 import type {SharedFile} from '@sotto/lib/services/sharing';
 
 export type PushCall =
@@ -15,6 +16,7 @@ export interface RecordEntries {
   savedImageUris: string;
   temporaryFileUris: string;
   reportedErrors: unknown;
+  adRequests: AdKind;
 }
 
 type RecordLists = {[Name in keyof RecordEntries]: RecordEntries[Name][]};
@@ -25,6 +27,8 @@ export interface Records extends RecordLists {
   isForegroundServiceRunning: boolean;
   isSplashScreenVisible: boolean;
   hasOpenedSystemSettings: boolean;
+  /** The props of the mounted video player. */
+  videoPlayer: VideoPlayerProps | null;
 }
 
 export const INITIAL_RECORDS: Records = {
@@ -36,8 +40,10 @@ export const INITIAL_RECORDS: Records = {
   savedImageUris: [],
   temporaryFileUris: [],
   reportedErrors: [],
+  adRequests: [],
   isBackgroundFetchRunning: false,
   isForegroundServiceRunning: false,
   isSplashScreenVisible: true,
   hasOpenedSystemSettings: false,
+  videoPlayer: null,
 };

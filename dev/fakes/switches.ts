@@ -6,6 +6,12 @@ export const SWITCH_OPTIONS = {
   permissionPrompt: ['allow', 'deny'],
   push: ['succeed', 'fail', 'hang'],
   galleryPermission: ['granted', 'denied'],
+  ad: ['load', 'none', 'fail'],
+  playStore: ['available', 'unavailable'],
+  /** The result of Google Play's payment sheet. */
+  payment: ['paid', 'pending', 'canceled', 'refused'],
+  /** The purchase that the Google account holds. */
+  ownedPurchase: ['none', 'pending', 'paid', 'acknowledged'],
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_OPTIONS;
@@ -22,4 +28,8 @@ export const DEFAULT_SWITCHES: Switches = {
   permissionPrompt: 'allow',
   push: 'succeed',
   galleryPermission: 'granted',
+  ad: 'load',
+  playStore: 'available',
+  payment: 'paid',
+  ownedPurchase: 'none',
 };

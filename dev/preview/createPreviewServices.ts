@@ -7,7 +7,9 @@ import {browserClipboard} from '../../web/services/clipboard';
 import {createBrowserFileStore} from '../../web/services/fileStore';
 import {browserFontLoader} from '../../web/services/fontLoader';
 import {browserGallery} from '../../web/services/gallery';
+import {createFakeAdServices} from '../fakes/ads';
 import {createFakeServices} from '../fakes/createFakeServices';
+import {BrowserVideoPlayer} from './BrowserVideoPlayer';
 import {accountStore, device, deviceStore, tokenStore} from './device';
 import {showShareDialog} from './system/showShareDialog';
 
@@ -23,6 +25,8 @@ export function createPreviewServices(): PhoneServices {
 
   return {
     ...fakes,
+    ...createFakeAdServices(device, {api: fakes.api, deviceStore}),
+    VideoPlayer: BrowserVideoPlayer,
     deviceStore,
     accountStore,
     fileStore: createBrowserFileStore(),

@@ -9,26 +9,31 @@ export function getFileName(uri: string): string {
 export function createBrowserFileStore(): FileStore {
   const blobUrls = new Set<string>();
 
-  async function storeResponse(
-    response: Response,
-    fileName: string,
-  ): Promise<string> {
-    if (response.status !== 200) {
-      throw new Error(
-        `Expected status 200 for fileName "${fileName}", got ${response.status}`,
-      );
-    }
-    const blobUrl = URL.createObjectURL(await response.blob());
+  function storeBlob(blob: Blob, fileName: string): string {
+    const blobUrl = URL.createObjectURL(blob);
     blobUrls.add(blobUrl);
     return `${blobUrl}#${encodeURIComponent(fileName)}`;
   }
 
   return {
-    async moveFile(uri, fileName) {
-      return storeResponse(await fetch(uri), fileName);
+    async writeFile(base64Data, fileName) {
+      const bytes = Uint8Array.from(atob(base64Data), character =>
+        character.charCodeAt(0),
+      );
+      // A browser may append ".txt" to the name of a download that has no type.
+      return storeBlob(
+        new Blob([bytes], {type: 'application/octet-stream'}),
+        fileName,
+      );
     },
     async downloadFile({url, headers, fileName}) {
-      return storeResponse(await fetch(url, {headers}), fileName);
+      const response = await fetch(url, {headers});
+      if (response.status !== 200) {
+        throw new Error(
+          `Expected status 200 for fileName "${fileName}", got ${response.status}`,
+        );
+      }
+      return storeBlob(await response.blob(), fileName);
     },
     async deleteFiles() {
       blobUrls.forEach(blobUrl => URL.revokeObjectURL(blobUrl));

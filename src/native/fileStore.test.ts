@@ -1,8 +1,8 @@
 import {
   downloadFile,
   exists,
-  moveFile,
   unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
 
 import {fileStore} from './fileStore';
@@ -12,10 +12,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
-  moveFile: jest.fn(),
+  writeFile: jest.fn(),
   unlink: jest.fn(),
 }));
 
+const BASE64_DATA = 'iVBORw0KGgo=';
 const REQUEST = {
   url: 'https://sotto.example/account/export',
   headers: {Authorization: 'Bearer token'},
@@ -23,29 +24,28 @@ const REQUEST = {
 };
 
 function mockDownloadStatus(statusCode: number) {
-  jest
-    .mocked(downloadFile)
-    .mockReturnValue({
-      jobId: 1,
-      promise: Promise.resolve({jobId: 1, statusCode, bytesWritten: 0}),
-    });
+  jest.mocked(downloadFile).mockReturnValue({
+    jobId: 1,
+    promise: Promise.resolve({jobId: 1, statusCode, bytesWritten: 0}),
+  });
 }
 
 beforeEach(() => jest.clearAllMocks());
 
-it('resolves to the URI of the moved file', async () => {
-  const uri = await fileStore.moveFile('file:///tmp/capture', 'sticker.png');
+it('resolves to the URI of the written file', async () => {
+  const uri = await fileStore.writeFile(BASE64_DATA, 'sticker.png');
 
   expect(uri).toMatch(/^file:\/\/\/cache\/exports\/.+\/sticker\.png$/);
-  expect(moveFile).toHaveBeenCalledWith(
-    'file:///tmp/capture',
+  expect(writeFile).toHaveBeenCalledWith(
+    BASE64_DATA,
     uri.replace('file://', ''),
+    'base64',
   );
 });
 
 it('gives two files with one name different paths', async () => {
-  const firstUri = await fileStore.moveFile('file:///tmp/a', 'sticker.png');
-  const secondUri = await fileStore.moveFile('file:///tmp/b', 'sticker.png');
+  const firstUri = await fileStore.writeFile(BASE64_DATA, 'sticker.png');
+  const secondUri = await fileStore.writeFile(BASE64_DATA, 'sticker.png');
 
   expect(secondUri).not.toBe(firstUri);
 });

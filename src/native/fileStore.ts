@@ -6,7 +6,7 @@ import type {FileStore} from '@sotto/lib/services/files';
 // On Android, react-native-share can share private files only from the cache directory.
 const ROOT_DIRECTORY = `${FileSystem.CachesDirectoryPath}/exports`;
 
-/** Each file gets its own directory, since iOS refuses to move a file onto an existing path. */
+/** Each file gets its own directory, so that it never overwrites one that another app is reading. */
 async function createFilePath(fileName: string): Promise<string> {
   const directory = `${ROOT_DIRECTORY}/${nanoid()}`;
   await FileSystem.mkdir(directory);
@@ -14,9 +14,9 @@ async function createFilePath(fileName: string): Promise<string> {
 }
 
 export const fileStore: FileStore = {
-  async moveFile(uri, fileName) {
+  async writeFile(base64Data, fileName) {
     const path = await createFilePath(fileName);
-    await FileSystem.moveFile(uri, path);
+    await FileSystem.writeFile(path, base64Data, 'base64');
     return `file://${path}`;
   },
 

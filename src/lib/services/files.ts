@@ -11,8 +11,7 @@ export interface DownloadRequest {
 
 /** Temporary files. Each method that creates a file resolves to its URI. */
 export interface FileStore {
-  /** Moves the file at `uri` to a temporary file that is named `fileName`. */
-  moveFile(uri: string, fileName: string): Promise<string>;
+  writeFile(base64Data: string, fileName: string): Promise<string>;
   /** Streams a response to disk. Rejects unless the status is 200. */
   downloadFile(request: DownloadRequest): Promise<string>;
   /** Deletes every file that this store has created. */

@@ -2,20 +2,22 @@ import type {ViewInstance} from 'react-native';
 
 import {captureRef} from 'react-native-view-shot';
 
-import {EXPORT_SIZE_PX} from './canvas';
 import type {FileStore, Gallery} from '@sotto/lib/services/files';
 import type {ShareSheet} from '@sotto/lib/services/sharing';
+
+import {EXPORT_SIZE_PX} from './canvas';
 
 async function createPngFile(
   view: ViewInstance,
   fileStore: FileStore,
 ): Promise<string> {
-  const capturedUri = await captureRef(view, {
+  const base64Data = await captureRef(view, {
     format: 'png',
+    result: 'base64',
     sizeUnit: 'px',
     ...EXPORT_SIZE_PX,
   });
-  return fileStore.moveFile(capturedUri, `sotto-sticker-${Date.now()}.png`);
+  return fileStore.writeFile(base64Data, `sotto-sticker-${Date.now()}.png`);
 }
 
 export async function saveSticker(

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {type CardDepth, DeckCard} from './DeckCard';
-import {PromptCardContent} from './PromptCardContent';
 import type {RouletteState} from '@sotto/lib/prompts/useRoulette';
 import {brandColors, spacing} from '@sotto/lib/themes';
 import {useLayoutSize} from '@sotto/lib/useLayoutSize';
+
+import {type CardDepth, DeckCard} from './DeckCard';
+import {PromptCardContent} from './PromptCardContent';
 
 const CARD_COLORS = [brandColors.yellow, brandColors.blue, brandColors.violet];
 const DEPTHS_BACK_TO_FRONT: CardDepth[] = [2, 1, 0, -1];

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 
-import {type RouletteCallbacks, RouletteContent} from './RouletteContent';
-import {RouletteSkeleton} from './RouletteSkeleton';
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import {usePromptsQuery} from '@sotto/lib/prompts/prompts';
+
+import {type RouletteCallbacks, RouletteContent} from './RouletteContent';
+import {RouletteSkeleton} from './RouletteSkeleton';
 
 /** Fills its parent, below the screen's header. */
 export function Roulette(props: RouletteCallbacks): ReactNode {

@@ -3,14 +3,15 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {CategoryChips} from './CategoryChips';
-import {PromptDeck} from './PromptDeck';
 import {Button} from '@sotto/components/common/Button';
 import type {Prompt} from '@sotto/lib/prompts/prompts';
 import {useRoulette} from '@sotto/lib/prompts/useRoulette';
 import {useCopyText} from '@sotto/lib/sharing/useCopyText';
 import {spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
+
+import {CategoryChips} from './CategoryChips';
+import {PromptDeck} from './PromptDeck';
 
 export interface RouletteCallbacks {
   onMakeSticker: (text: string) => void;

@@ -3,13 +3,14 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {DesignThumbnail} from './DesignThumbnail';
 import {Text} from '@sotto/components/common/Text';
 import {
   type DesignSelection,
   stickerDesigns,
 } from '@sotto/lib/stickers/designs';
 import {spacing} from '@sotto/lib/themes';
+
+import {DesignThumbnail} from './DesignThumbnail';
 
 interface DesignGridProps extends DesignSelection {
   columnCount: number;

@@ -3,8 +3,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {DesignGrid} from './DesignGrid';
-import {DesignStrip} from './DesignStrip';
 import {Text} from '@sotto/components/common/Text';
 import {TextButton} from '@sotto/components/common/TextButton';
 import {Sheet} from '@sotto/components/sheets/Sheet';
@@ -14,6 +12,9 @@ import {
   stickerDesigns,
 } from '@sotto/lib/stickers/designs';
 import {sizes, spacing} from '@sotto/lib/themes';
+
+import {DesignGrid} from './DesignGrid';
+import {DesignStrip} from './DesignStrip';
 
 interface DesignPickerProps extends DesignSelection {
   /** Shows the grid in place of the strip and its sheet. */

@@ -4,7 +4,6 @@ import {FlatList, type FlatListInstance, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {DesignThumbnail} from './DesignThumbnail';
 import {
   type DesignSelection,
   stickerDesigns,
@@ -12,6 +11,8 @@ import {
 import {sizes, spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 import {useLayoutSize} from '@sotto/lib/useLayoutSize';
+
+import {DesignThumbnail} from './DesignThumbnail';
 
 const THUMBNAIL_WIDTH = 60;
 const STRIP_PADDING = spacing.md;

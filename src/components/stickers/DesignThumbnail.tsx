@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import {type DimensionValue, View} from 'react-native';
 
-import {DesignText} from './DesignText';
-import {StickerArtwork} from './StickerArtwork';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {CANVAS_ASPECT_RATIO} from '@sotto/lib/stickers/canvas';
 import type {StickerDesign} from '@sotto/lib/stickers/designs';
 import {useFontStatus} from '@sotto/lib/stickers/useFontStatus';
 import {createThemedStyles} from '@sotto/lib/themes';
+
+import {DesignText} from './DesignText';
+import {StickerArtwork} from './StickerArtwork';
 
 const SAMPLE_TEXT = 'Aa';
 const SAMPLE_FONT_SCALE = 0.6;

@@ -4,14 +4,15 @@ import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {GalleryDeniedSheet} from './GalleryDeniedSheet';
-import {OffscreenSticker, type OffscreenStickerProps} from './OffscreenSticker';
-import type {StickerOptions} from './Sticker';
 import {Button} from '@sotto/components/common/Button';
 import {useServices} from '@sotto/lib/services/context';
 import {saveSticker, shareSticker} from '@sotto/lib/stickers/exportSticker';
 import {spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
+
+import {GalleryDeniedSheet} from './GalleryDeniedSheet';
+import {OffscreenSticker, type OffscreenStickerProps} from './OffscreenSticker';
+import type {StickerOptions} from './Sticker';
 
 type Destination = 'gallery' | 'shareSheet';
 

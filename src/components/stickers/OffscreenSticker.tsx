@@ -1,8 +1,9 @@
 import {type ReactNode, useCallback, useRef} from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 
-import {Sticker, type StickerOptions} from './Sticker';
 import {CANVAS_SIZE, useUnitSize} from '@sotto/lib/stickers/canvas';
+
+import {Sticker, type StickerOptions} from './Sticker';
 
 export interface OffscreenStickerProps {
   sticker: StickerOptions;

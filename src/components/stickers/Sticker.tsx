@@ -1,9 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {StickerArtwork} from './StickerArtwork';
-import {StickerLinkLabel} from './StickerLinkLabel';
-import {StickerText} from './StickerText';
 import {
   CANVAS_ASPECT_RATIO,
   CANVAS_SIZE,
@@ -12,6 +9,10 @@ import {
 import type {StickerDesign} from '@sotto/lib/stickers/designs';
 import type {StickerContent} from '@sotto/lib/stickers/stickerContent';
 import {useFontStatus} from '@sotto/lib/stickers/useFontStatus';
+
+import {StickerArtwork} from './StickerArtwork';
+import {StickerLinkLabel} from './StickerLinkLabel';
+import {StickerText} from './StickerText';
 
 export interface StickerOptions {
   design: StickerDesign;
@@ -68,6 +69,6 @@ export function Sticker({
 }
 
 const styles = StyleSheet.create({
-  sticker: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  sticker: {alignItems: 'center', justifyContent: 'center'},
   textLayer: {alignItems: 'center'},
 });

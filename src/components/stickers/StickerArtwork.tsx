@@ -14,9 +14,14 @@ export const StickerArtwork = memo(
     const Artwork = getArtwork(design.background);
 
     return (
-      <View style={StyleSheet.absoluteFill}>
+      <View style={styles.artwork}>
         <Artwork width="100%" height="100%" preserveAspectRatio="none" />
       </View>
     );
   },
 );
+
+const styles = StyleSheet.create({
+  // The bleed covers the row and column that a capture gains when it rounds a fractional size up.
+  artwork: {position: 'absolute', inset: -1},
+});

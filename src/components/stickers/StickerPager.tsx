@@ -9,7 +9,6 @@ import {
 
 import {useTranslation} from 'react-i18next';
 
-import {Sticker, type StickerOptions} from './Sticker';
 import {
   type DesignSelection,
   stickerDesigns,
@@ -17,6 +16,8 @@ import {
 import {joinContent} from '@sotto/lib/stickers/stickerContent';
 import {createThemedStyles, radii} from '@sotto/lib/themes';
 import type {Size} from '@sotto/lib/useLayoutSize';
+
+import {Sticker, type StickerOptions} from './Sticker';
 
 interface StickerPagerProps
   extends DesignSelection, Omit<StickerOptions, 'design'> {

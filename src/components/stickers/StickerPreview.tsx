@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {StickerOptions} from './Sticker';
-import {StickerPager} from './StickerPager';
 import {CANVAS_ASPECT_RATIO} from '@sotto/lib/stickers/canvas';
 import type {DesignSelection} from '@sotto/lib/stickers/designs';
 import {spacing} from '@sotto/lib/themes';
 import {useLayoutSize} from '@sotto/lib/useLayoutSize';
+
+import type {StickerOptions} from './Sticker';
+import {StickerPager} from './StickerPager';
 
 const TOOLBAR_WIDTH = 68;
 

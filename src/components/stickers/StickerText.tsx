@@ -1,7 +1,6 @@
 import {type ReactNode, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {DesignText} from './DesignText';
 import {scaleFrame} from '@sotto/lib/stickers/canvas';
 import type {StickerDesign} from '@sotto/lib/stickers/designs';
 import type {StickerContent} from '@sotto/lib/stickers/stickerContent';
@@ -12,8 +11,11 @@ import {
 } from '@sotto/lib/stickers/textFit';
 import {useTextFit} from '@sotto/lib/stickers/useTextFit';
 
+import {DesignText} from './DesignText';
+
 // In canvas units.
 const CORNER_RADIUS = 18;
+const PANEL_BORDER_WIDTH = 2;
 const REPLY_MARGIN = 12;
 const REPLY_PADDING = {horizontal: 14, vertical: 8};
 
@@ -40,6 +42,12 @@ export function StickerText({
   const borderRadius = CORNER_RADIUS * unitSize;
   const paddingHorizontal =
     content.replyText === null ? 0 : REPLY_PADDING.horizontal * unitSize;
+  const panelStyle = {
+    borderWidth: PANEL_BORDER_WIDTH * unitSize,
+    borderColor: design.textColor,
+    borderRadius,
+    backgroundColor: design.panelColor,
+  };
   const replyStyle = {
     marginTop: REPLY_MARGIN * unitSize,
     paddingHorizontal,
@@ -61,7 +69,7 @@ export function StickerText({
           style={[
             styles.frame,
             scaleFrame(layout.panelFrame, unitSize),
-            {borderRadius, backgroundColor: design.panelColor},
+            panelStyle,
           ]}
         />
       )}

@@ -3,12 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {ContentMenu} from './ContentMenu';
-import {CustomTextEditor} from './CustomTextEditor';
-import {DesignPicker} from './DesignPicker';
-import {ExportActions} from './ExportActions';
-import {StickerPreview} from './StickerPreview';
-import {ToolButton} from './ToolButton';
 import {TabHeader} from '@sotto/components/common/TabHeader';
 import {useServices} from '@sotto/lib/services/context';
 import {getDesign} from '@sotto/lib/stickers/designs';
@@ -17,6 +11,13 @@ import {useContentSelection} from '@sotto/lib/stickers/useContentSelection';
 import {useStoredState} from '@sotto/lib/storage/useStoredState';
 import {spacing} from '@sotto/lib/themes';
 import {useLayoutSize} from '@sotto/lib/useLayoutSize';
+
+import {ContentMenu} from './ContentMenu';
+import {CustomTextEditor} from './CustomTextEditor';
+import {DesignPicker} from './DesignPicker';
+import {ExportActions} from './ExportActions';
+import {StickerPreview} from './StickerPreview';
+import {ToolButton} from './ToolButton';
 
 const DEFAULT_SOURCE: StickerSource = {kind: 'link'};
 const MIN_TWO_COLUMN_WIDTH = 900;

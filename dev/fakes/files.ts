@@ -23,7 +23,7 @@ export function createFakeFileStore(device: FakeDevice): FileStore {
   }
 
   return {
-    moveFile: (_uri, fileName) => createFile(fileName),
+    writeFile: (_base64Data, fileName) => createFile(fileName),
     downloadFile: ({fileName}) => createFile(fileName),
     deleteFiles: async () => device.setRecords({temporaryFileUris: []}),
   };

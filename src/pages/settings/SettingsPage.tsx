@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {RemoveAdsRow} from '@sotto/components/ads/RemoveAdsRow';
 import {ActionRow} from '@sotto/components/common/rows/ActionRow';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {Screen} from '@sotto/components/common/Screen';
@@ -10,6 +11,7 @@ import {TabHeader} from '@sotto/components/common/TabHeader';
 import {NotificationsRow} from '@sotto/components/notifications/NotificationsRow';
 import {useAccount} from '@sotto/lib/queries/account';
 import {useFilterTermsQuery} from '@sotto/lib/queries/filterTerms';
+import {usePhoneServices} from '@sotto/lib/services/context';
 import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
 import {useTheme} from '@sotto/lib/themes';
 
@@ -20,6 +22,7 @@ import {SignOutRow} from './SignOutRow';
 export function SettingsPage(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {billing} = usePhoneServices();
   const {preference} = useTheme();
   const {blockedSenderCount} = useAccount();
   const {handle} = usePersonalLink();
@@ -58,6 +61,7 @@ export function SettingsPage(): ReactNode {
           value={t(`appearance.themes.${preference}`)}
           onPress={() => navigation.navigate('Appearance')}
         />
+        {billing && <RemoveAdsRow />}
         <ActionRow
           icon="information-outline"
           label={t('about.title')}

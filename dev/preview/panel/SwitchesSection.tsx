@@ -10,6 +10,10 @@ const SWITCH_ROWS: {name: SwitchName; label: string}[] = [
   {name: 'permissionPrompt', label: 'Answer to the permission request'},
   {name: 'push', label: 'Push gateway'},
   {name: 'galleryPermission', label: 'Gallery permission'},
+  {name: 'ad', label: 'Ads'},
+  {name: 'playStore', label: 'Google Play'},
+  {name: 'payment', label: 'Next payment'},
+  {name: 'ownedPurchase', label: 'Purchase on the Google account'},
 ];
 
 function selectOption(name: SwitchName, option: string): void {

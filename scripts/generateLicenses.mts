@@ -1,14 +1,12 @@
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {execa} from 'execa';
+import {PLATFORMS, readModulePaths} from './releaseBundles.mts';
 
-const OUTPUT_FILE = 'assets/data/licenses.json';
+const OUTPUT_PATH = 'assets/data/licenses.json';
 const FONT_LICENSE_DIRECTORY = 'assets/fonts/licenses';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
-
-// Optional packages differ between operating systems, and none is bundled.
-const PACKAGE_SELECTOR = '.prod:not(.optional, :root)';
+const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
 
 interface License {
   name: string;
@@ -17,24 +15,38 @@ interface License {
   text: string;
 }
 
-interface InstalledPackage {
+interface PackageManifest {
   name: string;
-  license?: string;
-  path: string;
+  license: string;
+  dependencies: Record<string, string>;
 }
 
-function readText(filePath: string): string {
-  return readFileSync(filePath, 'utf8').replaceAll('\r\n', '\n').trim();
+function readText(directory: string, fileName: string): string {
+  return readFileSync(path.join(directory, fileName), 'utf8')
+    .replaceAll('\r\n', '\n')
+    .trim();
 }
 
-function readPackageLicense({
-  name,
-  license = 'Unspecified',
-  path: directory,
-}: InstalledPackage): License {
+function readManifest(directory: string): PackageManifest {
+  return JSON.parse(readText(directory, 'package.json'));
+}
+
+/** Lists the direct dependencies and the bundled indirect ones, which leaves out build tools. */
+function listPackageDirectories(): string[] {
+  const directDependencies = Object.keys(readManifest('.').dependencies).map(
+    name => path.resolve('node_modules', name),
+  );
+  const bundledPackages = PLATFORMS.flatMap(readModulePaths).flatMap(
+    modulePath => modulePath.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
+  );
+  return [...new Set([...directDependencies, ...bundledPackages])].sort();
+}
+
+function readPackageLicense(directory: string): License {
+  const {name, license} = readManifest(directory);
   const text = readdirSync(directory)
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
-    .map(fileName => readText(path.join(directory, fileName)))
+    .map(fileName => readText(directory, fileName))
     .join('\n\n');
   return {
     name,
@@ -44,25 +56,23 @@ function readPackageLicense({
 }
 
 function readFontLicense(fileName: string): License {
-  const text = readText(path.join(FONT_LICENSE_DIRECTORY, fileName));
+  const text = readText(FONT_LICENSE_DIRECTORY, fileName);
   const license = text.includes('Apache License') ? 'Apache-2.0' : 'OFL-1.1';
   return {name: path.parse(fileName).name, license, text};
 }
 
-const {stdout} = await execa('npm', ['query', PACKAGE_SELECTOR]);
-const installedPackages: InstalledPackage[] = JSON.parse(stdout);
-const packagesByName = new Map(
-  installedPackages.map(installedPackage => [
-    installedPackage.name,
-    installedPackage,
-  ]),
-);
-
 const licenses = [
-  ...Array.from(packagesByName.values(), readPackageLicense),
+  ...listPackageDirectories().map(readPackageLicense),
   ...readdirSync(FONT_LICENSE_DIRECTORY).map(readFontLicense),
-].sort((first, second) => first.name.localeCompare(second.name, 'en'));
+];
 
-const rows = licenses.map(license => `  ${JSON.stringify(license)}`);
-writeFileSync(OUTPUT_FILE, `[\n${rows.join(',\n')}\n]\n`);
-console.log(`Wrote ${licenses.length} licenses to ${OUTPUT_FILE}`);
+// A package that is installed in several versions is listed once.
+const licensesByName = new Map(
+  licenses.map(license => [license.name, license]),
+);
+const rows = [...licensesByName.values()]
+  .sort((first, second) => first.name.localeCompare(second.name, 'en'))
+  .map(license => `  ${JSON.stringify(license)}`);
+
+writeFileSync(OUTPUT_PATH, `[\n${rows.join(',\n')}\n]\n`);
+console.log(`Wrote ${rows.length} licenses to ${OUTPUT_PATH}.`);

@@ -1,0 +1,14 @@
+import click
+
+from dev.databases import create_temporary_database
+from dev.settings import DevelopmentSettings
+
+
+@click.command()
+def check_database() -> None:
+    """Fail with one line unless PostgreSQL is reachable and the role can create databases."""
+    with create_temporary_database(DevelopmentSettings().sqlalchemy_url):
+        click.echo("PostgreSQL is ready.")
+
+
+check_database()

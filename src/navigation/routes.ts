@@ -3,6 +3,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Credentials, EmailCodePurpose} from '@sotto/lib/auth/credentials';
+import type {Ad} from '@sotto/lib/services/ads';
 import type {StickerSource} from '@sotto/lib/stickers/stickerSource';
 
 export type TabRoutes = {
@@ -23,6 +24,7 @@ export type StackRoutes = {
   Message: {messageId: string};
   Search: undefined;
   Headline: undefined;
+  RewardVideo: {ad: Ad; rewardToken: string};
   ChangeHandle: undefined;
   FilteredWords: undefined;
   Pause: undefined;

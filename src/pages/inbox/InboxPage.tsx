@@ -4,20 +4,23 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {AdBanner} from '@sotto/components/ads/AdBanner';
+import {IconButton} from '@sotto/components/common/IconButton';
+import {Screen} from '@sotto/components/common/Screen';
+import {TabHeader} from '@sotto/components/common/TabHeader';
+import {MessageFilterTabs} from '@sotto/components/messages/MessageFilterTabs';
+import {NotificationPrompt} from '@sotto/components/notifications/NotificationPrompt';
+import {StreakCounter} from '@sotto/components/streak/StreakCounter';
+import type {MessageFilter} from '@sotto/lib/queries/messageCache';
+import {useMessageListQuery} from '@sotto/lib/queries/messages';
+import {spacing} from '@sotto/lib/themes';
+
 import {EmptyInbox} from './EmptyInbox';
 import {MarkAllReadButton} from './MarkAllReadButton';
 import {PausedBanner} from './PausedBanner';
 import {SelectableMessageList} from './SelectableMessageList';
 import {SelectionHeader} from './SelectionHeader';
 import {useMessageSelection} from './useMessageSelection';
-import {IconButton} from '@sotto/components/common/IconButton';
-import {Screen} from '@sotto/components/common/Screen';
-import {TabHeader} from '@sotto/components/common/TabHeader';
-import {MessageFilterTabs} from '@sotto/components/messages/MessageFilterTabs';
-import {NotificationPrompt} from '@sotto/components/notifications/NotificationPrompt';
-import type {MessageFilter} from '@sotto/lib/queries/messageCache';
-import {useMessageListQuery} from '@sotto/lib/queries/messages';
-import {spacing} from '@sotto/lib/themes';
 
 export function InboxPage(): ReactNode {
   const {t} = useTranslation();
@@ -34,6 +37,7 @@ export function InboxPage(): ReactNode {
     <SelectionHeader selection={selection} />
   ) : (
     <TabHeader title={t('inbox.title')}>
+      <StreakCounter />
       <IconButton
         label={t('search.open')}
         icon="magnify"
@@ -60,6 +64,7 @@ export function InboxPage(): ReactNode {
         header={<NotificationPrompt style={styles.notice} />}
         emptyState={<EmptyInbox filter={filter} />}
       />
+      <AdBanner />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {getCrashlytics, recordError} from '@react-native-firebase/crashlytics';
 import {AxiosError, AxiosHeaders} from 'axios';
 
 import {ApiError} from '@sotto/lib/api/ApiError';
+
 import {createCrashReporter} from './crashReporter';
 
 jest.mock('@react-native-firebase/app', () => ({

@@ -1,5 +1,16 @@
 import {Platform} from 'react-native';
 
+import {createBackendAdSlot} from '@sotto/lib/api/adSlot';
+import {createApiClient} from '@sotto/lib/api/client';
+import {createSocketLiveUpdates} from '@sotto/lib/api/liveUpdates';
+import {
+  handleBackgroundFetch,
+  subscribeInBackground,
+} from '@sotto/lib/notifications/background';
+import {createBackendPushGateway} from '@sotto/lib/notifications/pushGateway';
+import type {PhoneServices} from '@sotto/lib/services/services';
+
+import {createPlayBilling} from './billing';
 import {clipboard} from './clipboard';
 import {createCrashReporter} from './crashReporter';
 import {fileStore} from './fileStore';
@@ -12,14 +23,7 @@ import {trackPresses} from './notifications/presses';
 import {shareSheet} from './shareSheet';
 import {splashScreen} from './splashScreen';
 import {openStores} from './storage/openStores';
-import {createApiClient} from '@sotto/lib/api/client';
-import {createSocketLiveUpdates} from '@sotto/lib/api/liveUpdates';
-import {
-  handleBackgroundFetch,
-  subscribeInBackground,
-} from '@sotto/lib/notifications/background';
-import {createBackendPushGateway} from '@sotto/lib/notifications/pushGateway';
-import type {PhoneServices} from '@sotto/lib/services/services';
+import {VideoPlayer} from './VideoPlayer';
 
 export async function createNativeServices(
   baseUrl: string,
@@ -54,6 +58,9 @@ export async function createNativeServices(
     foregroundService: isAndroid
       ? createForegroundService(() => subscribeInBackground(services))
       : null,
+    adSlot: isAndroid ? createBackendAdSlot(api) : null,
+    billing: isAndroid ? createPlayBilling() : null,
+    VideoPlayer,
   };
   return services;
 }

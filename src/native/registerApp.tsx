@@ -1,11 +1,12 @@
 import {type ComponentType, type ReactNode, useEffect, useState} from 'react';
 import {AppRegistry, Platform} from 'react-native';
 
-import {name as appName} from '../../app.json';
-import {registerHeadlessFetch} from './notifications/backgroundFetch';
 import {handleBackgroundFetch} from '@sotto/lib/notifications/background';
 import {hasPushToken} from '@sotto/lib/notifications/registration';
 import type {PhoneServices} from '@sotto/lib/services/services';
+
+import {name as appName} from '../../app.json';
+import {registerHeadlessFetch} from './notifications/backgroundFetch';
 
 type ServicesFactory = () => Promise<PhoneServices>;
 
@@ -47,6 +48,12 @@ export function registerApp(
     useEffect(() => {
       loadServices().then(setServices, reportFatalError);
     }, []);
+    useEffect(() => {
+      // A shared file must outlive the share sheet, so it is deleted at the next launch.
+      services?.fileStore
+        .deleteFiles()
+        .catch(services.crashReporter.recordError);
+    }, [services]);
     // The splash screen stays up until App hides it.
     return services && <App services={services} />;
   }

@@ -3,7 +3,6 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {InstantNotificationsSwitch} from './InstantNotificationsSwitch';
 import {Card} from '@sotto/components/common/Card';
 import {CompactButton} from '@sotto/components/common/CompactButton';
 import {Text} from '@sotto/components/common/Text';
@@ -14,6 +13,8 @@ import {
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useStoredState} from '@sotto/lib/storage/useStoredState';
 import {spacing, useTheme} from '@sotto/lib/themes';
+
+import {InstantNotificationsSwitch} from './InstantNotificationsSwitch';
 
 interface NotificationPromptProps {
   style?: StyleProp<ViewStyle>;

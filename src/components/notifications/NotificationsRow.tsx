@@ -4,10 +4,11 @@ import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {NotificationsSwitch} from './NotificationsSwitch';
 import {ActionRow} from '@sotto/components/common/rows/ActionRow';
 import {useNotificationStatus} from '@sotto/lib/queries/notifications';
 import {createThemedStyles} from '@sotto/lib/themes';
+
+import {NotificationsSwitch} from './NotificationsSwitch';
 
 export function NotificationsRow(): ReactNode {
   const {t} = useTranslation();

@@ -1,8 +1,9 @@
-import {showMissedNotifications, subscribeToNotifications} from './delivery';
-import {catchErrors} from './errors';
 import {hasStatus} from '@sotto/lib/api/ApiError';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
+
+import {showMissedNotifications, subscribeToNotifications} from './delivery';
+import {catchErrors} from './errors';
 
 export async function stopNotifications({
   backgroundFetch,

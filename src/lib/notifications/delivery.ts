@@ -1,7 +1,8 @@
-import {catchErrors} from './errors';
-import {addToHistory, isOlderThanHistory} from './history';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
+
+import {catchErrors} from './errors';
+import {addToHistory, isOlderThanHistory} from './history';
 
 async function notifyOnce(
   {accountStore, notifier}: PhoneServices,

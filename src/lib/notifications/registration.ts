@@ -1,11 +1,12 @@
 import {focusManager} from '@tanstack/react-query';
 import {nanoid} from 'nanoid';
 
-import {showMissedNotifications} from './delivery';
-import {catchErrors} from './errors';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+
+import {showMissedNotifications} from './delivery';
+import {catchErrors} from './errors';
 
 const PUSH_TOKEN_KEY = 'pushToken';
 

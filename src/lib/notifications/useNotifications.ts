@@ -1,15 +1,17 @@
 import {useEffect, useEffectEvent} from 'react';
 
-import {stopNotifications} from './background';
-import {subscribeToNotifications} from './delivery';
-import {catchErrors} from './errors';
-import {deletePushToken, keepDeviceRegistered} from './registration';
+import {useMessageCountsQuery} from '@sotto/lib/queries/messages';
 import {
   useInstantNotifications,
   useNotificationStatus,
 } from '@sotto/lib/queries/notifications';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import type {BackgroundTask} from '@sotto/lib/services/notifications';
+
+import {stopNotifications} from './background';
+import {subscribeToNotifications} from './delivery';
+import {catchErrors} from './errors';
+import {deletePushToken, keepDeviceRegistered} from './registration';
 
 interface NotificationOptions {
   onOpenMessage: (messageId: string) => void;
@@ -35,6 +37,7 @@ export function useNotifications({onOpenMessage}: NotificationOptions): void {
   const status = useNotificationStatus();
   const [isInstantOn] = useInstantNotifications();
   const isOn = status === undefined ? undefined : status === 'on';
+  const isInboxRead = useMessageCountsQuery().data?.unread === 0;
   const handlePress = useEffectEvent(onOpenMessage);
 
   useBackgroundTask(services.backgroundFetch, isOn);
@@ -59,6 +62,15 @@ export function useNotifications({onOpenMessage}: NotificationOptions): void {
       deletePushToken(services.accountStore);
     }
   }, [services, isOn]);
+
+  useEffect(() => {
+    if (isInboxRead) {
+      catchErrors(
+        services.notifier.cancelNotifications(),
+        services.crashReporter,
+      );
+    }
+  }, [services, isInboxRead]);
 
   useEffect(
     () => () => {

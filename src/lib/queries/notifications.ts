@@ -5,8 +5,9 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import {useAccount, useCacheAccount} from './account';
 import {usePhoneServices} from '@sotto/lib/services/context';
+
+import {useAccount, useCacheAccount} from './account';
 
 type NotificationStatus = 'on' | 'off' | 'denied' | 'undetermined';
 

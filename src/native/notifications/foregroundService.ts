@@ -1,9 +1,10 @@
 import notifee, {AndroidImportance} from '@notifee/react-native';
 import {t} from 'i18next';
 
-import {commonAndroidOptions} from './androidOptions';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {BackgroundTask} from '@sotto/lib/services/notifications';
+
+import {commonAndroidOptions} from './androidOptions';
 
 const CHANNEL_ID = 'connection';
 const NOTIFICATION_ID = 'connection';

@@ -6,12 +6,13 @@ import notifee, {
 } from '@notifee/react-native';
 import {t} from 'i18next';
 
-import {commonAndroidOptions} from './androidOptions';
 import type {
   NotificationPermission,
   Notifier,
 } from '@sotto/lib/services/notifications';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+
+import {commonAndroidOptions} from './androidOptions';
 
 const CHANNEL_ID = 'messages';
 const TEST_NOTIFICATION_ID = 'test';

@@ -2,9 +2,10 @@ import {DocumentDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
 import {nanoid} from 'nanoid';
 import {createMMKV, deleteMMKV, existsMMKV} from 'react-native-mmkv';
 
+import type {KeyValueStore, TokenStore} from '@sotto/lib/services/storage';
+
 import {deleteSecret, readSecret, writeSecret} from './keychain';
 import {loadTokenStore} from './tokenStore';
-import type {KeyValueStore, TokenStore} from '@sotto/lib/services/storage';
 
 interface Stores {
   tokenStore: TokenStore;

@@ -1,5 +1,6 @@
-import {deleteSecret, readSecret, writeSecret} from './keychain';
 import type {TokenStore} from '@sotto/lib/services/storage';
+
+import {deleteSecret, readSecret, writeSecret} from './keychain';
 
 export async function loadTokenStore(): Promise<TokenStore> {
   let currentToken = await readSecret('sessionToken');

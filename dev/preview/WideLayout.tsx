@@ -23,7 +23,9 @@ const colorVariables = Object.fromEntries(
 export function WideLayout(): ReactNode {
   return (
     <main className="wide-layout" style={colorVariables}>
-      <iframe className="phone" title="Sotto app" src="/" />
+      <div className="phone">
+        <iframe title="Sotto app" src="/" />
+      </div>
       <div className="panel">
         <header>
           <img src={logoUrl} alt="" width={32} height={32} />

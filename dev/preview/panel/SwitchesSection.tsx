@@ -6,14 +6,14 @@ import {device} from '../device';
 const SWITCH_ROWS: {name: SwitchName; label: string}[] = [
   {name: 'platform', label: 'Platform'},
   {name: 'network', label: 'Network'},
-  {name: 'notificationPermission', label: 'Notification permission'},
-  {name: 'permissionPrompt', label: 'Answer to the permission request'},
+  {name: 'notificationPermission', label: 'Notifications'},
+  {name: 'permissionPrompt', label: 'Permission prompt'},
   {name: 'push', label: 'Push gateway'},
   {name: 'galleryPermission', label: 'Gallery permission'},
   {name: 'ad', label: 'Ads'},
   {name: 'playStore', label: 'Google Play'},
   {name: 'payment', label: 'Next payment'},
-  {name: 'ownedPurchase', label: 'Purchase on the Google account'},
+  {name: 'ownedPurchase', label: 'Owned purchase'},
 ];
 
 function selectOption(name: SwitchName, option: string): void {
@@ -34,22 +34,16 @@ export function SwitchesSection(): ReactNode {
     <section>
       <h2>Device switches</h2>
       {SWITCH_ROWS.map(({name, label}) => (
-        <fieldset key={name}>
-          <legend>{label}</legend>
-          <div className="segmented-control">
+        <label key={name} className="panel-row">
+          {label}
+          <select
+            value={switches[name]}
+            onChange={event => selectOption(name, event.target.value)}>
             {SWITCH_OPTIONS[name].map(option => (
-              <label key={option}>
-                <input
-                  type="radio"
-                  name={name}
-                  checked={switches[name] === option}
-                  onChange={() => selectOption(name, option)}
-                />
-                {option}
-              </label>
+              <option key={option}>{option}</option>
             ))}
-          </div>
-        </fieldset>
+          </select>
+        </label>
       ))}
     </section>
   );

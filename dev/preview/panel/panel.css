@@ -16,12 +16,18 @@
   flex: none;
   width: 390px;
   height: min(844px, 100% - 40px);
-  border: 0;
-  border-radius: 28px;
-  box-shadow:
-    0 0 0 7px #000,
-    0 0 0 9px var(--border),
-    0 0 120px var(--accentContainer);
+  padding: 7px;
+  border: 2px solid var(--border);
+  border-radius: 36px;
+  background: #000;
+  box-shadow: 0 0 120px var(--accentContainer);
+
+  iframe {
+    width: 100%;
+    height: 100%;
+    border: 0;
+    clip-path: inset(0 round 28px);
+  }
 }
 
 .panel {
@@ -37,10 +43,9 @@
   overflow-wrap: anywhere;
   color-scheme: dark;
 
-  :is(h1, h2, p, pre, ul, fieldset, legend) {
+  :is(h1, h2, p, pre, ul) {
     margin: 0;
     padding: 0;
-    border: 0;
   }
 
   header {
@@ -74,7 +79,7 @@
     font: 14px/20px Inter-SemiBold;
   }
 
-  :is(p, legend, code, summary span) {
+  :is(p, code, summary span) {
     display: block;
     color: var(--textMuted);
     font-size: 13px;
@@ -83,6 +88,18 @@
   code {
     font-family: JetBrainsMono-Bold;
     user-select: all;
+  }
+
+  select {
+    flex: none;
+    width: 140px;
+    padding: 8px 10px;
+    border: 0;
+    border-radius: 12px;
+    background: var(--surfaceRaised);
+    color: var(--accentText);
+    font: 13px/20px Inter-SemiBold;
+    cursor: pointer;
   }
 
   summary {
@@ -133,40 +150,5 @@
 
   &:disabled {
     opacity: 0.5;
-  }
-}
-
-.segmented-control {
-  display: flex;
-  flex-wrap: wrap;
-  margin-top: 4px;
-  padding: 3px;
-  border-radius: 17px;
-  background: var(--canvas);
-
-  label {
-    position: relative;
-    flex: 1;
-    padding: 4px 8px;
-    border-radius: 14px;
-    color: var(--textMuted);
-    font: 12px/20px Inter-SemiBold;
-    text-align: center;
-    white-space: nowrap;
-
-    &:has(:checked) {
-      background: var(--accentContainer);
-      color: var(--accentText);
-    }
-  }
-
-  input {
-    position: absolute;
-    inset: 0;
-    width: 100%;
-    height: 100%;
-    margin: 0;
-    opacity: 0;
-    cursor: pointer;
   }
 }

@@ -31,7 +31,7 @@ const runCommand = execa({
 async function compileBundle(platform: string): Promise<void> {
   const bundlePath = getBundlePath(platform);
   await runCommand`react-native bundle --platform ${platform} --entry-file index.js
-    --dev false --minify false
+    --dev false --minify false --assets-dest ${OUTPUT_DIRECTORY}/${platform}
     --bundle-output ${bundlePath} --sourcemap-output ${getSourceMapPath(platform)}`;
   await runCommand`${HERMESC_COMMAND} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
 }

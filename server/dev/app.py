@@ -1,4 +1,4 @@
-from apiflask import APIFlask
+from flask import Flask
 
 import sotto.app
 from dev.fakes import FakeMailer, FakePlay, FakeStorage
@@ -10,7 +10,7 @@ from sotto.gateways.events import SocketEventPublisher
 from sotto.logs import configure_logging
 
 
-def create_app(settings: DevelopmentSettings | None = None) -> APIFlask:
+def create_app(settings: DevelopmentSettings | None = None) -> Flask:
     """Builds the app on fake gateways. `flask --app dev.app` finds this factory by its name."""
     configure_logging()
     settings = settings or DevelopmentSettings()

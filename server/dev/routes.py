@@ -3,13 +3,13 @@
 from datetime import timedelta
 from http import HTTPStatus
 
-from apiflask import APIBlueprint, EmptySchema
 from flask import Response, send_from_directory
 from sqlalchemy import select
 
 from dev.clock import MovableClock
 from dev.fakes import FakeMailer, FakeStorage
 from dev.seeding import Login, create_account
+from sotto.api.blueprint import JsonBlueprint
 from sotto.api.schemas.account import Authentication
 from sotto.api.schemas.base import Schema
 from sotto.models import Report, db
@@ -22,8 +22,8 @@ class ClockRequest(Schema):
     advance_seconds: float
 
 
-def create_dev_blueprint(mailer: FakeMailer, storage: FakeStorage) -> APIBlueprint:
-    blueprint = APIBlueprint("dev", __name__, url_prefix="/_dev")
+def create_dev_blueprint(mailer: FakeMailer, storage: FakeStorage) -> JsonBlueprint:
+    blueprint = JsonBlueprint("dev", __name__, url_prefix="/_dev")
     clock = MovableClock()
 
     @blueprint.get("/outbox")
@@ -46,21 +46,21 @@ def create_dev_blueprint(mailer: FakeMailer, storage: FakeStorage) -> APIBluepri
 
     @blueprint.post("/clock")
     @blueprint.input(ClockRequest, arg_name="body")
-    @blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+    @blueprint.respond_empty()
     def advance_clock(body: ClockRequest) -> None:
         clock.shift(timedelta(seconds=body.advance_seconds))
         # In production, Celery beat would have run during the skipped time.
         purge_expired_rows()
 
     @blueprint.post("/reset")
-    @blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+    @blueprint.respond_empty()
     def reset_clock_and_throttles() -> None:
         clock.reset()
         limiter.reset()
 
     @blueprint.post("/accounts")
     @blueprint.input(Login, arg_name="body")
-    @blueprint.output(Authentication, HTTPStatus.CREATED)
+    @blueprint.respond_with(Authentication, HTTPStatus.CREATED)
     def create_signed_in_account(body: Login) -> Authentication:
         return Authentication.from_session(start_phone_session(create_account(body)))
 

@@ -1,7 +1,7 @@
+from collections.abc import Callable, Iterable
 from types import TracebackType
 
-from apiflask import APIFlask
-from flask import request
+from flask import Flask, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sotto.api import register_api
@@ -13,7 +13,9 @@ from sotto.tasks import register_celery
 from sotto.web.throttles import limiter
 
 
-class SottoFlask(APIFlask):
+class SottoFlask(Flask):
+    wsgi_app: Callable[..., Iterable[bytes]]
+
     def log_exception(
         self, exc_info: tuple[type, BaseException, TracebackType] | tuple[None, None, None]
     ) -> None:
@@ -21,8 +23,8 @@ class SottoFlask(APIFlask):
         self.logger.error("%s %s failed", request.method, request.url_rule, exc_info=exc_info)
 
 
-def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
-    app = SottoFlask("sotto", static_folder=None, enable_openapi=False)
+def create_app(settings: Settings, gateways: Gateways) -> Flask:
+    app = SottoFlask("sotto", static_folder=None)
     app.config.update(settings.create_flask_config())
     app.extensions.update(settings=settings, gateways=gateways)
     app.wsgi_app = ProxyFix(

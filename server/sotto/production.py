@@ -1,6 +1,6 @@
 from typing import Literal, Self
 
-from apiflask import APIFlask
+from flask import Flask
 from flask_mail import Mail
 from pydantic import FilePath, RedisDsn, SecretStr, model_validator
 
@@ -65,7 +65,7 @@ class ProductionSettings(Settings):
         }
 
 
-def create_production_app() -> APIFlask:
+def create_production_app() -> Flask:
     configure_logging()
     settings = ProductionSettings()
     mail = Mail()

@@ -39,7 +39,7 @@ def register_celery(app: Flask) -> None:
 def enqueue_mail(recipient: str, subject: str, body: str) -> None:
     celery: Celery = current_app.extensions["celery"]
     # `argsrepr` is what Celery's logs and monitoring events show in place of the arguments.
-    celery.tasks["send_mail"].apply_async((recipient, subject, body), argsrepr="(redacted)")
+    celery.signature("send_mail", (recipient, subject, body), argsrepr="(redacted)").delay()
 
 
 def _send_mail(recipient: str, subject: str, body: str) -> None:

@@ -45,6 +45,15 @@ def send_message(
     )
 
 
+def save_reply(client, message, text="Dune"):
+    return client.post(f"/messages/{message.id}/reply", json={"text": text})
+
+
+def submit_purchase(client, purchase_token):
+    body = {"productId": "remove_ads", "purchaseToken": purchase_token}
+    return client.post("/purchases", json=body)
+
+
 def list_inbox(client, **parameters):
     return client.get("/messages", query_string=parameters).json["items"]
 
@@ -59,6 +68,11 @@ def get_error(response):
 
 def run_task(app, task_name):
     app.extensions["celery"].tasks[task_name].delay()
+
+
+def run_command(app, *arguments):
+    with app.app_context():
+        return app.test_cli_runner().invoke(args=arguments)
 
 
 def repeat_request(request_count, send_request):

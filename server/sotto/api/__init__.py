@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
-from apiflask import APIBlueprint, APIFlask
-from flask import Response, abort, request
+from apiflask import APIBlueprint
+from flask import Flask, Response, abort, request
 
 from sotto.api import (
     account,
@@ -16,10 +16,10 @@ from sotto.api import (
     senders,
     status,
 )
-from sotto.api.access import login_manager
+from sotto.api.access import register_login_manager
 from sotto.api.error_handlers import register_error_handlers
 from sotto.api.json_provider import PydanticJsonProvider
-from sotto.api.sockets import socketio
+from sotto.api.sockets import register_sockets
 
 api_blueprint = APIBlueprint("api", __name__)
 for resource_blueprint in (
@@ -47,13 +47,14 @@ def add_security_headers(response: Response) -> Response:
     return response
 
 
-def register_api(app: APIFlask) -> None:
+def register_api(app: Flask) -> None:
+    app.config.from_object("apiflask.settings")
     app.json = PydanticJsonProvider(app)
     app.before_request(_reject_nul_in_path)
     app.register_blueprint(api_blueprint)
     register_error_handlers(app)
-    login_manager.init_app(app, add_context_processor=False)
-    socketio.init_app(app, **app.config["SOCKETIO"])
+    register_login_manager(app)
+    register_sockets(app)
 
 
 def _reject_nul_in_path() -> None:

@@ -3,10 +3,10 @@
 from collections.abc import Callable
 from typing import TypeVar
 
-from apiflask import APIBlueprint
-from flask import Request, current_app, request
+from flask import Flask, Request, current_app, request
 from flask_login import LoginManager, UserMixin, current_user
 
+from sotto.api.blueprint import JsonBlueprint
 from sotto.errors import ForbiddenError, SessionEndedError
 from sotto.models import AuthSession, SessionKind, User
 from sotto.services.sessions import find_active_session
@@ -16,8 +16,6 @@ PUBLIC_TAG = "Public"
 
 View = TypeVar("View", bound=Callable[..., object])
 
-login_manager = LoginManager()
-login_manager.session_protection = None
 web_session_views: set[Callable[..., object]] = set()
 
 
@@ -27,8 +25,12 @@ class Principal(UserMixin):
         self.session = session
 
 
-@login_manager.request_loader
-def load_principal(incoming_request: Request) -> Principal | None:
+def register_login_manager(app: Flask) -> None:
+    app.config["SESSION_PROTECTION"] = None
+    LoginManager(app, add_context_processor=False).request_loader(_load_principal)
+
+
+def _load_principal(incoming_request: Request) -> Principal | None:
     authorization = incoming_request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
@@ -36,12 +38,12 @@ def load_principal(incoming_request: Request) -> Principal | None:
     return Principal(session) if session else None
 
 
-def create_public_blueprint(name: str) -> APIBlueprint:
-    return APIBlueprint(name, __name__, tag=PUBLIC_TAG)
+def create_public_blueprint(name: str) -> JsonBlueprint:
+    return JsonBlueprint(name, __name__, tag=PUBLIC_TAG)
 
 
-def create_owner_blueprint(name: str) -> APIBlueprint:
-    blueprint = APIBlueprint(name, __name__, tag=OWNER_TAG)
+def create_owner_blueprint(name: str) -> JsonBlueprint:
+    blueprint = JsonBlueprint(name, __name__, tag=OWNER_TAG)
     blueprint.before_request(_authorize_request)
     return blueprint
 
@@ -53,8 +55,10 @@ def allow_web_session(view: View) -> View:
 
 
 def get_session() -> AuthSession:
-    session: AuthSession = current_user.session
-    return session
+    principal: object = current_user
+    if not isinstance(principal, Principal):
+        raise SessionEndedError
+    return principal.session
 
 
 def get_owner() -> User:
@@ -62,8 +66,6 @@ def get_owner() -> User:
 
 
 def _authorize_request() -> None:
-    if not current_user.is_authenticated:
-        raise SessionEndedError
     view = current_app.view_functions[str(request.endpoint)]
     if get_session().kind is SessionKind.WEB and view not in web_session_views:
         raise ForbiddenError("read_only_session", "This browser can only read. Use the app.")

@@ -1,6 +1,3 @@
-from http import HTTPStatus
-
-from apiflask import EmptySchema
 from flask import Response, stream_with_context
 from pydantic import StrictBool
 
@@ -26,42 +23,42 @@ class PauseRequest(Schema):
 
 
 @blueprint.get("/account")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 def get_account() -> Account:
     return Account.from_owner(get_owner())
 
 
 @blueprint.patch("/account")
 @blueprint.input(AccountUpdate, arg_name="body")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 def update_account(body: AccountUpdate) -> Account:
     accounts.update_account(get_owner(), **body.model_dump(exclude_unset=True))
     return Account.from_owner(get_owner())
 
 
 @blueprint.delete("/account")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def delete_account() -> None:
     accounts.delete_account(get_owner())
 
 
 @blueprint.put("/account/pause")
 @blueprint.input(PauseRequest, arg_name="body")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 def pause_link(body: PauseRequest) -> Account:
     pausing.pause_link(get_owner(), body.duration)
     return Account.from_owner(get_owner())
 
 
 @blueprint.delete("/account/pause")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 def resume_link() -> Account:
     pausing.resume_link(get_owner())
     return Account.from_owner(get_owner())
 
 
 @blueprint.get("/account/export")
-@blueprint.output(AccountExport)
+@blueprint.respond_with(AccountExport)
 def export_account() -> Response:
     return Response(
         stream_with_context(stream_export(get_owner())),
@@ -71,6 +68,6 @@ def export_account() -> Response:
 
 
 @blueprint.delete("/blocks")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def unblock_all_senders() -> None:
     blocks.unblock_all_senders(get_owner())

@@ -31,27 +31,27 @@ class Reward(Schema):
 
 
 @blueprint.get("/ads/banner")
-@blueprint.output(AdResult)
+@blueprint.respond_with(AdResult)
 def get_banner() -> AdResult:
     return _select_ad(AdKind.BANNER)
 
 
 @blueprint.get("/ads/video")
-@blueprint.output(AdResult)
+@blueprint.respond_with(AdResult)
 def get_video() -> AdResult:
     return _select_ad(AdKind.VIDEO)
 
 
 @blueprint.post("/ads/rewards")
 @blueprint.input(RewardRequest, arg_name="body")
-@blueprint.output(Reward, HTTPStatus.CREATED)
+@blueprint.respond_with(Reward, HTTPStatus.CREATED)
 def start_reward(body: RewardRequest) -> Reward:
     return Reward(reward_token=rewards.start_reward(get_owner(), body.ad_id))
 
 
 @blueprint.post("/ads/rewards/redeem")
 @blueprint.input(Reward, arg_name="body")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 def redeem_reward(body: Reward) -> Account:
     rewards.redeem_reward(get_owner(), body.reward_token)
     return Account.from_owner(get_owner())

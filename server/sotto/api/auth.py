@@ -36,15 +36,16 @@ class SignUpRequest(SignInRequest):
 
 @public_blueprint.post("/auth/code")
 @public_blueprint.input(CodeRequest, arg_name="body")
-@public_blueprint.output(EmptySchema, HTTPStatus.ACCEPTED)
+@public_blueprint.respond_with(EmptySchema, HTTPStatus.ACCEPTED)
 @limiter.limit("20 per hour")
-def request_code(body: CodeRequest) -> None:
+def request_code(body: CodeRequest) -> dict[str, object]:
     enqueue_mail(*create_code_mail(body.email))
+    return {}
 
 
 @public_blueprint.post("/auth/signup")
 @public_blueprint.input(SignUpRequest, arg_name="body")
-@public_blueprint.output(Authentication, HTTPStatus.CREATED)
+@public_blueprint.respond_with(Authentication, HTTPStatus.CREATED)
 @throttle_credential_failures
 def sign_up(body: SignUpRequest) -> Authentication:
     session = authentication.sign_up(body.email, body.code, body.password, body.has_accepted_rules)
@@ -53,7 +54,7 @@ def sign_up(body: SignUpRequest) -> Authentication:
 
 @public_blueprint.post("/auth/signin")
 @public_blueprint.input(SignInRequest, arg_name="body")
-@public_blueprint.output(Authentication)
+@public_blueprint.respond_with(Authentication)
 def sign_in(body: SignInRequest) -> Authentication:
     owner = verify_sign_in(body.email, body.password)
     return Authentication.from_session(authentication.start_phone_session(owner))
@@ -61,7 +62,7 @@ def sign_in(body: SignInRequest) -> Authentication:
 
 @public_blueprint.post("/auth/password-reset")
 @public_blueprint.input(PasswordResetRequest, arg_name="body")
-@public_blueprint.output(Authentication)
+@public_blueprint.respond_with(Authentication)
 @throttle_credential_failures
 def reset_password(body: PasswordResetRequest) -> Authentication:
     session = authentication.reset_password(body.email, body.code, body.password)
@@ -69,6 +70,6 @@ def reset_password(body: PasswordResetRequest) -> Authentication:
 
 
 @blueprint.post("/auth/signout")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def sign_out() -> None:
     authentication.sign_out(get_session())

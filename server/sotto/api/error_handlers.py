@@ -1,7 +1,8 @@
 import logging
 from http import HTTPStatus
 
-from apiflask import APIFlask, HTTPError
+from apiflask import HTTPError
+from flask import Flask
 from flask.typing import ResponseReturnValue
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError as DatabaseError
@@ -21,7 +22,7 @@ UNEXPECTED_ERROR = ("unexpected_error", "Something went wrong. Try again.")
 logger = logging.getLogger(__name__)
 
 
-def register_error_handlers(app: APIFlask) -> None:
+def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(AppError, _render_app_error)
     app.register_error_handler(HTTPError, _render_schema_error)
     app.register_error_handler(HTTPException, _render_http_error)

@@ -1,7 +1,5 @@
 from http import HTTPStatus
 
-from apiflask import EmptySchema
-
 from sotto import models
 from sotto.api.access import create_owner_blueprint, get_owner
 from sotto.api.schemas.base import InputText, Schema
@@ -24,19 +22,19 @@ class FilterTermList(Schema):
 
 
 @blueprint.get("/filter-terms")
-@blueprint.output(FilterTermList)
+@blueprint.respond_with(FilterTermList)
 def list_terms() -> FilterTermList:
     return FilterTermList(items=filters.list_terms(get_owner()))
 
 
 @blueprint.post("/filter-terms")
 @blueprint.input(FilterTermRequest, arg_name="body")
-@blueprint.output(FilterTerm, HTTPStatus.CREATED)
+@blueprint.respond_with(FilterTerm, HTTPStatus.CREATED)
 def add_term(body: FilterTermRequest) -> models.FilterTerm:
     return filters.add_term(get_owner(), body.term)
 
 
 @blueprint.delete("/filter-terms/<id>")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def remove_term(id: str) -> None:
     filters.remove_term(get_owner(), id)

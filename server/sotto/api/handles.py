@@ -27,14 +27,14 @@ class HandleAvailability(Schema):
 
 
 @blueprint.get("/handles/<handle>")
-@blueprint.output(HandleAvailability)
+@blueprint.respond_with(HandleAvailability)
 def check_availability(handle: str) -> handles.HandleAvailability:
     return handles.check_availability(get_owner(), handle)
 
 
 @blueprint.post("/handles")
 @blueprint.input(HandleRequest, arg_name="body")
-@blueprint.output(Account)
+@blueprint.respond_with(Account)
 @throttle_handle_changes
 def claim_handle(body: HandleRequest) -> Account:
     handles.claim_handle(get_owner(), body.handle)

@@ -1,7 +1,5 @@
 from datetime import datetime
-from http import HTTPStatus
 
-from apiflask import EmptySchema
 from pydantic import Field, StrictBool
 
 from sotto import models
@@ -62,7 +60,7 @@ class ReportRequest(Schema):
 @allow_web_session
 @blueprint.get("/messages")
 @blueprint.input(MessageQuery, location="query", arg_name="parameters")
-@blueprint.output(MessagePage)
+@blueprint.respond_with(MessagePage)
 def list_messages(parameters: MessageQuery) -> inbox.InboxPage:
     return inbox.list_messages(
         get_owner(),
@@ -75,65 +73,65 @@ def list_messages(parameters: MessageQuery) -> inbox.InboxPage:
 
 @allow_web_session
 @blueprint.get("/messages/counts")
-@blueprint.output(MessageCounts)
+@blueprint.respond_with(MessageCounts)
 def count_messages() -> inbox.InboxCounts:
     return inbox.count_messages(get_owner())
 
 
 @blueprint.post("/messages/bulk-delete")
 @blueprint.input(BulkDeleteRequest, arg_name="body")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def delete_messages(body: BulkDeleteRequest) -> None:
     messages.delete_messages(get_owner(), body.ids)
 
 
 @blueprint.post("/messages/mark-all-read")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def mark_all_read() -> None:
     messages.mark_all_read(get_owner())
 
 
 @allow_web_session
 @blueprint.get("/messages/<id>")
-@blueprint.output(Message)
+@blueprint.respond_with(Message)
 def get_message(id: str) -> models.Message:
     return inbox.get_message(get_owner(), id)
 
 
 @blueprint.patch("/messages/<id>")
 @blueprint.input(MessageUpdate, arg_name="body")
-@blueprint.output(Message)
+@blueprint.respond_with(Message)
 def update_message(id: str, body: MessageUpdate) -> models.Message:
     return messages.set_read_state(get_owner(), id, body.read)
 
 
 @blueprint.delete("/messages/<id>")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def delete_message(id: str) -> None:
     messages.delete_message(get_owner(), id)
 
 
 @blueprint.post("/messages/<id>/reply")
 @blueprint.input(ReplyRequest, arg_name="body")
-@blueprint.output(Message)
+@blueprint.respond_with(Message)
 def save_reply(id: str, body: ReplyRequest) -> models.Message:
     return messages.save_reply(get_owner(), id, body.text)
 
 
 @blueprint.delete("/messages/<id>/reply")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def delete_reply(id: str) -> None:
     messages.delete_reply(get_owner(), id)
 
 
 @blueprint.post("/messages/<id>/report")
 @blueprint.input(ReportRequest, arg_name="body")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def report_message(id: str, body: ReportRequest) -> None:
     reports.report_message(get_owner(), id, body.reason)
 
 
 @blueprint.post("/messages/<id>/block")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def block_sender(id: str) -> None:
     blocks.block_sender(get_owner(), id)

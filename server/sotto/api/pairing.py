@@ -1,7 +1,6 @@
 from datetime import datetime
 from http import HTTPStatus
 
-from apiflask import EmptySchema
 from flask import request
 
 from sotto import models
@@ -58,14 +57,14 @@ class ViewerProfile(Schema):
 
 
 @blueprint.post("/pair/code")
-@blueprint.output(PairingCode, HTTPStatus.CREATED)
+@blueprint.respond_with(PairingCode, HTTPStatus.CREATED)
 def create_pairing_code() -> models.PairingCode:
     return pairing.create_pairing_code(get_owner())
 
 
 @public_blueprint.post("/pair/redeem")
 @public_blueprint.input(PairingRequest, arg_name="body")
-@public_blueprint.output(WebAuthentication)
+@public_blueprint.respond_with(WebAuthentication)
 @limiter.limit("10 per 15 minutes", deduct_when=is_failed_attempt)
 def redeem_pairing_code(body: PairingRequest) -> WebAuthentication:
     session = pairing.redeem_pairing_code(body.code, request.user_agent.string)
@@ -73,20 +72,20 @@ def redeem_pairing_code(body: PairingRequest) -> WebAuthentication:
 
 
 @blueprint.get("/pair/sessions")
-@blueprint.output(WebSessionList)
+@blueprint.respond_with(WebSessionList)
 def list_web_sessions() -> WebSessionList:
     return WebSessionList(items=pairing.list_web_sessions(get_owner()))
 
 
 @blueprint.delete("/pair/sessions/<id>")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def revoke_web_session(id: str) -> None:
     pairing.revoke_web_session(get_owner(), id)
 
 
 @allow_web_session
 @blueprint.get("/pair/profile")
-@blueprint.output(ViewerProfile)
+@blueprint.respond_with(ViewerProfile)
 def get_viewer_profile() -> ViewerProfile:
     owner = get_owner()
     handle = require_handle(owner)

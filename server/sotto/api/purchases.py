@@ -26,7 +26,7 @@ class PurchaseResult(Schema):
 
 @blueprint.post("/purchases")
 @blueprint.input(PurchaseRequest, arg_name="body")
-@blueprint.output(PurchaseResult)
+@blueprint.respond_with(PurchaseResult)
 @throttle_purchases
 def submit_purchase(body: PurchaseRequest) -> PurchaseResult:
     state = purchases.submit_purchase(get_owner(), body.product_id, body.purchase_token)

@@ -1,7 +1,5 @@
 from datetime import datetime
-from http import HTTPStatus
 
-from apiflask import EmptySchema
 from pydantic import Field
 
 from sotto.api.access import create_owner_blueprint, get_owner, get_session
@@ -30,20 +28,20 @@ class PendingNotificationList(Schema):
 
 @blueprint.post("/push/register")
 @blueprint.input(PushRegistration, arg_name="body")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def register_device(body: PushRegistration) -> None:
     push.register_device(get_session(), body.token)
 
 
 @blueprint.post("/push/notify")
 @blueprint.input(NotificationRequest, arg_name="body")
-@blueprint.output(EmptySchema, HTTPStatus.NO_CONTENT)
+@blueprint.respond_empty()
 def send_test_notification(body: NotificationRequest) -> None:
     push.send_test_notification(get_owner(), body.owner_id)
 
 
 @blueprint.get("/push/pending")
-@blueprint.output(PendingNotificationList)
+@blueprint.respond_with(PendingNotificationList)
 def list_pending_notifications() -> PendingNotificationList:
     return PendingNotificationList(
         items=[

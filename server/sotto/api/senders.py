@@ -37,7 +37,7 @@ class Prompt(Schema):
 
 
 @public_blueprint.get("/s/<handle>")
-@public_blueprint.output(LinkStatus)
+@public_blueprint.respond_with(LinkStatus)
 def get_link_status(handle: str) -> LinkStatus:
     link = links.get_link(handle)
     return LinkStatus(handle=link.handle, paused=link.is_paused)
@@ -46,19 +46,19 @@ def get_link_status(handle: str) -> LinkStatus:
 @public_blueprint.post("/s/<handle>/messages")
 @public_blueprint.input(SubmissionHeaders, location="headers", arg_name="headers")
 @public_blueprint.input(Submission, arg_name="body")
-@public_blueprint.output(SubmissionReceipt, HTTPStatus.CREATED)
+@public_blueprint.respond_with(SubmissionReceipt, HTTPStatus.CREATED)
 def submit_message(handle: str, headers: SubmissionHeaders, body: Submission) -> SubmissionReceipt:
     reply_token = submit_from_request(handle, body.text, headers.idempotency_key)
     return SubmissionReceipt(reply_token=reply_token)
 
 
 @public_blueprint.get("/r/<token>")
-@public_blueprint.output(Conversation)
+@public_blueprint.respond_with(Conversation)
 def get_conversation(token: str) -> conversations.Conversation:
     return conversations.get_conversation(token)
 
 
 @public_blueprint.get("/prompts/random")
-@public_blueprint.output(Prompt)
+@public_blueprint.respond_with(Prompt)
 def get_random_prompt() -> Prompt:
     return Prompt(text=prompts.get_random_prompt())

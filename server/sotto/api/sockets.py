@@ -1,17 +1,22 @@
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask import Flask
 from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from sotto.services.sessions import find_active_session
 
-MAX_PACKET_BYTES = 4096
+SERVER_OPTIONS = {
+    "transports": ["websocket"],
+    # Any origin may connect: a socket is authenticated by its token, never by a cookie.
+    "cors_allowed_origins": "*",
+    "manage_session": False,
+    "max_http_buffer_size": 4096,
+}
 
-# Any origin may connect: a socket is authenticated by its token, never by a cookie.
-socketio = SocketIO(
-    transports=["websocket"],
-    cors_allowed_origins="*",
-    manage_session=False,
-    max_http_buffer_size=MAX_PACKET_BYTES,
-)
+socketio = SocketIO()
+
+
+def register_sockets(app: Flask) -> None:
+    socketio.init_app(app, **SERVER_OPTIONS | app.config["SOCKETIO"])
 
 
 @socketio.on("connect")

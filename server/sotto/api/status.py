@@ -23,13 +23,13 @@ class Health(Schema):
 
 
 @public_blueprint.get("/server-info")
-@public_blueprint.output(ServerInfo)
+@public_blueprint.respond_with(ServerInfo)
 def get_server_info() -> ServerInfo:
     return ServerInfo.model_validate(get_settings())
 
 
 @public_blueprint.get("/health")
-@public_blueprint.output(Health)
+@public_blueprint.respond_with(Health)
 def get_health() -> Health:
     """Get Health
 

@@ -1,0 +1,55 @@
+from sotto.models import Base, Message
+from tests.clients import count_statuses, get_error, run_concurrently, send_message
+from tests.factories import count_messages, count_rows, create_message, create_owner, dump_tables
+
+TABLES_WITHOUT_OWNER_DATA = {"ads", "retired_handles", "task_runs"}
+
+
+def list_populated_tables():
+    return {name for name, rows in dump_tables().items() if rows}
+
+
+def test_fixture_populates_every_table_with_owner_data(resource_ids):
+    assert list_populated_tables() >= set(Base.metadata.tables) - TABLES_WITHOUT_OWNER_DATA
+
+
+def test_deletion_empties_every_table_with_owner_data(phone_client, resource_ids):
+    phone_client.delete("/account")
+
+    assert list_populated_tables() <= TABLES_WITHOUT_OWNER_DATA
+
+
+def test_retired_handle_holds_no_readable_value(owner, phone_client):
+    phone_client.delete("/account")
+
+    (row,) = dump_tables()["retired_handles"]
+
+    assert owner.handle not in str(row)
+    assert owner.email not in str(row)
+
+
+def test_deletion_ends_the_link_and_its_conversations(client, message, phone_client):
+    phone_client.delete("/account")
+
+    assert get_error(send_message(client)) == (404, "link_not_found")
+    assert get_error(client.get(f"/r/{message.reply_token}")) == (404, "conversation_not_found")
+
+
+def test_deletion_keeps_other_accounts(phone_client):
+    other_owner = create_owner()
+    create_message(other_owner)
+
+    phone_client.delete("/account")
+
+    assert count_messages(other_owner) == 1
+
+
+def test_deletion_during_sends_leaves_no_message(app, phone_client):
+    requests = [lambda: phone_client.delete("/account")] + 9 * [
+        lambda: send_message(app.test_client())
+    ]
+
+    responses = run_concurrently(10, lambda index: requests[index]())
+
+    assert set(count_statuses(responses)) <= {201, 204, 404}
+    assert count_rows(Message) == 0

@@ -24,7 +24,7 @@ class RequestHandler(WSGIRequestHandler):
 
 
 @click.command()
-@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--host", default="127.0.0.1", envvar="DEV_SERVER_HOST", show_default=True)
 @click.option("--port", default=8000, show_default=True)
 @click.option("--temporary-database", is_flag=True, help="Use a database that is dropped on exit.")
 def run_server(host: str, port: int, temporary_database: bool) -> None:

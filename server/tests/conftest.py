@@ -1,5 +1,9 @@
+from unittest.mock import patch
+
 import click
 import pytest
+from argon2 import PasswordHasher
+from argon2.profiles import CHEAPEST
 from hypothesis import settings as hypothesis_settings
 
 from dev.clock import MovableClock
@@ -10,12 +14,19 @@ from sotto.app import create_app
 from sotto.cli.database import apply_migrations
 from sotto.gateways import Gateways
 from sotto.models import Base, SessionKind, db
+from sotto.services import credentials
 from sotto.web.throttles import limiter
 from tests.clients import SynchronousEventPublisher, create_owner_client
 from tests.factories import Session, create_message, create_owner
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def use_cheap_password_hashing():
+    with patch.object(credentials, "password_hasher", PasswordHasher.from_parameters(CHEAPEST)):
+        yield
 
 
 @pytest.fixture(scope="session")

@@ -69,4 +69,5 @@ def sign_out(session: AuthSession) -> None:
 
 
 def _find_owner_by_email(email: str) -> User | None:
-    return db.session.scalar(select(User).filter_by(email=email))
+    # The lock keeps a sign-in with the old password from outliving a concurrent reset.
+    return db.session.scalar(select(User).filter_by(email=email).with_for_update(key_share=True))

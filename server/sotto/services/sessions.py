@@ -59,5 +59,5 @@ def publish_session_end(session_ids: Sequence[str], reason: SessionEndReason) ->
     publish_event(LiveEvent.SESSION_ENDED, session_ids, {"reason": reason.value})
 
 
-def _get_signing_key() -> bytes:
-    return compute_keyed_hash("session-token")
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(compute_keyed_hash("session-token"), JWT_ALGORITHM)

@@ -73,7 +73,9 @@ def test_malformed_authorization_is_unauthorized(client, header):
     assert client.get("/account", headers={"Authorization": header}).status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_server_signature_is_unauthorized(app, phone_client, key, algorithm):
     token = jwt.encode({"sid": list_values(AuthSession.id)[0]}, key, algorithm)
 

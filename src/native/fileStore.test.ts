@@ -37,8 +37,8 @@ it('resolves to the URI of the written file', async () => {
 
   expect(uri).toMatch(/^file:\/\/\/cache\/exports\/.+\/sticker\.png$/);
   expect(writeFile).toHaveBeenCalledWith(
-    BASE64_DATA,
     uri.replace('file://', ''),
+    BASE64_DATA,
     'base64',
   );
 });

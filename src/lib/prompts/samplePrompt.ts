@@ -1,5 +1,6 @@
-import type {CategoryFilter, Prompt} from './prompts';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+
+import type {CategoryFilter, Prompt} from './prompts';
 
 const USED_IDS_KEY = 'usedPromptIds';
 

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
+import {useServices} from '@sotto/lib/services/context';
+
 import type {CategoryFilter, Prompt} from './prompts';
 import {samplePrompt} from './samplePrompt';
-import {useServices} from '@sotto/lib/services/context';
 
 export interface RouletteState {
   category: CategoryFilter;

@@ -1,7 +1,8 @@
+import {countCharacters} from '@sotto/lib/text';
+
 import type {Frame} from './canvas';
 import type {StickerDesign} from './designs';
 import {joinContent, type StickerContent} from './stickerContent';
-import {countCharacters} from '@sotto/lib/text';
 
 const TYPICAL_TEXT_LENGTH = 43;
 const MAX_SHORT_TEXT_SCALE = 2.5;

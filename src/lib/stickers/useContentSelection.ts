@@ -2,13 +2,14 @@ import {useState} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
+import {MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
+
 import {
   type ContentKind,
   type ContentOption,
   getContentOptions,
 } from './stickerContent';
 import type {StickerSource} from './stickerSource';
-import {MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 
 export interface ContentSelection {
   options: ContentOption[];

@@ -20,7 +20,7 @@ import {createMemoryStore} from './storage';
 import {createFakeVideoPlayer} from './videoPlayer';
 
 /** A connection to Flask or to the in-memory server. */
-interface Backend {
+export interface Backend {
   baseUrl: string;
   adapter: AxiosAdapter;
   liveUpdates: LiveUpdates;

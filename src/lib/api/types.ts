@@ -8,7 +8,7 @@ export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 type JsonContent<Body> = {content: {'application/json': Body}};
 
-type RouteWith<Method extends HttpMethod> = {
+export type RouteWith<Method extends HttpMethod> = {
   [Route in keyof paths]: paths[Route][Method] extends object ? Route : never;
 }[keyof paths];
 
@@ -19,7 +19,7 @@ type RequestOptions<Operation> = Operation extends {
   ? Omit<Parameters, 'header' | 'cookie'> & {body?: Body}
   : never;
 
-type ResponseBody<Operation> = Operation extends {
+export type ResponseBody<Operation> = Operation extends {
   responses: {200: JsonContent<infer Body>} | {201: JsonContent<infer Body>};
 }
   ? Body

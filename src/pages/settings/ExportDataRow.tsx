@@ -17,6 +17,7 @@ export function ExportDataRow(): ReactNode {
     <ActionRow
       icon="tray-arrow-down"
       label={t('settings.export.label')}
+      description={isOnline ? undefined : t('settings.export.offlineHint')}
       onPress={() =>
         exportAccount.mutate(undefined, {
           onError: () => showToast(t('settings.export.failed'), 'error'),

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@sotto/components/common/Card';
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
-import {brandColors, createThemedStyles, radii} from '@sotto/lib/themes';
+import {brandColors, createThemedStyles} from '@sotto/lib/themes';
 
 export const MAX_FREEZE_COUNT = 2;
 
@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.field,
+    borderRadius: '32%',
     backgroundColor: colors.surfaceRaised,
   },
   filledTile: {backgroundColor: brandColors.freeze},

@@ -35,7 +35,7 @@ export function RewardVideoPage({
   if (hasPlaybackFailed) {
     return (
       <RewardFailure
-        icon="movie-open-off-outline"
+        icon="video-off-outline"
         title={t('rewardVideo.playbackFailed.title')}
         description={t('rewardVideo.playbackFailed.description')}
         onRetry={() => setHasPlaybackFailed(false)}

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
@@ -8,11 +8,11 @@ import {Icon} from '@sotto/components/common/Icon';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {Text} from '@sotto/components/common/Text';
-import {radii, spacing} from '@sotto/lib/themes';
+import {brandColors, radii, spacing} from '@sotto/lib/themes';
 
 const TERMS = [
   {name: 'banner', icon: 'inbox'},
-  {name: 'videos', icon: 'movie-open-off-outline'},
+  {name: 'videos', icon: 'video-off-outline'},
   {name: 'permanent', icon: 'infinity'},
 ] as const;
 
@@ -22,7 +22,9 @@ export function RemoveAdsOffer(): ReactNode {
   return (
     <>
       <GradientView style={styles.card}>
-        <Icon name="creation" size={48} color="onAccent" />
+        <View style={styles.badge}>
+          <Icon name="creation" size={34} color="teal" />
+        </View>
         <Text role="heading" variant="display" color="onAccent" align="center">
           {t('removeAds.headline')}
         </Text>
@@ -48,11 +50,17 @@ export function RemoveAdsOffer(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    maxHeight: 320,
+    maxHeight: 260,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.sheet,
+  },
+  badge: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: brandColors.onBrand,
+    transform: [{rotate: '8deg'}],
   },
 });

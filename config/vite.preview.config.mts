@@ -18,6 +18,7 @@ const previewConfig: UserConfig = {
     strictPort: true,
     proxy: {
       '/socket.io': {target: SERVER_URL, ws: true},
+      '/_dev': {target: SERVER_URL},
       [API_PATH_PATTERN]: {target: SERVER_URL},
     },
   },

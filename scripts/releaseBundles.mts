@@ -4,6 +4,10 @@ import path from 'node:path';
 export const PLATFORMS = ['android', 'ios'];
 export const OUTPUT_DIRECTORY = 'build/bundle';
 
+interface IndexSourceMap {
+  sections: {map: {sources: string[]}}[];
+}
+
 export function getBundlePath(platform: string): string {
   return path.join(OUTPUT_DIRECTORY, `index.${platform}.bundle`);
 }
@@ -14,5 +18,8 @@ export function getSourceMapPath(platform: string): string {
 
 /** Returns the absolute path of each module in the release bundle of `platform`. */
 export function readModulePaths(platform: string): string[] {
-  return JSON.parse(readFileSync(getSourceMapPath(platform), 'utf8')).sources;
+  const {sections}: IndexSourceMap = JSON.parse(
+    readFileSync(getSourceMapPath(platform), 'utf8'),
+  );
+  return sections.flatMap(section => section.map.sources);
 }

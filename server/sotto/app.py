@@ -9,6 +9,7 @@ from sotto.cli import register_cli
 from sotto.config import Settings
 from sotto.gateways import Gateways
 from sotto.models import db
+from sotto.site import register_site
 from sotto.tasks import register_celery
 from sotto.web.throttles import limiter
 
@@ -36,4 +37,5 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     register_celery(app)
     register_cli(app)
     register_api(app)
+    register_site(app)
     return app

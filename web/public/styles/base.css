@@ -54,7 +54,6 @@ button {
   cursor: pointer;
 }
 
-b,
 strong,
 h2,
 h3,

@@ -19,6 +19,10 @@
   font-size: 1.125rem;
 }
 
+.hero-text p {
+  max-width: 26em;
+}
+
 .hero-actions {
   display: flex;
   flex-wrap: wrap;

@@ -56,7 +56,10 @@ main {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  column-gap: 16px;
+}
+
+.footer-links a {
+  padding-inline: 8px;
 }
 
 .stack,

@@ -5,6 +5,7 @@
 }
 
 .avatar {
+  border: 1px solid var(--border);
   border-radius: 50%;
   background: var(--canvas);
   color: var(--accent);

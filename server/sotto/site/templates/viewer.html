@@ -1,0 +1,16 @@
+{% extends "document.html" %}
+
+{% block title %}Your inbox{% endblock %}
+
+{% block head %}
+  <meta name="color-scheme" content="light dark">
+  {% for stylesheet_url in viewer_assets.stylesheet_urls %}
+    <link rel="stylesheet" href="{{ stylesheet_url }}">
+  {% endfor %}
+  <script type="module" src="{{ viewer_assets.script_url }}"></script>
+{% endblock %}
+
+{% block body %}
+  <noscript>Turn on JavaScript to read your inbox in this browser.</noscript>
+  <div id="root"></div>
+{% endblock %}

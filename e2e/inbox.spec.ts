@@ -1,0 +1,87 @@
+import {
+  getButton,
+  getMessageRow,
+  longPressMessageRow,
+} from './support/appSteps';
+import {expect, test} from './support/fixtures';
+
+const SENDER_LIMIT_WINDOW_SECONDS = 3600;
+
+async function sendMessages(server, handle: string, texts: string[]) {
+  for (const text of texts) {
+    await server.advanceClock(SENDER_LIMIT_WINDOW_SECONDS / 5);
+    await server.sendMessage(handle, text);
+  }
+}
+
+test('scrolling loads older pages', async ({openApp, owner, server}) => {
+  await sendMessages(
+    server,
+    owner.handle,
+    Array.from({length: 45}, (_, index) => `Question ${index + 1}`),
+  );
+  const app = await openApp(owner);
+  await getMessageRow(app, 'Question 45').hover();
+
+  await expect(async () => {
+    await app.mouse.wheel(0, 2000);
+    expect(await getMessageRow(app, 'Question 1').isVisible()).toBe(true);
+  }).toPass();
+});
+
+test.describe('with three messages', () => {
+  test.beforeEach(({owner, server}) =>
+    sendMessages(server, owner.handle, [
+      'Fav movie?',
+      'Любимый ФИЛЬМ?',
+      '100%_ sure?',
+    ]),
+  );
+
+  for (const [query, expectedText] of [
+    ['MOVIE', 'Fav movie?'],
+    ['фильм', 'Любимый ФИЛЬМ?'],
+    ['%_', '100%_ sure?'],
+  ]) {
+    test(`searching for ${query} finds only its message`, async ({app}) => {
+      await getButton(app, 'Search').click();
+
+      await app.getByRole('searchbox').fill(query);
+
+      await expect(app.getByRole('button', {name: 'Unread, '})).toContainText(
+        expectedText,
+      );
+    });
+  }
+
+  test('a search with no match says so', async ({app}) => {
+    await getButton(app, 'Search').click();
+
+    await app.getByRole('searchbox').fill('pasta');
+
+    await expect(app.getByText('No results')).toBeVisible();
+  });
+
+  test('deletes the selected messages', async ({app, owner}) => {
+    await longPressMessageRow(app, 'Fav movie?');
+    await getButton(app, 'Select').click();
+    await app.getByRole('checkbox', {name: '100%_ sure?'}).click();
+
+    await getButton(app, 'Delete selected').click();
+    await getButton(app, 'Delete 2 messages').click();
+
+    await expect(app.getByRole('heading', {name: 'Inbox'})).toBeVisible();
+    await expect(app.getByRole('dialog')).toBeHidden();
+    expect((await owner.api.get('/messages')).items).toMatchObject([
+      {text: 'Любимый ФИЛЬМ?'},
+    ]);
+  });
+
+  test('marks every message as read', async ({app, owner}) => {
+    await getButton(app, 'Mark all as read').click();
+
+    await expect(getButton(app, 'Mark all as read')).toBeHidden();
+    await expect(app.getByRole('button', {name: 'Unread, '})).toHaveCount(0);
+    expect(await owner.api.get('/messages/counts')).toMatchObject({unread: 0});
+  });
+});

@@ -1,0 +1,73 @@
+import {getButton, getMessageRow} from './support/appSteps';
+import {expect, test} from './support/fixtures';
+
+test.beforeEach(async ({app, owner, server}) => {
+  await server.sendMessage(owner.handle, 'Fav movie?');
+  await expect(getMessageRow(app, 'Fav movie?')).toBeVisible();
+  await app.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('Fav movie?'),
+  );
+});
+
+test('a cold start with no network opens a cached message with Send disabled', async ({
+  app,
+  device,
+}) => {
+  await device.setSwitches({network: 'offline'});
+  await app.reload();
+  await expect(app.getByRole('status')).toContainText(
+    'Showing saved messages.',
+  );
+
+  await getMessageRow(app, 'Fav movie?').click();
+  await app.getByRole('textbox', {name: 'Your reply'}).fill('Dune');
+
+  await expect(getButton(app, 'Send')).toBeDisabled();
+  await expect(
+    app.getByText('You can reply when you’re back online.'),
+  ).toBeVisible();
+});
+
+test('reconnecting clears the offline bar and loads the missed messages', async ({
+  app,
+  device,
+  owner,
+  server,
+}) => {
+  await device.setSwitches({network: 'offline'});
+  await expect(app.getByText('You’re offline.')).toBeVisible();
+  await server.sendMessage(owner.handle, 'Fav book?');
+
+  await device.setSwitches({network: 'online'});
+
+  await expect(getMessageRow(app, 'Fav book?')).toBeVisible();
+  await expect(app.getByText('You’re offline.')).toBeHidden();
+});
+
+test('a reply draft survives a restart', async ({app}) => {
+  await getMessageRow(app, 'Fav movie?').click();
+  await app.getByRole('textbox', {name: 'Your reply'}).fill('Probably Du');
+
+  await app.reload();
+  await getMessageRow(app, 'Fav movie?').click();
+
+  await expect(app.getByRole('textbox', {name: 'Your reply'})).toHaveValue(
+    'Probably Du',
+  );
+});
+
+test.describe('with a failing server', () => {
+  test.use({expectedConsolePattern: /status of 503/});
+
+  test('the offline bar clears by itself when the server recovers', async ({
+    app,
+  }) => {
+    await app.route(/\/messages/, route => route.fulfill({status: 503}));
+    await app.reload();
+    await expect(app.getByText('You’re offline.')).toBeVisible();
+
+    await app.unrouteAll();
+
+    await expect(app.getByText('You’re offline.')).toBeHidden();
+  });
+});

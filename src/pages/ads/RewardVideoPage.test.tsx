@@ -1,0 +1,110 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {renderApp} from '../../../test/renderApp';
+import {advanceTime, flushUpdates} from '../../../test/timers';
+
+async function startVideo() {
+  const app = await renderApp({switches: {platform: 'android'}});
+
+  async function pressButton(name) {
+    await app.user.press(screen.getByRole('button', {name}));
+    await flushUpdates();
+  }
+
+  async function emitPlayerEvent(handlerName, payload) {
+    await act(() => app.device.records.videoPlayer[handlerName](payload));
+    await flushUpdates();
+  }
+
+  await pressButton('No streak yet');
+  await pressButton('Watch a short ad for a freeze');
+  return {...app, pressButton, emitPlayerEvent};
+}
+
+it('shows the time left', async () => {
+  const {emitPlayerEvent} = await startVideo();
+
+  await emitPlayerEvent('onProgress', 2.4);
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/Freeze in 6 s/);
+});
+
+it('mutes the video', async () => {
+  const {device, pressButton} = await startVideo();
+
+  await pressButton('Mute');
+
+  expect(device.records.videoPlayer.isMuted).toBe(true);
+  expect(screen.getByRole('button', {name: 'Unmute'})).toBeOnTheScreen();
+});
+
+it('adds one freeze when the video ends', async () => {
+  const {emitPlayerEvent} = await startVideo();
+
+  await emitPlayerEvent('onEnd');
+
+  expect(screen.getByText('Freeze added')).toBeOnTheScreen();
+  expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
+});
+
+it('pauses and warns before closing early', async () => {
+  const {device, pressButton} = await startVideo();
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/^You only get the freeze if/)).toBeOnTheScreen();
+  expect(device.records.videoPlayer.isPaused).toBe(true);
+});
+
+it('resumes after Keep watching', async () => {
+  const {device, pressButton} = await startVideo();
+  await pressButton('Close');
+
+  await pressButton('Keep watching');
+
+  expect(device.records.videoPlayer.isPaused).toBe(false);
+});
+
+it('adds no freeze when closed early', async () => {
+  const {owner, pressButton} = await startVideo();
+  await pressButton('Close');
+
+  await pressButton('Close without a freeze');
+
+  expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+  expect(owner.account.streakFreezes).toBe(0);
+});
+
+it('restarts the video after a playback error', async () => {
+  const {emitPlayerEvent, pressButton} = await startVideo();
+  await emitPlayerEvent('onProgress', 5);
+  await emitPlayerEvent('onError');
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/Freeze in 8 s/);
+});
+
+it('keeps the reward when the server is unreachable at the end', async () => {
+  const {server, emitPlayerEvent, pressButton} = await startVideo();
+  server.setFaults({'POST /ads/rewards/redeem': 'unreachable'});
+  await emitPlayerEvent('onEnd');
+  server.setFaults({});
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
+});
+
+it('retries when the video ends before the server expects it', async () => {
+  const {server, emitPlayerEvent} = await startVideo();
+  server.setFaults({
+    'POST /ads/rewards/redeem': {status: 422, code: 'video_unfinished'},
+  });
+  await emitPlayerEvent('onEnd');
+  server.setFaults({});
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
+});

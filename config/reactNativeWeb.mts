@@ -31,8 +31,12 @@ const workletsPreset = defineRolldownBabelPreset({
 });
 
 function createWorkletsPlugin(): ReturnType<typeof babel> {
-  // The default `exclude` skips node_modules, whose libraries define worklets too.
-  return babel({presets: [workletsPreset], exclude: /\/\.vite\//});
+  return babel({
+    presets: [workletsPreset],
+    // Other libraries need the plugin. These two do not, because in a browser only
+    // the callbacks that are passed to Reanimated's hooks need worklet metadata.
+    exclude: /node_modules\/(\.vite|react-native-(reanimated|worklets))\//,
+  });
 }
 
 /** The options that run React Native source in a browser, for the preview and the viewer. */

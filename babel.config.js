@@ -5,4 +5,8 @@ module.exports = {
     // The worklets plugin must be listed last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, which has no dynamic import.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

@@ -1,3 +1,4 @@
+require('jest-fail-on-console')();
 require('react-native-reanimated').setUpTests();
 
 jest.mock('react-native-keyboard-controller', () =>

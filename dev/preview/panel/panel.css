@@ -1,3 +1,8 @@
+/* Chromium can paint the root's background outside the frame's rounded corners. */
+:root:has(.phone) {
+  background: #000;
+}
+
 .wide-layout {
   display: flex;
   align-items: center;

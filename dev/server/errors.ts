@@ -1,6 +1,6 @@
 import {HttpError} from './HttpError';
 
-const REFUSALS = {
+export const REFUSALS = {
   session_ended: [401, 'Your session has ended. Sign in again.'],
   forbidden: [403, 'You can only notify your own device.'],
   link_paused: [403, 'This link isn’t taking messages right now.'],

@@ -43,7 +43,7 @@ export interface ServerRequest extends RouteMatch {
 }
 
 export function matchRoute(method: string, url: string): RouteMatch {
-  const requestLine = `${method.toUpperCase()} ${decodeURI(url)}`;
+  const requestLine = `${method.toUpperCase()} ${decodeURIComponent(url)}`;
   for (const route of Object.keys(routes) as RouteName[]) {
     const pattern = route.replace(/{(\w+)}/g, '(?<$1>[^/]+)');
     const match = requestLine.match(`^${pattern}$`);

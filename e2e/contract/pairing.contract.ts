@@ -1,0 +1,48 @@
+import {expectRefusal} from './expectRefusal';
+import {expect, test} from './fixtures';
+
+test('a pairing code works once', async ({publicApi, owner}) => {
+  const {code} = await owner.api.post('/pair/code');
+  await publicApi.post('/pair/redeem', {body: {code}});
+
+  const response = publicApi.post('/pair/redeem', {body: {code}});
+
+  await expect(response).rejects.toMatchObject({
+    code: 'invalid_code',
+    status: 422,
+  });
+});
+
+test('a web session reads the profile', async ({
+  owner: {handle, link},
+  viewer,
+}) => {
+  expect(await viewer.api.get('/pair/profile')).toEqual({
+    handle,
+    link,
+    sendPageHeadline: null,
+    streakDays: 0,
+    expiresAt: expect.any(String),
+  });
+});
+
+test('a web session reads the inbox', async ({viewer, message: {id}}) => {
+  expect(await viewer.api.get('/messages')).toMatchObject({items: [{id}]});
+});
+
+test('a web session cannot reply', async ({viewer, message: {id}}) => {
+  const response = viewer.api.post('/messages/{id}/reply', {
+    path: {id},
+    body: {text: 'Dune'},
+  });
+
+  await expectRefusal(response, 'read_only_session');
+});
+
+test('a revoked web session is refused', async ({owner: {api}, viewer}) => {
+  const {items} = await api.get('/pair/sessions');
+
+  await api.delete('/pair/sessions/{id}', {path: {id: items[0]!.id}});
+
+  await expectRefusal(viewer.api.get('/messages'), 'session_ended');
+});

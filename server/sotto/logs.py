@@ -1,4 +1,4 @@
-"""Logging that holds no IP address, e-mail address, token, message text or SQL parameter."""
+"""Logging that holds no IP address, email address, token, message text or SQL parameter."""
 
 import logging
 import re

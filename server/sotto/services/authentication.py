@@ -34,7 +34,7 @@ def verify_credentials(email: str, password: str) -> User:
     owner = _find_owner_by_email(clean_email(email))
     is_correct = verify_password(owner.password_hash if owner else None, password)
     if owner is None or not is_correct:
-        raise InvalidInputError("invalid_credentials", "Wrong e-mail or password.")
+        raise InvalidInputError("invalid_credentials", "Wrong email or password.")
     return owner
 
 
@@ -49,7 +49,7 @@ def reset_password(email: str, code: str, password: str) -> AuthSession:
     consume_code(email, code)
     owner = _find_owner_by_email(email)
     if owner is None:
-        raise NotFoundError("account_not_found", "No account uses this e-mail. Sign up instead.")
+        raise NotFoundError("account_not_found", "No account uses this email. Sign up instead.")
     owner.password_hash = hash_password(password)
     cancel_pairing_code(owner)
     revoked_ids = revoke_sessions(AuthSession.owner_id == owner.id)

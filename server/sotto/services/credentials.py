@@ -23,7 +23,7 @@ def normalize_email(email: str) -> str:
 def clean_email(email: str) -> str:
     normalized_email = normalize_email(email)
     if len(normalized_email) > MAX_EMAIL_LENGTH or not _is_valid_email(normalized_email):
-        raise InvalidInputError("invalid_email", "Enter a valid e-mail address.")
+        raise InvalidInputError("invalid_email", "Enter a valid email address.")
     return normalized_email
 
 

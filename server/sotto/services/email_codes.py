@@ -21,7 +21,7 @@ Your Sotto code is {code}
 
 Enter it in the app within {minutes} minutes, and don’t share it with anyone.
 
-If you didn’t ask for a code, you can ignore this e-mail.
+If you didn’t ask for a code, you can ignore this email.
 """
 
 

@@ -13,7 +13,7 @@ from sotto.web.throttles import (
 
 
 def verify_sign_in(email: str, password: str) -> User:
-    """Verifies credentials under the limits on failures per network and per e-mail address."""
+    """Verifies credentials under the limits on failures per network and per email address."""
     g.sign_in_throttle_key = compute_keyed_hash("throttle", clean_email(email)).hex()
     with translate_throttle_errors():
         return _verify_with_throttles(email, password)

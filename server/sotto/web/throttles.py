@@ -1,4 +1,4 @@
-"""Limits on attempts. Keys are hashed, so that Redis holds no IP or e-mail address."""
+"""Limits on attempts. Keys are hashed, so that Redis holds no IP or email address."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

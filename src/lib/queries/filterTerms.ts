@@ -48,6 +48,6 @@ export function useDeleteFilterTerm(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
   return useMutation({
     mutationFn: id => api.delete('/filter-terms/{id}', {path: {id}}),
-    onSuccess: useRefetchFilterTerms(),
+    onSettled: useRefetchFilterTerms(),
   });
 }

@@ -4,20 +4,21 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import type {Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
 import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
 
 import {removeListedMessages} from './messageCache';
 
-export const REPORT_REASONS = [
+export type ReportReason = Schemas['ReportReason'];
+
+export const REPORT_REASONS: ReportReason[] = [
   'threat',
   'harassment',
   'targeting',
   'spam',
   'other',
-] as const;
-
-export type ReportReason = (typeof REPORT_REASONS)[number];
+];
 
 export function useReportMessage(
   messageId: string,

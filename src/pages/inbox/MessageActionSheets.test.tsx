@@ -1,0 +1,128 @@
+import {act, screen, type userEvent} from '@testing-library/react-native';
+
+import type {Faults} from '../../../dev/server/FaultInjector';
+import {renderApp} from '../../../test/renderApp';
+import {flushUpdates} from '../../../test/timers';
+
+const OWNER = {messages: [{text: 'Nobody likes you'}]};
+
+async function renderActionSheet(name: 'Report' | 'Block', faults?: Faults) {
+  const app = await renderApp({owner: OWNER, faults});
+  await app.user.press(screen.getByRole('button', {name: /Nobody likes you/}));
+  await app.user.press(screen.getByRole('button', {name}));
+  return app;
+}
+
+describe('Report', () => {
+  async function submitReport(
+    user: ReturnType<typeof userEvent.setup>,
+    reasonLabel: string,
+  ) {
+    await user.press(screen.getByRole('radio', {name: reasonLabel}));
+    await user.press(screen.getByRole('button', {name: 'Report and hide'}));
+    await flushUpdates();
+  }
+
+  it('requires a reason', async () => {
+    await renderActionSheet('Report');
+
+    expect(
+      screen.getByRole('button', {name: 'Report and hide'}),
+    ).toBeDisabled();
+  });
+
+  it.each(['Threat', 'Harassment', 'Targeting', 'Spam', 'Other'])(
+    'files the reason %s',
+    async reasonLabel => {
+      const {owner, user} = await renderActionSheet('Report');
+
+      await submitReport(user, reasonLabel);
+
+      expect(owner.messages).toMatchObject([
+        {reportReason: reasonLabel.toLowerCase(), isSenderBlocked: false},
+      ]);
+    },
+  );
+
+  it('returns to an Inbox without the message', async () => {
+    const {user} = await renderActionSheet('Report');
+
+    await submitReport(user, 'Spam');
+
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  it('hides a message from its long-press menu', async () => {
+    const {user} = await renderApp({owner: OWNER});
+    await user.longPress(
+      screen.getByRole('button', {name: /Nobody likes you/}),
+    );
+    await user.press(screen.getByRole('button', {name: 'Report'}));
+
+    await submitReport(user, 'Spam');
+
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  it('points to emergency services for a threat', async () => {
+    const {user} = await renderActionSheet('Report');
+
+    await user.press(screen.getByRole('radio', {name: 'Threat'}));
+
+    expect(screen.getByText(/call emergency services/)).toBeOnTheScreen();
+  });
+
+  it('also blocks the sender on request', async () => {
+    const {owner, user} = await renderActionSheet('Report');
+    await user.press(
+      screen.getByRole('switch', {name: 'Block this sender too'}),
+    );
+
+    await submitReport(user, 'Spam');
+
+    expect(owner.messages).toMatchObject([
+      {reportReason: 'spam', isSenderBlocked: true},
+    ]);
+  });
+
+  it('keeps the chosen reason after a failed request', async () => {
+    const {user} = await renderActionSheet('Report', {
+      'POST /messages/{id}/report': {status: 429},
+    });
+
+    await submitReport(user, 'Spam');
+
+    expect(screen.getByText('Try again later')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', {name: 'Spam'})).toBeChecked();
+  });
+
+  it('is disabled while offline', async () => {
+    const {device, user} = await renderActionSheet('Report');
+    await user.press(screen.getByRole('radio', {name: 'Spam'}));
+
+    await act(() => device.setSwitches({network: 'offline'}));
+
+    expect(
+      screen.getByRole('button', {name: 'Report and hide'}),
+    ).toBeDisabled();
+  });
+});
+
+describe('Block', () => {
+  it('says that a block covers one browser', async () => {
+    await renderActionSheet('Block');
+
+    expect(screen.getByText('A block covers their browser')).toBeOnTheScreen();
+  });
+
+  it('blocks the sender and keeps the message', async () => {
+    const {owner, user} = await renderActionSheet('Block');
+
+    await user.press(screen.getByRole('button', {name: 'Block sender'}));
+    await screen.findByText('Sender blocked');
+
+    expect(owner.messages).toMatchObject([
+      {reportReason: null, isSenderBlocked: true},
+    ]);
+  });
+});

@@ -1,0 +1,106 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {renderSetting, renderSettingsTab} from '../../../test/renderSettings';
+import {advanceTime} from '../../../test/timers';
+
+it.each([
+  'Handle, sam_q',
+  'Filtered words, 2',
+  'Pause, Off',
+  'Blocked senders, 3',
+  'Appearance, System',
+])('shows the row "%s"', async name => {
+  await renderSettingsTab({
+    owner: {filterTerms: ['idiot', 'loser'], blockedSenderCount: 3},
+  });
+
+  expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0],
+] as const)('on %s has %i Remove ads rows', async (platform, rowCount) => {
+  await renderSettingsTab({switches: {platform}});
+
+  expect(screen.queryAllByRole('button', {name: /^Remove ads/})).toHaveLength(
+    rowCount,
+  );
+});
+
+describe('Export my data', () => {
+  it('passes one JSON file to the share sheet', async () => {
+    const {device} = await renderSetting('Export my data');
+
+    expect(device.records.sharedFiles).toEqual([
+      {
+        uri: expect.stringMatching(/sotto-export-2027-03-10\.json$/),
+        mimeType: 'application/json',
+      },
+    ]);
+  });
+
+  it('is busy during the download', async () => {
+    const {services, user} = await renderSettingsTab();
+    jest
+      .spyOn(services.fileStore, 'downloadFile')
+      .mockReturnValue(new Promise(() => {}));
+
+    await user.press(screen.getByRole('button', {name: 'Export my data'}));
+
+    expect(
+      await screen.findByRole('button', {name: 'Export my data', busy: true}),
+    ).toBeDisabled();
+  });
+
+  it('shows an error when the download fails', async () => {
+    const {services, user} = await renderSettingsTab();
+    jest
+      .spyOn(services.fileStore, 'downloadFile')
+      .mockRejectedValue(new Error('Connection reset'));
+
+    await user.press(screen.getByRole('button', {name: 'Export my data'}));
+
+    expect(
+      await screen.findByText(/We couldn’t export your data/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is disabled with an explanation while offline', async () => {
+    const {device} = await renderSettingsTab();
+
+    await act(() => device.setSwitches({network: 'offline'}));
+
+    expect(screen.getByRole('button', {name: 'Export my data'})).toBeDisabled();
+    expect(
+      screen.getByText('Available when you’re back online'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Sign out', () => {
+  it('returns to Welcome and clears the cache', async () => {
+    const {services, user} = await renderSetting('Sign out');
+
+    await user.press(
+      screen.getByRole('button', {name: 'Sign out of this phone'}),
+    );
+    await advanceTime(2000);
+
+    expect(screen.getByRole('button', {name: 'Get my link'})).toBeOnTheScreen();
+    expect(services.accountStore.getItem('queryCache')).toBeNull();
+  });
+
+  it('works offline', async () => {
+    const {device, user} = await renderSetting('Sign out');
+    await act(() => device.setSwitches({network: 'offline'}));
+
+    await user.press(
+      screen.getByRole('button', {name: 'Sign out of this phone'}),
+    );
+
+    expect(
+      await screen.findByRole('button', {name: 'Get my link'}),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,49 @@
+import {Linking} from 'react-native';
+
+import {screen} from '@testing-library/react-native';
+
+import licenseNotices from '../../../../assets/data/licenses.json';
+import {version} from '../../../../package.json';
+import {renderSetting} from '../../../../test/renderSettings';
+
+it('shows the version', async () => {
+  await renderSetting('About');
+
+  expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Rules', 'https://sotto.example/rules'],
+  ['Privacy', 'https://sotto.example/privacy'],
+  ['Child safety', 'https://sotto.example/child-safety'],
+  ['Contact us', 'mailto:hello@sotto.example'],
+  ['Source code', 'https://code.example/sotto'],
+])('opens %s at %s', async (name, expectedUrl) => {
+  jest.mocked(Linking.openURL).mockResolvedValueOnce();
+  const {user} = await renderSetting('About');
+
+  await user.press(screen.getByRole('button', {name}));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+it('shows the contact address when the phone has no mail app', async () => {
+  jest
+    .mocked(Linking.openURL)
+    .mockRejectedValueOnce(new Error('No activity found'));
+  const {user} = await renderSetting('About');
+
+  await user.press(screen.getByRole('button', {name: 'Contact us'}));
+
+  expect(await screen.findByText(/hello@sotto\.example/)).toBeOnTheScreen();
+});
+
+it('shows the full text of a license', async () => {
+  const {user} = await renderSetting('About');
+  const mitNotice = licenseNotices.find(notice => notice.license === 'MIT');
+
+  await user.press(screen.getByRole('button', {name: 'Licenses'}));
+  await user.press(await screen.findByRole('button', {name: mitNotice?.name}));
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});

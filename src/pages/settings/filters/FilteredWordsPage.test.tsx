@@ -1,0 +1,130 @@
+import {act, screen} from '@testing-library/react-native';
+
+import type {Scenario} from '../../../../dev/scenario';
+import {renderSetting} from '../../../../test/renderSettings';
+import {flushUpdates} from '../../../../test/timers';
+
+const ONE_TERM = {owner: {filterTerms: ['idiot']}};
+
+function renderFilteredWords(scenario?: Scenario) {
+  return renderSetting(/^Filtered words/, scenario);
+}
+
+function getTermField() {
+  return screen.getByLabelText('Word, phrase or emoji');
+}
+
+async function renderAndAddTerm(term: string, scenario?: Scenario) {
+  const app = await renderFilteredWords(scenario);
+  await app.user.paste(getTermField(), term);
+  await app.user.press(screen.getByRole('button', {name: 'Add'}));
+  await flushUpdates();
+  return app;
+}
+
+it('lists an added term and clears the field', async () => {
+  await renderAndAddTerm(' go away ');
+
+  expect(
+    screen.getByRole('button', {name: 'Remove go away'}),
+  ).toBeOnTheScreen();
+  expect(getTermField()).toHaveDisplayValue('');
+});
+
+it('counts the length in code points', async () => {
+  await renderAndAddTerm('😀'.repeat(50));
+
+  expect(screen.getByText('1 of 200')).toBeOnTheScreen();
+});
+
+it.each(['$t(common.save)', '{{term}}', '<b>'])(
+  'shows the term %s as typed',
+  async term => {
+    await renderAndAddTerm(term);
+
+    expect(screen.getByText(`Added “${term}”`)).toBeOnTheScreen();
+  },
+);
+
+it.each([
+  ['blank', ' ', 'Enter a word, phrase or emoji.'],
+  ['long', 'a'.repeat(51), 'That’s 1 character too long.'],
+  ['duplicate', 'IDIOT', 'That’s already on your list.'],
+])(
+  'refuses a %s term and keeps the input',
+  async (_kind, term, expectedMessage) => {
+    await renderAndAddTerm(term, ONE_TERM);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(getTermField()).toHaveProp('value', term);
+  },
+);
+
+it('refuses a term when the list is full', async () => {
+  const filterTerms = Array.from({length: 200}, (_, index) => `term ${index}`);
+
+  await renderAndAddTerm('idiot', {owner: {filterTerms}});
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Your list is full/);
+});
+
+it('keeps text that is typed while a term is being added', async () => {
+  const {server, user} = await renderAndAddTerm('idiot', {
+    faults: {'POST /filter-terms': 'hang'},
+  });
+  await user.paste(getTermField(), 'loser');
+
+  server.setFaults({});
+  await screen.findByText('Added “idiot”');
+
+  expect(getTermField()).toHaveDisplayValue('loser');
+});
+
+it('removes a term', async () => {
+  const {user} = await renderFilteredWords(ONE_TERM);
+
+  await user.press(screen.getByRole('button', {name: 'Remove idiot'}));
+
+  expect(await screen.findByText('Your list is empty')).toBeOnTheScreen();
+});
+
+it('shows a skeleton while the list loads', async () => {
+  await renderFilteredWords({faults: {'GET /filter-terms': 'hang'}});
+
+  expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+});
+
+it('loads the list on Retry after a failure', async () => {
+  const {server, user} = await renderFilteredWords({
+    ...ONE_TERM,
+    faults: {'GET /filter-terms': {status: 429}},
+  });
+  server.setFaults({});
+
+  await user.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(await screen.findByText('idiot')).toBeOnTheScreen();
+});
+
+it('switches the safety filter off', async () => {
+  const {owner, user} = await renderFilteredWords();
+
+  await user.press(
+    screen.getByRole('switch', {name: 'Safety filter', checked: true}),
+  );
+  await screen.findByRole('switch', {name: 'Safety filter', checked: false});
+
+  expect(owner.account.safetyFilterOn).toBe(false);
+});
+
+it.each([
+  ['button', 'Add'],
+  ['button', 'Remove idiot'],
+  ['switch', 'Safety filter'],
+])('disables the %s "%s" while offline', async (role, name) => {
+  const {device} = await renderFilteredWords(ONE_TERM);
+
+  await act(() => device.setSwitches({network: 'offline'}));
+
+  expect(screen.getByRole(role, {name})).toBeDisabled();
+});

@@ -1,8 +1,9 @@
-import {createFakeBilling} from './billing';
-import type {FakeDevice} from './FakeDevice';
 import {createBackendAdSlot} from '@sotto/lib/api/adSlot';
 import type {AdSlot} from '@sotto/lib/services/ads';
 import type {PhoneServices} from '@sotto/lib/services/services';
+
+import {createFakeBilling} from './billing';
+import type {FakeDevice} from './FakeDevice';
 
 /** A loaded ad is one of those in dev/ads/. It comes through the server, which issues its reward. */
 function createFakeAdSlot(device: FakeDevice, backendAdSlot: AdSlot): AdSlot {

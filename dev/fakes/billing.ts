@@ -1,8 +1,9 @@
 import {nanoid} from 'nanoid/non-secure';
 
-import type {FakeDevice} from './FakeDevice';
 import type {Billing, Purchase} from '@sotto/lib/services/billing';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+
+import type {FakeDevice} from './FakeDevice';
 
 export const PLAY_ACCOUNT_ID_KEY = 'fakePlayAccountId';
 

@@ -1,7 +1,8 @@
 import {type ComponentType, useEffect} from 'react';
 
-import type {FakeDevice} from './FakeDevice';
 import type {VideoPlayerProps} from '@sotto/lib/services/ads';
+
+import type {FakeDevice} from './FakeDevice';
 
 /** Draws nothing. A test reads the recorded props and calls their event handlers. */
 export function createFakeVideoPlayer(

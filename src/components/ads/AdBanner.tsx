@@ -4,10 +4,11 @@ import {Image, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {SponsorLink} from './SponsorLink';
 import {TextButton} from '@sotto/components/common/TextButton';
 import {useAdQuery} from '@sotto/lib/queries/ads';
 import {createThemedStyles, spacing} from '@sotto/lib/themes';
+
+import {SponsorLink} from './SponsorLink';
 
 export function AdBanner(): ReactNode {
   const {t} = useTranslation();

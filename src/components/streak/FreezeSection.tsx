@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {FreezeCard, MAX_FREEZE_COUNT} from './FreezeCard';
 import {WatchAdButton} from '@sotto/components/ads/WatchAdButton';
 import {Button} from '@sotto/components/common/Button';
 import {Hint} from '@sotto/components/common/Hint';
@@ -10,6 +9,8 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {useAccount} from '@sotto/lib/queries/account';
 import {usePhoneServices} from '@sotto/lib/services/context';
+
+import {FreezeCard, MAX_FREEZE_COUNT} from './FreezeCard';
 
 interface FreezeSectionProps {
   onClose: () => void;

@@ -4,11 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {StreakPill} from './StreakPill';
-import {StreakSheet} from './StreakSheet';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {useAccount} from '@sotto/lib/queries/account';
 import {radii, spacing} from '@sotto/lib/themes';
+
+import {StreakPill} from './StreakPill';
+import {StreakSheet} from './StreakSheet';
 
 export function StreakCounter(): ReactNode {
   const {t} = useTranslation();

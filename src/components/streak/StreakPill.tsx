@@ -3,10 +3,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated from 'react-native-reanimated';
 
-import {StreakFlame} from './StreakFlame';
-import {usePopAnimation} from './usePopAnimation';
 import {Text} from '@sotto/components/common/Text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
+
+import {StreakFlame} from './StreakFlame';
+import {usePopAnimation} from './usePopAnimation';
 
 interface StreakPillProps {
   dayCount: number;

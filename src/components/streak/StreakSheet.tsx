@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {FreezeSection} from './FreezeSection';
-import {StreakFlame} from './StreakFlame';
 import {Text} from '@sotto/components/common/Text';
 import {Sheet} from '@sotto/components/sheets/Sheet';
 import {useAccount} from '@sotto/lib/queries/account';
 import {spacing} from '@sotto/lib/themes';
+
+import {FreezeSection} from './FreezeSection';
+import {StreakFlame} from './StreakFlame';
 
 interface StreakSheetProps {
   isOpen: boolean;

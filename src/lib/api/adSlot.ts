@@ -1,5 +1,6 @@
-import type {ApiClient} from './client';
 import type {AdSlot} from '@sotto/lib/services/ads';
+
+import type {ApiClient} from './client';
 
 export function createBackendAdSlot(api: ApiClient): AdSlot {
   return {

@@ -6,11 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {useAccount, useCacheAccount} from './account';
 import {ApiError} from '@sotto/lib/api/ApiError';
 import type {Account} from '@sotto/lib/api/types';
 import type {Ad, AdKind, AdSlot} from '@sotto/lib/services/ads';
 import {usePhoneServices} from '@sotto/lib/services/context';
+
+import {useAccount, useCacheAccount} from './account';
 
 const MAX_REDEEM_RETRY_COUNT = 3;
 

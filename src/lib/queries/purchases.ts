@@ -6,7 +6,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {useAccount, useCacheAccount} from './account';
 import type {Schemas} from '@sotto/lib/api/types';
 import {
   type Billing,
@@ -17,6 +16,8 @@ import {
 } from '@sotto/lib/services/billing';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useForegroundEffect} from '@sotto/lib/useForegroundEffect';
+
+import {useAccount, useCacheAccount} from './account';
 
 type VerifiedState = Schemas['PurchaseResult']['state'];
 export type PurchaseOutcome = VerifiedState | PurchaseFailure | 'notFound';

@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 
+import type {ApiClient} from '@sotto/lib/api/client';
+
 import type {AdSlot, VideoPlayerProps} from './ads';
 import type {Billing} from './billing';
 import type {CrashReporter} from './crashReporter';
@@ -9,7 +11,6 @@ import type {LiveUpdates, NetworkMonitor} from './network';
 import type {BackgroundTask, Notifier, PushGateway} from './notifications';
 import type {Clipboard, ShareSheet} from './sharing';
 import type {KeyValueStore, TokenStore} from './storage';
-import type {ApiClient} from '@sotto/lib/api/client';
 
 /** The capabilities that both the phone app and the web viewer have. */
 export interface Services {

@@ -4,8 +4,6 @@ import {ActivityIndicator, StatusBar, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
-import {CloseVideoSheet} from './CloseVideoSheet';
-import {RewardCountdown} from './RewardCountdown';
 import {SponsorLink} from '@sotto/components/ads/SponsorLink';
 import {Card} from '@sotto/components/common/Card';
 import {Icon} from '@sotto/components/common/Icon';
@@ -15,6 +13,9 @@ import {usePhoneServices} from '@sotto/lib/services/context';
 import {brandColors, spacing} from '@sotto/lib/themes';
 import {themeColors} from '@sotto/lib/themes/colors';
 import {useBackPress} from '@sotto/lib/useBackPress';
+
+import {CloseVideoSheet} from './CloseVideoSheet';
+import {RewardCountdown} from './RewardCountdown';
 
 interface RewardPlaybackProps {
   ad: Ad;

@@ -2,12 +2,13 @@ import {type ReactNode, useState} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {RewardFailure} from './RewardFailure';
-import {RewardPlayback} from './RewardPlayback';
-import {RewardSuccess} from './RewardSuccess';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import {useRedeemReward} from '@sotto/lib/queries/ads';
 import type {StackPageProps} from '@sotto/navigation/routes';
+
+import {RewardFailure} from './RewardFailure';
+import {RewardPlayback} from './RewardPlayback';
+import {RewardSuccess} from './RewardSuccess';
 
 export function RewardVideoPage({
   route,

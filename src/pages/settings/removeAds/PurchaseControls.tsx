@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {PurchaseNotice, type PurchaseStatus} from './PurchaseNotice';
 import {Button} from '@sotto/components/common/Button';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {ApiError} from '@sotto/lib/api/ApiError';
@@ -12,6 +11,8 @@ import {
   useProductQuery,
   useRemoveAds,
 } from '@sotto/lib/queries/purchases';
+
+import {PurchaseNotice, type PurchaseStatus} from './PurchaseNotice';
 
 function getErrorStatus(error: Error): PurchaseStatus {
   if (!(error instanceof ApiError)) {

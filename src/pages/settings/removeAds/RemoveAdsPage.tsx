@@ -3,13 +3,14 @@ import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {PurchaseControls} from './PurchaseControls';
-import {RemoveAdsOffer} from './RemoveAdsOffer';
 import {Button} from '@sotto/components/common/Button';
 import {EmptyState} from '@sotto/components/common/EmptyState';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {useAccount} from '@sotto/lib/queries/account';
+
+import {PurchaseControls} from './PurchaseControls';
+import {RemoveAdsOffer} from './RemoveAdsOffer';
 
 export function RemoveAdsPage(): ReactNode {
   const {t} = useTranslation();

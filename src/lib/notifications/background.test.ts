@@ -1,0 +1,143 @@
+import {screen} from '@testing-library/react-native';
+
+import {closeApp, renderApp} from '../../../test/renderApp';
+import {flushUpdates} from '../../../test/timers';
+import {handleBackgroundFetch, subscribeInBackground} from './background';
+
+const STOPPED_RECORDS = {
+  isBackgroundFetchRunning: false,
+  isForegroundServiceRunning: false,
+};
+
+async function prepareClosedApp() {
+  const app = await renderApp({switches: {notificationPermission: 'granted'}});
+  await closeApp();
+  return app;
+}
+
+describe('handleBackgroundFetch', () => {
+  it('notifies of missed messages, oldest first', async () => {
+    const {server, owner, device, services} = await prepareClosedApp();
+    const firstMessage = server.deliverMessage(owner, 'First');
+    const secondMessage = server.deliverMessage(owner, 'Second');
+
+    await handleBackgroundFetch(services);
+
+    expect(device.records.notifications).toEqual([
+      {messageId: firstMessage.id},
+      {messageId: secondMessage.id},
+    ]);
+  });
+
+  it('notifies once when two fetches overlap', async () => {
+    const {server, owner, device, services} = await prepareClosedApp();
+    server.deliverMessage(owner, 'Fav movie?');
+
+    await Promise.all([
+      handleBackgroundFetch(services),
+      handleBackgroundFetch(services),
+    ]);
+
+    expect(device.records.notifications).toHaveLength(1);
+  });
+
+  it('shows nothing if the owner signs out during the request', async () => {
+    const {server, owner, device, services} = await prepareClosedApp();
+    server.deliverMessage(owner, 'Fav movie?');
+
+    await Promise.all([
+      handleBackgroundFetch(services),
+      services.tokenStore.clearToken(),
+    ]);
+
+    expect(device.records.notifications).toEqual([]);
+  });
+
+  it('stays signed in and scheduled while the server is unreachable', async () => {
+    const {server, device, services} = await prepareClosedApp();
+    server.setFaults({'*': 'unreachable'});
+
+    await handleBackgroundFetch(services);
+
+    expect(services.tokenStore.getToken()).not.toBeNull();
+    expect(device.records).toMatchObject({
+      isBackgroundFetchRunning: true,
+      reportedErrors: [],
+    });
+  });
+
+  it('signs out, wipes the cache and stops when the session has ended', async () => {
+    const {server, owner, device, services} = await prepareClosedApp();
+    server.endSessions(owner, 'account_deleted');
+
+    await handleBackgroundFetch(services);
+
+    expect(services.tokenStore.getToken()).toBeNull();
+    expect(services.accountStore.getItem('queryCache')).toBeNull();
+    expect(device.records).toMatchObject(STOPPED_RECORDS);
+  });
+
+  it('keeps a new session when the previous token is refused late', async () => {
+    const {server, owner, services} = await prepareClosedApp();
+    server.endSessions(owner, 'password_reset');
+    const newToken = server.startSession(owner);
+
+    await Promise.all([
+      handleBackgroundFetch(services),
+      services.tokenStore.setToken(newToken),
+    ]);
+
+    expect(services.tokenStore.getToken()).toBe(newToken);
+  });
+});
+
+describe('subscribeInBackground', () => {
+  async function prepareSubscribedApp() {
+    const app = await prepareClosedApp();
+    subscribeInBackground(app.services);
+    await flushUpdates();
+    return app;
+  }
+
+  it('notifies while the app is closed', async () => {
+    const {server, owner, device} = await prepareSubscribedApp();
+
+    const message = server.deliverMessage(owner, 'Fav movie?');
+    await flushUpdates();
+
+    expect(device.records.notifications).toEqual([{messageId: message.id}]);
+  });
+
+  it('notifies once when the open app and a fetch see the message too', async () => {
+    const {server, owner, device, services, launchApp} =
+      await prepareSubscribedApp();
+    await launchApp();
+
+    server.deliverMessage(owner, 'Fav movie?');
+    await flushUpdates();
+    await handleBackgroundFetch(services);
+
+    expect(device.records.notifications).toHaveLength(1);
+  });
+
+  it('signs out and stops when the server ends the session', async () => {
+    const {server, owner, device, services} = await prepareSubscribedApp();
+
+    server.endSessions(owner, 'account_deleted');
+    await flushUpdates();
+
+    expect(services.tokenStore.getToken()).toBeNull();
+    expect(device.records).toMatchObject(STOPPED_RECORDS);
+  });
+
+  it('lets an open app return to Welcome when the session ends', async () => {
+    const {server, owner, launchApp} = await prepareSubscribedApp();
+    await launchApp();
+
+    server.endSessions(owner, 'account_deleted');
+
+    expect(
+      await screen.findByRole('button', {name: 'Get my link'}),
+    ).toBeOnTheScreen();
+  });
+});

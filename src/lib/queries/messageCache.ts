@@ -37,23 +37,23 @@ export function findListedMessage(
     .find(message => message.id === id);
 }
 
-/** Prepends the messages of `newestPage` that are newer than the list's. */
+/** Replaces the start of the list with `newestPage`, up to the last message that both have. */
 export function mergeNewestPage(
   list: MessagePages | undefined,
   newestPage: MessagePage,
 ): MessagePages {
   const [firstPage, ...olderPages] = list?.pages ?? [];
-  const newMessageCount = newestPage.items.findIndex(
-    message => message.id === firstPage?.items[0]?.id,
-  );
+  const listedIds = firstPage?.items.map(message => message.id) ?? [];
+  const newestIds = newestPage.items.map(message => message.id);
+  const lastSharedId = newestIds.filter(id => listedIds.includes(id)).at(-1);
 
   // Without an overlap, messages could be missing between the two, so the list starts again.
-  if (!list || !firstPage || newMessageCount === -1) {
+  if (!list || !firstPage || lastSharedId === undefined) {
     return {pages: [newestPage], pageParams: [null]};
   }
   const items = [
-    ...newestPage.items.slice(0, newMessageCount),
-    ...firstPage.items,
+    ...newestPage.items.slice(0, newestIds.indexOf(lastSharedId)),
+    ...firstPage.items.slice(listedIds.indexOf(lastSharedId)),
   ];
   return {...list, pages: [{...firstPage, items}, ...olderPages]};
 }

@@ -1,0 +1,60 @@
+import {screen} from '@testing-library/react-native';
+
+import {getButton} from '../../../test/queries';
+import {closeApp, renderApp} from '../../../test/renderApp';
+import {signIn} from '../../../test/signIn';
+import {flushUpdates} from '../../../test/timers';
+
+const scenario = {
+  owner: {messages: [{text: 'Fav movie?'}]},
+  otherOwners: [
+    {email: 'other@example.com', handle: 'other', password: 'other password'},
+  ],
+};
+
+it('returns to Welcome on a 401', async () => {
+  await renderApp({faults: {'GET /messages': {status: 401}}});
+
+  expect(getButton('Get my link')).toBeOnTheScreen();
+});
+
+it('shows the cached inbox on a cold start while the server hangs', async () => {
+  const {server, restartApp} = await renderApp(scenario);
+  server.setFaults({'*': 'hang'});
+
+  await restartApp();
+
+  expect(screen.getByText('Fav movie?')).toBeOnTheScreen();
+});
+
+it('keeps the cache across two offline starts', async () => {
+  const {server, restartApp} = await renderApp(scenario);
+  server.setFaults({'*': 'unreachable'});
+
+  await restartApp();
+  await restartApp();
+
+  expect(screen.getByText('Fav movie?')).toBeOnTheScreen();
+});
+
+it('leaves no token or cache when the session ends', async () => {
+  const {server, owner, services} = await renderApp(scenario);
+
+  server.endSessions(owner, 'password_reset');
+  await flushUpdates();
+  await closeApp();
+
+  expect(services.tokenStore.getToken()).toBeNull();
+  expect(services.accountStore.getItem('queryCache')).toBeNull();
+});
+
+it('never shows one account’s messages to the next', async () => {
+  const {user, server, owner} = await renderApp(scenario);
+  server.endSessions(owner, 'signed_out');
+  server.setFaults({'GET /messages': 'hang'});
+
+  await signIn(user, 'other@example.com', 'other password');
+
+  expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+  expect(screen.queryByText('Fav movie?')).not.toBeOnTheScreen();
+});

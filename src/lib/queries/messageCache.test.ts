@@ -1,0 +1,37 @@
+import {mergeNewestPage} from './messageCache';
+
+function createPage(ids, nextCursor = null) {
+  return {items: ids.map(id => ({id})), nextCursor};
+}
+
+const list = {
+  pages: [createPage(['4', '3'], 'after-3'), createPage(['2', '1'])],
+  pageParams: [null, 'after-3'],
+};
+
+it('prepends new messages and keeps the loaded pages', () => {
+  const {pages} = mergeNewestPage(list, createPage(['5', '4'], 'after-4'));
+
+  expect(pages).toEqual([
+    createPage(['5', '4', '3'], 'after-3'),
+    createPage(['2', '1']),
+  ]);
+});
+
+it('inserts a message that was committed after a newer one', () => {
+  const {pages} = mergeNewestPage(
+    list,
+    createPage(['4', 'late', '3'], 'after-3'),
+  );
+
+  expect(pages[0]).toEqual(createPage(['4', 'late', '3'], 'after-3'));
+});
+
+it('starts again when more than a page has arrived', () => {
+  const newestPage = createPage(['7', '6'], 'after-6');
+
+  expect(mergeNewestPage(list, newestPage)).toEqual({
+    pages: [newestPage],
+    pageParams: [null],
+  });
+});

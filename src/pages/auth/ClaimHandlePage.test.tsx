@@ -1,0 +1,41 @@
+import {screen} from '@testing-library/react-native';
+
+import {getButton} from '../../../test/queries';
+import {renderApp} from '../../../test/renderApp';
+
+async function typeHandle(text) {
+  const app = await renderApp({
+    owner: {handle: null},
+    otherOwners: [{email: 'other@example.com', handle: 'taken'}],
+  });
+  await app.user.paste(screen.getByLabelText('Handle'), text);
+  return app;
+}
+
+it.each([' Sam_Q ', '@sam_q'])('previews the link of %j', async text => {
+  await typeHandle(text);
+
+  expect(await screen.findByText('It’s available')).toBeOnTheScreen();
+  expect(screen.getByText('sotto.example/sam_q')).toBeOnTheScreen();
+});
+
+it.each([
+  ['sa', 'Use at least 3 characters.'],
+  ['a'.repeat(21), 'Use at most 20 characters.'],
+  ['sam.q', 'Use only a–z, numbers and underscores.'],
+  ['taken', 'That handle is taken.'],
+])('refuses %j', async (text, expectedMessage) => {
+  await typeHandle(text);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(getButton('Save')).toBeDisabled();
+});
+
+it('opens the Inbox after Save', async () => {
+  const {user, owner} = await typeHandle(' Sam_Q ');
+
+  await user.press(getButton('Save'));
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  expect(owner.account.handle).toBe('sam_q');
+});

@@ -1,13 +1,20 @@
+import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
+
 import {getElement, isBusy, setBusy} from '../lib/dom';
 import {fetchWithTimeout} from '../lib/http';
 import {insertIdea} from '../lib/ideas';
 import {saveSentMessage} from '../lib/sentMessages';
-import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 
 const SEND_FAILURE_MESSAGE =
   'We couldn’t reach Sotto. Your message is still here, so check your connection and send it again.';
 const IDEA_FAILURE_MESSAGE =
   'We couldn’t get an idea. Check your connection and try again.';
+
+/** Back can refetch the page with a new key, which would let its restored text be sent twice. */
+function restoreIdempotencyKey(keyInput: HTMLInputElement): void {
+  keyInput.value = history.state?.idempotencyKey ?? keyInput.value;
+  history.replaceState({idempotencyKey: keyInput.value}, '');
+}
 
 export function initializeSendPage(): void {
   const form = getElement<HTMLFormElement>('#send-form');
@@ -100,4 +107,5 @@ export function initializeSendPage(): void {
   // After Back, the browser restores the text without an input event.
   window.addEventListener('pageshow', updateCounter);
   updateCounter();
+  restoreIdempotencyKey(keyInput);
 }

@@ -70,6 +70,7 @@ dt {
 .display {
   font: 800 2rem/1.125 var(--displayFont);
   letter-spacing: -0.015em;
+  text-wrap: balance;
 }
 
 .title {

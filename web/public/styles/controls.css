@@ -121,7 +121,7 @@
 
 .toast {
   position: fixed;
-  bottom: 120px;
+  bottom: 8px;
   align-self: center;
   padding: 12px 24px;
   border-radius: 999px;

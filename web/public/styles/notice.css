@@ -3,6 +3,11 @@
   text-align: center;
 }
 
+.notice > .title,
+.notice > p {
+  text-wrap: balance;
+}
+
 .notice-artwork {
   position: relative;
   align-self: center;

@@ -15,6 +15,7 @@
 }
 
 .composer {
+  padding-top: 14px;
   border-radius: 20px;
   background: var(--canvas);
 }
@@ -26,8 +27,8 @@
 .composer textarea {
   display: block;
   width: 100%;
-  height: clamp(5.5rem, 17vh, 8.5rem);
-  padding: 14px 16px 0;
+  height: clamp(4.75rem, 15vh, 7.75rem);
+  padding: 0 16px;
   outline: 0;
   font-size: 1.125rem;
   resize: none;

@@ -42,38 +42,39 @@ export function RewardPlayback({
   useBackPress(!hasEnded, () => setIsConfirmingClose(true));
 
   return (
-    <View style={styles.screen}>
+    <SafeAreaView style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      {!hasEnded && (
-        <VideoPlayer
-          uri={ad.mediaUrl}
-          isPaused={isConfirmingClose}
-          isMuted={isMuted}
-          onProgress={setPositionSeconds}
-          onEnd={onEnd}
-          onError={onError}
+      <View style={styles.controls}>
+        <IconButton
+          label={t(isMuted ? 'rewardVideo.unmute' : 'rewardVideo.mute')}
+          icon={isMuted ? 'volume-off' : 'volume-high'}
+          hasBackground
+          isDisabled={hasEnded}
+          onPress={() => setIsMuted(!isMuted)}
         />
-      )}
-      <SafeAreaView style={styles.overlay}>
-        <View style={styles.controls}>
-          <IconButton
-            label={t(isMuted ? 'rewardVideo.unmute' : 'rewardVideo.mute')}
-            icon={isMuted ? 'volume-off' : 'volume-high'}
-            hasBackground
-            onPress={() => setIsMuted(!isMuted)}
+        <RewardCountdown
+          durationSeconds={ad.durationSeconds ?? 0}
+          positionSeconds={positionSeconds}
+          hasEnded={hasEnded}
+        />
+        <IconButton
+          label={t('rewardVideo.close')}
+          icon="close"
+          hasBackground
+          onPress={hasEnded ? onClose : () => setIsConfirmingClose(true)}
+        />
+      </View>
+      <View style={styles.video}>
+        {!hasEnded && (
+          <VideoPlayer
+            uri={ad.mediaUrl}
+            isPaused={isConfirmingClose}
+            isMuted={isMuted}
+            onProgress={setPositionSeconds}
+            onEnd={onEnd}
+            onError={onError}
           />
-          <RewardCountdown
-            durationSeconds={ad.durationSeconds ?? 0}
-            positionSeconds={positionSeconds}
-            hasEnded={hasEnded}
-          />
-          <IconButton
-            label={t('rewardVideo.close')}
-            icon="close"
-            hasBackground
-            onPress={hasEnded ? onClose : () => setIsConfirmingClose(true)}
-          />
-        </View>
+        )}
         {(positionSeconds === 0 || hasEnded) && (
           <ActivityIndicator
             aria-label={t('common.loading')}
@@ -81,33 +82,36 @@ export function RewardPlayback({
             color={brandColors.teal}
           />
         )}
-        <Card style={styles.sponsor}>
-          <SponsorLink
-            ad={ad}
-            thumbnail={<Icon name="open-in-new" color="accentText" />}
-          />
-        </Card>
-      </SafeAreaView>
+      </View>
+      <Card style={styles.sponsor}>
+        <SponsorLink
+          ad={ad}
+          thumbnail={<Icon name="open-in-new" color="accentText" />}
+        />
+      </Card>
       <CloseVideoSheet
         isOpen={isConfirmingClose}
         onResume={() => setIsConfirmingClose(false)}
         onConfirm={onClose}
       />
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: themeColors.black.canvas},
-  overlay: {flex: 1, justifyContent: 'space-between', padding: spacing.md},
+  video: {flex: 1, justifyContent: 'center'},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   sponsor: {
     flexDirection: 'row',
-    margin: spacing.xs,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     paddingVertical: spacing.sm,
   },
 });

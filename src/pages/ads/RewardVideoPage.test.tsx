@@ -1,5 +1,8 @@
+import {BackHandler} from 'react-native';
+
 import {act, screen} from '@testing-library/react-native';
 
+import {mockPlatform} from '../../../test/mockPlatform';
 import {renderApp} from '../../../test/renderApp';
 import {advanceTime, flushUpdates} from '../../../test/timers';
 
@@ -54,6 +57,17 @@ it('pauses and warns before closing early', async () => {
 
   expect(screen.getByText(/^You only get the freeze if/)).toBeOnTheScreen();
   expect(device.records.videoPlayer.isPaused).toBe(true);
+});
+
+it('warns when Android’s Back button is pressed', async () => {
+  mockPlatform('android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startVideo();
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(handleBackPress);
+
+  expect(screen.getByText('Close the video?')).toBeOnTheScreen();
 });
 
 it('resumes after Keep watching', async () => {

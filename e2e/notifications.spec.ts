@@ -1,0 +1,172 @@
+import {expect, test} from './support/fixtures';
+import {PreviewDevice} from './support/PreviewDevice';
+import {submitMessage} from './website/actions';
+
+const NOTIFICATION_NAME = 'You have a new anonymous message';
+
+async function allowNotifications(app) {
+  const registration = app.waitForResponse('**/push/register');
+  await app.getByRole('button', {name: 'Notify me'}).click();
+  await registration;
+}
+
+async function startSecondSession(owner) {
+  const {email, password} = owner;
+  const {token} = await owner.api.post('/auth/signin', {
+    body: {email, password},
+  });
+  return {...owner, token};
+}
+
+function expectRecords(device) {
+  return expect.poll(() => device.getRecords());
+}
+
+test('acceptance 2: a message arrives unread within 5 s, with a push', async ({
+  app,
+  device,
+  owner,
+  sender,
+}) => {
+  await allowNotifications(app);
+  await expect(app.getByText('No messages yet')).toBeVisible();
+
+  await submitMessage(sender, 'Fav movie?');
+
+  await Promise.all([
+    expect(app.getByRole('button', {name: 'Unread, Fav movie?'})).toBeVisible({
+      timeout: 5000,
+    }),
+    expect(app.getByRole('button', {name: NOTIFICATION_NAME})).toBeVisible({
+      timeout: 5000,
+    }),
+  ]);
+  const {items} = await owner.api.get('/messages');
+  await expectRecords(device).toMatchObject({
+    notifications: [{messageId: items[0].id}],
+  });
+});
+
+test('pressing a notification opens its message', async ({
+  app,
+  owner,
+  server,
+}) => {
+  await allowNotifications(app);
+  await server.sendMessage(owner.handle, 'Fav movie?');
+
+  await app.getByRole('button', {name: NOTIFICATION_NAME}).click();
+
+  await expect(
+    app.getByRole('heading', {name: 'Message', exact: true}),
+  ).toBeVisible();
+  await expect(
+    app.getByText('Fav movie?').filter({visible: true}),
+  ).toBeVisible();
+});
+
+test('reconnecting notifies of the missed message only', async ({
+  app,
+  device,
+  owner,
+  server,
+}) => {
+  await allowNotifications(app);
+  await server.sendMessage(owner.handle, 'Seen live');
+  await app.getByRole('button', {name: NOTIFICATION_NAME}).waitFor();
+  await device.setSwitches({network: 'offline'});
+  await server.sendMessage(owner.handle, 'Missed');
+
+  await device.setSwitches({network: 'online'});
+
+  const {items} = await owner.api.get('/messages');
+  await expectRecords(device).toMatchObject({
+    notifications: [{messageId: items[1].id}, {messageId: items[0].id}],
+  });
+});
+
+test('a test notification travels through the server', async ({
+  app,
+  device,
+}) => {
+  await allowNotifications(app);
+  await app.getByRole('tab', {name: 'Settings'}).click();
+  await app.getByRole('button', {name: 'Notification options'}).click();
+
+  await app.getByRole('button', {name: 'Send a test notification'}).click();
+
+  await expectRecords(device).toMatchObject({
+    notifications: [{messageId: null}],
+  });
+});
+
+test('only the phone that was opened last is notified', async ({
+  app,
+  device,
+  openApp,
+  owner,
+  server,
+}) => {
+  await allowNotifications(app);
+  const secondApp = await openApp(await startSecondSession(owner));
+  await allowNotifications(secondApp);
+
+  await server.sendMessage(owner.handle, 'Fav movie?');
+
+  await expectRecords(new PreviewDevice(secondApp)).toMatchObject({
+    notifications: [{messageId: expect.any(String)}],
+  });
+  await expect(app.getByText('Fav movie?')).toBeVisible();
+  await expectRecords(device).toMatchObject({notifications: []});
+});
+
+test('after sign-out, a new message shows no notification', async ({
+  app,
+  device,
+  openApp,
+  owner,
+  server,
+}) => {
+  await allowNotifications(app);
+  await server.sendMessage(owner.handle, 'Before sign-out');
+  await app.getByRole('button', {name: NOTIFICATION_NAME}).waitFor();
+  await app.getByRole('tab', {name: 'Settings'}).click();
+  await app.getByRole('button', {name: 'Sign out'}).click();
+  await app.getByRole('button', {name: 'Sign out of this phone'}).click();
+  await app.getByRole('button', {name: 'Get my link'}).waitFor();
+  const signedInApp = await openApp(await startSecondSession(owner));
+  await signedInApp.getByText('Before sign-out').waitFor();
+
+  await server.sendMessage(owner.handle, 'After sign-out');
+
+  await expect(signedInApp.getByText('After sign-out')).toBeVisible();
+  await expectRecords(device).toMatchObject({
+    notifications: [],
+    isBackgroundFetchRunning: false,
+    isForegroundServiceRunning: false,
+  });
+});
+
+for (const push of ['fail', 'hang'] as const) {
+  test.describe(`with the push gateway set to ${push}`, () => {
+    test.use({switches: {push, notificationPermission: 'granted'}});
+
+    test('a message is sent and received without waiting for it', async ({
+      app,
+      device,
+      sender,
+    }) => {
+      await expectRecords(device).toHaveProperty(
+        'pushCalls.0.method',
+        'register',
+      );
+
+      await submitMessage(sender, 'Fav movie?');
+
+      await expect(sender.getByText('No reply yet')).toBeVisible();
+      await expect(
+        app.getByRole('button', {name: 'Unread, Fav movie?'}),
+      ).toBeVisible();
+    });
+  });
+}

@@ -1,0 +1,58 @@
+import {openSetting, openTab} from '../account/actions';
+import {getButton} from '../support/appSteps';
+import {defineAppShots} from './harness/appShots';
+
+defineAppShots({
+  full: {
+    owner: {filterTerms: ['idiot', 'loser'], blockedSenderCount: 1},
+    steps: ({page}) => openTab(page, 'Settings'),
+    expected: 'Filtered words',
+  },
+  'longest values': {
+    owner: {handle: 'w'.repeat(20), pauseDuration: '24h'},
+    steps: ({page}) => openTab(page, 'Settings'),
+    expected: 'Until tomorrow',
+  },
+  offline: {
+    async steps({page, device}) {
+      await openTab(page, 'Settings');
+      await device.setSwitches({network: 'offline'});
+      await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+    },
+    expected: 'Available when you’re back online',
+  },
+  'sign out': {
+    steps: ({page}) => openSetting(page, 'Sign out'),
+    expected: 'Sign out?',
+  },
+  appearance: {
+    steps: ({page}) => openSetting(page, 'Appearance'),
+    expected: 'Black',
+  },
+  'appearance black': {
+    async steps({page}) {
+      await openSetting(page, 'Appearance');
+      await page.getByRole('radio', {name: 'Black'}).click();
+    },
+    expected: page => page.getByRole('radio', {name: 'Black', checked: true}),
+  },
+  about: {
+    steps: ({page}) => openSetting(page, 'About'),
+    expected: 'Version',
+  },
+  licenses: {
+    async steps({page}) {
+      await openSetting(page, 'About');
+      await getButton(page, 'Licenses').click();
+    },
+    expected: 'MIT',
+  },
+  'license text': {
+    async steps({page}) {
+      await openSetting(page, 'About');
+      await getButton(page, 'Licenses').click();
+      await page.getByText('MIT', {exact: true}).first().click();
+    },
+    expected: 'Permission is hereby granted',
+  },
+});

@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {createThemedStyles} from '@sotto/lib/themes';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
+
 import {GradientView} from './GradientView';
 import {Icon, type IconName} from './Icon';
 import {Logo} from './Logo';
-import {createThemedStyles} from '@sotto/lib/themes';
 
 interface ArtworkProps {
   /** Replaces the logo. */
@@ -14,9 +16,12 @@ interface ArtworkProps {
 /** The two tilted tiles that illustrate empty, error and result states. */
 export function Artwork({icon}: ArtworkProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
 
   return (
-    <View aria-hidden style={styles.artwork}>
+    <View
+      aria-hidden
+      style={[styles.artwork, isCompact && styles.compactArtwork]}>
       <View style={styles.backTile} />
       <GradientView style={styles.frontTile}>
         {icon ? (
@@ -31,6 +36,7 @@ export function Artwork({icon}: ArtworkProps): ReactNode {
 
 const useStyles = createThemedStyles(colors => ({
   artwork: {width: 172, height: 140, alignSelf: 'center'},
+  compactArtwork: {marginVertical: -34, transform: [{scale: 0.55}]},
   backTile: {
     position: 'absolute',
     top: 22,

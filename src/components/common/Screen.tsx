@@ -1,11 +1,12 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {OfflineBar} from './OfflineBar';
 import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
+
+import {OfflineBar} from './OfflineBar';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,6 +27,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -45,13 +49,21 @@ export function Screen({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              onLayout={event =>
+                setViewportHeight(event.nativeEvent.layout.height)
+              }
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={styles.scrollContent}>
               {children}
             </ScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>
+              {footer}
+            </View>
+          ) : null}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -73,5 +85,12 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },
-  footer: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
+  footer: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.canvas,
+  },
+  dividedFooter: {borderTopColor: colors.border},
 }));

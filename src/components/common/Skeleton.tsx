@@ -19,12 +19,12 @@ interface SkeletonProps {
 
 export function Skeleton({style, children}: SkeletonProps): ReactNode {
   const {t} = useTranslation();
-  const opacity = useSharedValue(0.55);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
   useEffect(() => {
     opacity.set(
-      withRepeat(withTiming(1, {duration: PULSE_DURATION_MS}), -1, true),
+      withRepeat(withTiming(0.55, {duration: PULSE_DURATION_MS}), -1, true),
     );
   }, [opacity]);
 

@@ -10,12 +10,11 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
 import {
   createThemedStyles,
   durationsMs,
   radii,
+  sizes,
   spacing,
 } from '@sotto/lib/themes';
 import {
@@ -23,6 +22,9 @@ import {
   ToastContext,
   type ToastKind,
 } from '@sotto/lib/toasts/context';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
 
 const TOAST_OPTIONS: Record<ToastKind, {icon: IconName; durationMs: number}> = {
   success: {icon: 'check-circle', durationMs: 2500},
@@ -85,20 +87,22 @@ export function ToastProvider({children}: PropsWithChildren): ReactNode {
 const useStyles = createThemedStyles(colors => ({
   overlay: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.md,
+    right: spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 420,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
     backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.25)',
   },

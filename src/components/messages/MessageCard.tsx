@@ -11,13 +11,14 @@ import {countCharacters} from '@sotto/lib/text';
 import {radii, spacing, type TextVariant} from '@sotto/lib/themes';
 import {formatPastDateTime} from '@sotto/lib/time/format';
 import {useNow} from '@sotto/lib/time/useNow';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 export const MESSAGE_CARD_MIN_HEIGHT = 220;
 
-function selectTextVariant(text: string): TextVariant {
+function selectTextVariant(text: string, isCompact: boolean): TextVariant {
   const characterCount = countCharacters(text);
   const lineCount = text.split('\n').length;
-  if (characterCount <= 60 && lineCount <= 4) {
+  if (!isCompact && characterCount <= 60 && lineCount <= 4) {
     return 'display';
   }
   return characterCount <= 160 && lineCount <= 8 ? 'title' : 'bodyStrong';
@@ -30,6 +31,7 @@ interface MessageCardProps {
 export function MessageCard({message}: MessageCardProps): ReactNode {
   const {t} = useTranslation();
   const now = useNow();
+  const isCompact = useIsCompactWindow();
 
   return (
     <GradientView style={styles.card}>
@@ -41,7 +43,7 @@ export function MessageCard({message}: MessageCardProps): ReactNode {
       </View>
       <Text
         selectable
-        variant={selectTextVariant(message.text)}
+        variant={selectTextVariant(message.text, isCompact)}
         color="onAccent">
         {message.text}
       </Text>

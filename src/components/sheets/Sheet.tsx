@@ -1,42 +1,27 @@
 import {type ReactNode, useEffect, useRef} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {durationsMs, spacing} from '@sotto/lib/themes';
+import {useBackPress} from '@sotto/lib/useBackPress';
+
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetBackground} from './SheetBackground';
-import {Text} from '@sotto/components/common/Text';
-import {
-  createThemedStyles,
-  durationsMs,
-  sizes,
-  spacing,
-} from '@sotto/lib/themes';
-import {useBackPress} from '@sotto/lib/useBackPress';
+import {SheetContent, type SheetContentProps} from './SheetContent';
 
 const ANIMATION_CONFIG = {duration: durationsMs.medium};
 
-interface SheetProps {
+interface SheetProps extends SheetContentProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet. */
-  onClose: () => void;
-  title: string;
-  /** Keeps `title` as the accessible name, for content that draws its own. */
-  isTitleHidden?: boolean;
-  description?: string;
-  children: ReactNode;
 }
 
 export function Sheet({
   isOpen,
   onClose,
-  title,
-  isTitleHidden = false,
-  description,
-  children,
+  ...contentProps
 }: SheetProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -75,43 +60,8 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}>
       <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
-          <View style={styles.handle} />
-          {!isTitleHidden && (
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-          )}
-          {description !== undefined && (
-            <Text color="textMuted">{description}</Text>
-          )}
-          {children}
-        </View>
+        <SheetContent onClose={onClose} {...contentProps} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: 10,
-    marginBottom: spacing.xs,
-    borderRadius: 2,
-    backgroundColor: colors.textMuted,
-  },
-}));

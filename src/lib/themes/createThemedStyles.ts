@@ -1,5 +1,9 @@
-import {useMemo} from 'react';
-import type {ImageStyle, TextStyle, ViewStyle} from 'react-native';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import type {ThemeColors} from './colors';
 import {useTheme} from './ThemeProvider';
@@ -10,8 +14,13 @@ type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export function createThemedStyles<const Styles extends NamedStyles>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): () => Styles {
+  const stylesByTheme = new Map<ThemeColors, Styles>();
+
   return function useStyles() {
     const {colors} = useTheme();
-    return useMemo(() => buildStyles(colors), [colors]);
+    const styles =
+      stylesByTheme.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    stylesByTheme.set(colors, styles);
+    return styles;
   };
 }

@@ -8,6 +8,7 @@ import {StackHeader} from '@sotto/components/common/StackHeader';
 import {Text} from '@sotto/components/common/Text';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import {spacing} from '@sotto/lib/themes';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 interface AuthScreenProps {
   title: string;
@@ -28,6 +29,8 @@ export function AuthScreen({
   error,
   children,
 }: AuthScreenProps): ReactNode {
+  const isCompact = useIsCompactWindow();
+
   return (
     <Screen
       header={<StackHeader />}
@@ -41,7 +44,7 @@ export function AuthScreen({
           />
         </>
       }>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
         {title}
       </Text>
       <Text color="textMuted">{description}</Text>

@@ -55,9 +55,9 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.bubbleTail,
   },
   compactBubble: {
-    marginTop: 0,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 9,
+    paddingVertical: 7,
     borderRadius: radii.card,
   },
   travel: {

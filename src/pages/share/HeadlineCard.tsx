@@ -38,8 +38,9 @@ export function HeadlineCard({
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.xl,
+    paddingBottom: spacing.lg,
     borderRadius: radii.sheet,
   },
   text: {alignSelf: 'stretch'},

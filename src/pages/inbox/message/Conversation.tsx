@@ -3,8 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {MessageActionBar} from './MessageActionBar';
-import {ReplyComposer} from './ReplyComposer';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {Screen} from '@sotto/components/common/Screen';
 import {TextButton} from '@sotto/components/common/TextButton';
@@ -15,6 +13,9 @@ import type {Message} from '@sotto/lib/api/types';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useServices} from '@sotto/lib/services/context';
 import {deleteReplyDraft, loadReplyDraft} from '@sotto/lib/storage/replyDrafts';
+
+import {MessageActionBar} from './MessageActionBar';
+import {ReplyComposer} from './ReplyComposer';
 
 interface ConversationProps {
   header: ReactNode;
@@ -63,7 +64,9 @@ export function Conversation({header, message}: ConversationProps): ReactNode {
   return (
     <Screen
       header={header}
-      footer={isEditing || !message.reply ? composer : <OfflineHint />}>
+      footer={
+        isEditing || !message.reply ? composer : !isOnline && <OfflineHint />
+      }>
       <MessageCard message={message} />
       <MessageActionBar message={message} />
       {message.reply && (

@@ -26,6 +26,9 @@ import {
 } from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
 
+/** Above this length the counter moves over the Send button, which widens the input. */
+const LONG_REPLY_LENGTH = 60;
+
 interface ReplyComposerProps {
   message: Message;
   onSaved: () => void;
@@ -94,7 +97,11 @@ export function ReplyComposer({
           multiline
           style={styles.input}
         />
-        <View style={styles.controls}>
+        <View
+          style={[
+            styles.controls,
+            length > LONG_REPLY_LENGTH && styles.stackedControls,
+          ]}>
           <CharacterCounter length={length} maxLength={MAX_MESSAGE_LENGTH} />
           <Touchable
             label={t('reply.send')}
@@ -134,6 +141,11 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     alignSelf: 'flex-end',
     gap: spacing.md,
+  },
+  stackedControls: {
+    flexDirection: 'column',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
   },
   sendButton: {
     width: 48,

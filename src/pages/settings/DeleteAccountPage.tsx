@@ -10,11 +10,12 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
+import {WarningBanner} from '@sotto/components/common/WarningBanner';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useDeleteAccount} from '@sotto/lib/queries/accountData';
 import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
 
-import {StatusCard} from './StatusCard';
+import {ExportDataRow} from './ExportDataRow';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -57,9 +58,8 @@ export function DeleteAccountPage(): ReactNode {
           />
         </>
       }>
-      <StatusCard
-        variant="danger"
-        icon="delete-circle"
+      <WarningBanner
+        icon="alert-circle"
         title={t('deleteAccount.warning.title')}
         description={t('deleteAccount.warning.description')}
       />
@@ -72,6 +72,9 @@ export function DeleteAccountPage(): ReactNode {
             description={t(`deleteAccount.items.${name}.description`, {handle})}
           />
         ))}
+      </RowGroup>
+      <RowGroup title={t('deleteAccount.exportTitle')}>
+        <ExportDataRow />
       </RowGroup>
     </Screen>
   );

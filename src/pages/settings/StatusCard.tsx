@@ -6,13 +6,8 @@ import {Text} from '@sotto/components/common/Text';
 import {radii, spacing, useTheme} from '@sotto/lib/themes';
 
 const VARIANT_COLORS = {
-  accent: {
-    background: 'accentContainer',
-    title: 'accentText',
-    body: 'accentText',
-  },
-  warning: {background: 'warningContainer', title: 'warning', body: 'warning'},
-  danger: {background: 'surface', title: 'danger', body: 'textMuted'},
+  accent: {background: 'accentContainer', foreground: 'accentText'},
+  warning: {background: 'warningContainer', foreground: 'warning'},
 } as const;
 
 interface StatusCardProps {
@@ -29,20 +24,15 @@ export function StatusCard({
   description,
 }: StatusCardProps): ReactNode {
   const {colors} = useTheme();
-  const colorNames = VARIANT_COLORS[variant];
+  const {background, foreground} = VARIANT_COLORS[variant];
 
   return (
-    <View
-      style={[styles.card, {backgroundColor: colors[colorNames.background]}]}>
-      <Icon name={icon} size={56} color={colorNames.title} />
-      <Text
-        role="heading"
-        variant="title"
-        color={colorNames.title}
-        align="center">
+    <View style={[styles.card, {backgroundColor: colors[background]}]}>
+      <Icon name={icon} size={56} color={foreground} />
+      <Text role="heading" variant="title" color={foreground} align="center">
         {title}
       </Text>
-      <Text color={colorNames.body} align="center">
+      <Text color={foreground} align="center">
         {description}
       </Text>
     </View>

@@ -55,5 +55,11 @@ export function CustomTextEditor({
 
 const styles = StyleSheet.create({
   editor: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
-  input: {height: 84, textAlignVertical: 'top'},
+  input: {
+    height: 66,
+    marginVertical: spacing.sm,
+    paddingVertical: 0,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
@@ -17,7 +17,7 @@ import {CustomTextEditor} from './CustomTextEditor';
 import {DesignPicker} from './DesignPicker';
 import {ExportActions} from './ExportActions';
 import {StickerPreview} from './StickerPreview';
-import {ToolButton} from './ToolButton';
+import {StickerTools} from './StickerTools';
 
 const DEFAULT_SOURCE: StickerSource = {kind: 'link'};
 const MIN_TWO_COLUMN_WIDTH = 900;
@@ -74,28 +74,25 @@ export function Studio({
           onSelect={selectKind}
         />
       </TabHeader>
-      <View style={[styles.fill, hasTwoColumns && styles.columns]}>
-        <StickerPreview
-          content={content}
-          link={sticker.link}
-          selectedIndex={designIndex}
-          onSelect={setDesignIndex}>
-          <ToolButton
-            label={t('studio.tools.linkLabel')}
-            caption={t('studio.tools.link')}
-            icon={isLinkShown ? 'link-variant' : 'link-variant-off'}
-            isOn={isLinkShown}
-            onPress={() => setIsLinkShown(!isLinkShown)}
-          />
-          {!isEditing && (
-            <ToolButton
-              label={t('studio.tools.typeLabel')}
-              caption={t('studio.tools.type')}
-              icon="pencil-outline"
-              onPress={() => selectKind('custom')}
-            />
-          )}
-        </StickerPreview>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={hasTwoColumns ? styles.columns : styles.column}>
+        <View style={[styles.fill, !isEditing && styles.browsingPreview]}>
+          <StickerPreview
+            content={content}
+            link={sticker.link}
+            selectedIndex={designIndex}
+            onSelect={setDesignIndex}>
+            {!isEditing && (
+              <StickerTools
+                isLinkShown={isLinkShown}
+                onChangeLinkShown={setIsLinkShown}
+                onType={() => selectKind('custom')}
+              />
+            )}
+          </StickerPreview>
+        </View>
         <View style={hasTwoColumns && styles.sidePanel}>
           {isEditing ? (
             <CustomTextEditor
@@ -114,13 +111,16 @@ export function Studio({
             </>
           )}
         </View>
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  columns: {flexDirection: 'row', paddingBottom: spacing.lg},
+  column: {flexGrow: 1},
+  columns: {flex: 1, flexDirection: 'row', paddingBottom: spacing.lg},
+  // With large text the page scrolls. While editing, the preview yields to the keyboard instead.
+  browsingPreview: {minHeight: 160},
   sidePanel: {width: 560},
 });

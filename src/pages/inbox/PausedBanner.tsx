@@ -34,7 +34,7 @@ export function PausedBanner(): ReactNode {
         <CompactButton
           label={t('pause.resume')}
           color="warning"
-          backgroundColor={colors.canvas}
+          backgroundColor={colors.surface}
           onPress={() =>
             resumeLink.mutate(undefined, {
               onSuccess: () => showToast(t('pause.resumed')),

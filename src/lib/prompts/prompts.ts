@@ -15,7 +15,7 @@ export const PROMPT_CATEGORIES = [
   'everyday',
 ] as const;
 
-export type PromptCategory = (typeof PROMPT_CATEGORIES)[number];
+type PromptCategory = (typeof PROMPT_CATEGORIES)[number];
 export type CategoryFilter = PromptCategory | 'all';
 
 export interface Prompt {

@@ -13,7 +13,7 @@ const MAX_UNBROKEN_WORD_LENGTH = 20;
 const WORD_SEPARATOR =
   /[\s\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\p{Extended_Pictographic}]+/u;
 
-export interface TextLayout {
+interface TextLayout {
   textFrame: Frame;
   /** A plain panel that covers the artwork behind the text. */
   panelFrame: Frame | null;

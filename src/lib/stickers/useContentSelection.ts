@@ -11,7 +11,7 @@ import {
 } from './stickerContent';
 import type {StickerSource} from './stickerSource';
 
-export interface ContentSelection {
+interface ContentSelection {
   options: ContentOption[];
   content: ContentOption;
   /** Selecting 'custom' starts editing. */

@@ -1,0 +1,57 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {isAfter} from 'date-fns/isAfter';
+
+import type {Schemas} from '@sotto/lib/api/types';
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
+import {useServices} from '@sotto/lib/services/context';
+import {useNow} from '@sotto/lib/time/useNow';
+
+export type PairingCode = Schemas['PairingCode'];
+export type WebSession = Schemas['WebSession'];
+
+const webSessionsKey = ['webSessions'];
+
+function useRefetchWebSessions(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({queryKey: webSessionsKey});
+}
+
+/** Lists the paired browsers, and follows them as they are paired, revoked or expire. */
+export function useWebSessionsQuery(): UseQueryResult<WebSession[]> {
+  const {api} = useServices();
+  const now = useNow();
+  useLiveEvent('pairing:changed', useRefetchWebSessions());
+
+  return useQuery({
+    queryKey: webSessionsKey,
+    queryFn: () => api.get('/pair/sessions'),
+    select: ({items}) => items.filter(({expiresAt}) => isAfter(expiresAt, now)),
+    meta: {isPersisted: true},
+  });
+}
+
+export function useCreatePairingCode(): UseMutationResult<
+  PairingCode,
+  Error,
+  void
+> {
+  const {api} = useServices();
+  return useMutation({
+    mutationFn: () => api.post('/pair/code'),
+    meta: {hasInlineError: true},
+  });
+}
+
+export function useRevokeWebSession(): UseMutationResult<void, Error, string> {
+  const {api} = useServices();
+  return useMutation({
+    mutationFn: id => api.delete('/pair/sessions/{id}', {path: {id}}),
+    onSettled: useRefetchWebSessions(),
+  });
+}

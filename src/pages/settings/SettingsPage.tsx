@@ -16,6 +16,7 @@ import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
 import {useTheme} from '@sotto/lib/themes';
 
 import {ExportDataRow} from './ExportDataRow';
+import {WebPairingRow} from './pairing/WebPairingRow';
 import {PauseRow} from './pause/PauseRow';
 import {SignOutRow} from './SignOutRow';
 
@@ -52,6 +53,7 @@ export function SettingsPage(): ReactNode {
           value={blockedSenderCount.toString()}
           onPress={() => navigation.navigate('BlockedSenders')}
         />
+        <WebPairingRow />
       </RowGroup>
       <RowGroup title={t('settings.groups.app')}>
         <NotificationsRow />

@@ -1,18 +1,20 @@
-import type {ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type ReactNode, useState} from 'react';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {Card} from '@sotto/components/common/Card';
-import {CompactButton} from '@sotto/components/common/CompactButton';
+import {Icon} from '@sotto/components/common/Icon';
+import {IconButton} from '@sotto/components/common/IconButton';
 import {Text} from '@sotto/components/common/Text';
+import {Touchable} from '@sotto/components/common/Touchable';
+import {ConfirmationSheet} from '@sotto/components/sheets/ConfirmationSheet';
 import {
   useNotificationStatus,
   useSetNotificationsOn,
 } from '@sotto/lib/queries/notifications';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useStoredState} from '@sotto/lib/storage/useStoredState';
-import {spacing, useTheme} from '@sotto/lib/themes';
+import {createThemedStyles, radii, sizes, spacing} from '@sotto/lib/themes';
 
 import {InstantNotificationsSwitch} from './InstantNotificationsSwitch';
 
@@ -25,48 +27,74 @@ export function NotificationPrompt({
   style,
 }: NotificationPromptProps): ReactNode {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const styles = useStyles();
   const {accountStore, foregroundService} = usePhoneServices();
   const status = useNotificationStatus();
   const setNotificationsOn = useSetNotificationsOn();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isDismissed, setIsDismissed] = useStoredState(
     accountStore,
     'isNotificationPromptDismissed',
     false,
   );
 
-  if (status !== 'undetermined' || isDismissed) {
-    return null;
+  function handleConfirm(): void {
+    setIsSheetOpen(false);
+    setNotificationsOn.mutate(true);
   }
 
   return (
-    <Card style={[styles.card, style]}>
-      <Text role="heading" variant="heading">
-        {t('notifications.prompt.title')}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {t('notifications.prompt.explanation')}
-      </Text>
-      {foregroundService && <InstantNotificationsSwitch />}
-      <View style={styles.actions}>
-        <CompactButton
-          label={t('notifications.prompt.accept')}
-          icon="bell"
-          color="onAccent"
-          backgroundColor={colors.accent}
-          isLoading={setNotificationsOn.isPending}
-          onPress={() => setNotificationsOn.mutate(true)}
-        />
-        <CompactButton
-          label={t('notifications.prompt.dismiss')}
-          onPress={() => setIsDismissed(true)}
-        />
-      </View>
-    </Card>
+    <>
+      {status === 'undetermined' && !isDismissed && (
+        <View style={[styles.card, style]}>
+          <Touchable
+            label={t('notifications.prompt.open')}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.openButton}>
+            <Icon name="bell-ring-outline" color="accentText" />
+            <Text variant="bodyStrong" color="accentText" style={styles.label}>
+              {t('notifications.prompt.open')}
+            </Text>
+          </Touchable>
+          <IconButton
+            label={t('notifications.prompt.dismiss')}
+            icon="close"
+            color="accentText"
+            onPress={() => setIsDismissed(true)}
+          />
+        </View>
+      )}
+      <ConfirmationSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('notifications.prompt.title')}
+        description={t('notifications.prompt.explanation')}
+        confirmLabel={t('notifications.prompt.accept')}
+        onConfirm={handleConfirm}
+        variant="primary"
+        isAvailableOffline>
+        {foregroundService && <InstantNotificationsSwitch />}
+      </ConfirmationSheet>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {gap: spacing.xs, paddingBottom: spacing.md},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-});
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentContainer,
+  },
+  openButton: {
+    flex: 1,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  label: {flex: 1},
+}));

@@ -5,18 +5,8 @@ import {
 } from './support/appSteps';
 import {expect, test} from './support/fixtures';
 
-const SENDER_LIMIT_WINDOW_SECONDS = 3600;
-
-async function sendMessages(server, handle: string, texts: string[]) {
-  for (const text of texts) {
-    await server.advanceClock(SENDER_LIMIT_WINDOW_SECONDS / 5);
-    await server.sendMessage(handle, text);
-  }
-}
-
 test('scrolling loads older pages', async ({openApp, owner, server}) => {
-  await sendMessages(
-    server,
+  await server.sendMessages(
     owner.handle,
     Array.from({length: 45}, (_, index) => `Question ${index + 1}`),
   );
@@ -31,7 +21,7 @@ test('scrolling loads older pages', async ({openApp, owner, server}) => {
 
 test.describe('with three messages', () => {
   test.beforeEach(({owner, server}) =>
-    sendMessages(server, owner.handle, [
+    server.sendMessages(owner.handle, [
       'Fav movie?',
       'Любимый ФИЛЬМ?',
       '100%_ sure?',

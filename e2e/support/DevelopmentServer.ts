@@ -6,6 +6,8 @@ import {type ApiClient, createApiClient} from '@sotto/lib/api/client';
 
 import {createMemoryTokenStore} from '../../dev/fakes/storage';
 
+const SEND_INTERVAL_SECONDS = 600;
+
 export interface Owner {
   id: string;
   email: string;
@@ -47,6 +49,14 @@ export class DevelopmentServer {
   async sendMessage(handle: string, text: string): Promise<string> {
     const {data} = await this.httpClient.post(`/s/${handle}/messages`, {text});
     return data.replyToken;
+  }
+
+  /** Advances the clock between sends, to stay under the sender limit. */
+  async sendMessages(handle: string, texts: string[]): Promise<void> {
+    for (const text of texts) {
+      await this.advanceClock(SEND_INTERVAL_SECONDS);
+      await this.sendMessage(handle, text);
+    }
   }
 
   async readMailedCode(email: string): Promise<string> {

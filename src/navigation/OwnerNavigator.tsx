@@ -17,6 +17,7 @@ import {ChangeHandlePage} from '@sotto/pages/settings/ChangeHandlePage';
 import {DeleteAccountPage} from '@sotto/pages/settings/DeleteAccountPage';
 import {FilteredWordsPage} from '@sotto/pages/settings/filters/FilteredWordsPage';
 import {NotificationsPage} from '@sotto/pages/settings/NotificationsPage';
+import {WebPairingPage} from '@sotto/pages/settings/pairing/WebPairingPage';
 import {PausePage} from '@sotto/pages/settings/pause/PausePage';
 import {RemoveAdsPage} from '@sotto/pages/settings/removeAds/RemoveAdsPage';
 import {HeadlinePage} from '@sotto/pages/share/HeadlinePage';
@@ -55,6 +56,7 @@ export function OwnerNavigator(): ReactNode {
         component={RewardVideoPage}
         options={{animation: 'slide_from_bottom'}}
       />
+      <Stack.Screen name="WebPairing" component={WebPairingPage} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,13 @@
+import {createRoot} from 'react-dom/client';
+
+import {loadInterfaceFonts} from '../services/fontLoader';
+import {createViewerServices} from './createViewerServices';
+import {Viewer} from './Viewer';
+
+import '../reactNativeRoot.css';
+
+loadInterfaceFonts().then(() =>
+  createRoot(document.getElementById('root')!).render(
+    <Viewer services={createViewerServices()} />,
+  ),
+);

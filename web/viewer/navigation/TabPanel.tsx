@@ -1,0 +1,28 @@
+import {Activity, type ReactNode, Suspense, useState} from 'react';
+
+import {ErrorBoundary} from 'react-error-boundary';
+
+import {PageLoadError} from './PageLoadError';
+import {PageSkeleton} from './PageSkeleton';
+
+interface TabPanelProps {
+  isSelected: boolean;
+  children: ReactNode;
+}
+
+/** Mounts a page when it is first selected, and keeps its state while another one is. */
+export function TabPanel({isSelected, children}: TabPanelProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(isSelected);
+
+  if (isSelected && !isMounted) {
+    setIsMounted(true);
+  }
+
+  return (
+    <Activity mode={isSelected ? 'visible' : 'hidden'}>
+      <ErrorBoundary FallbackComponent={PageLoadError}>
+        <Suspense fallback={<PageSkeleton />}>{isMounted && children}</Suspense>
+      </ErrorBoundary>
+    </Activity>
+  );
+}

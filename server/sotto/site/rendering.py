@@ -4,7 +4,7 @@ from sotto.config import get_settings
 from sotto.site.assets import load_site_assets, load_viewer_assets
 
 COMMON_POLICY = (
-    "default-src 'none'; base-uri 'none'; frame-ancestors 'none'; form-action 'self'; "
+    "default-src 'none'; frame-ancestors 'none'; form-action 'self'; "
     "script-src 'self'; font-src 'self'"
 )
 
@@ -24,17 +24,18 @@ def render_page(template_name: str, status_code: int = 200, **context: object) -
     response = Response(html, status_code, PRIVACY_HEADERS)
     response.headers["Content-Security-Policy"] = (
         f"{COMMON_POLICY}; style-src 'sha256-{assets.stylesheet_hash}'; "
-        "img-src 'self'; connect-src 'self'"
+        "img-src 'self'; connect-src 'self'; base-uri 'none'"
     )
     return response
 
 
 def render_viewer_page() -> Response:
     response = render_page("viewer.html", viewer_assets=load_viewer_assets())
-    # react-native-web injects styles, and sticker export draws through blob: and data: URLs.
+    # react-native-web injects styles. A sticker export draws through blob: and data: URLs,
+    # from a copy of the document that has a <base> element.
     response.headers["Content-Security-Policy"] = (
         f"{COMMON_POLICY}; style-src 'self' 'unsafe-inline'; "
-        "img-src 'self' blob: data:; connect-src 'self' blob: data:"
+        "img-src 'self' blob: data:; connect-src 'self' blob: data:; base-uri 'self'"
     )
     return mark_confidential(response)
 

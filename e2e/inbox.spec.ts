@@ -5,18 +5,52 @@ import {
 } from './support/appSteps';
 import {expect, test} from './support/fixtures';
 
-test('scrolling loads older pages', async ({openApp, owner, server}) => {
-  await server.sendMessages(
-    owner.handle,
-    Array.from({length: 45}, (_, index) => `Question ${index + 1}`),
+test.describe('with 45 messages', () => {
+  test.beforeEach(({owner, server}) =>
+    server.sendMessages(
+      owner.handle,
+      Array.from({length: 45}, (_, index) => `Question ${index + 1}`),
+    ),
   );
-  const app = await openApp(owner);
-  await getMessageRow(app, 'Question 45').hover();
+  test.beforeEach(({app}) => getMessageRow(app, 'Question 45').hover());
 
-  await expect(async () => {
-    await app.mouse.wheel(0, 2000);
-    expect(await getMessageRow(app, 'Question 1').isVisible()).toBe(true);
-  }).toPass();
+  test('scrolling loads older pages', async ({app}) => {
+    await expect(async () => {
+      await app.mouse.wheel(0, 2000);
+      expect(await getMessageRow(app, 'Question 1').isVisible()).toBe(true);
+    }).toPass();
+  });
+
+  for (const count of [1, 15]) {
+    test(`the top of the list shows the last of ${count} new messages`, async ({
+      app,
+      owner,
+      server,
+    }) => {
+      await server.sendMessages(
+        owner.handle,
+        Array.from({length: count}, (_, index) => `New ${index + 1}`),
+      );
+
+      await expect(getMessageRow(app, `New ${count}`)).toBeInViewport({
+        ratio: 1,
+      });
+    });
+  }
+
+  test('a new message does not move a list that is scrolled down', async ({
+    app,
+    owner,
+    server,
+  }) => {
+    await app.mouse.wheel(0, 800);
+    await expect(getMessageRow(app, 'Question 33')).toBeInViewport();
+
+    await server.sendMessage(owner.handle, 'New');
+
+    await expect(app.getByRole('tab', {name: 'Unanswered 46'})).toBeVisible();
+    await expect(getMessageRow(app, 'Question 33')).toBeInViewport();
+  });
 });
 
 test.describe('with three messages', () => {

@@ -3,18 +3,17 @@ import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
 import {FlashList} from '@shopify/flash-list';
 
-import {MessageListFooter} from './MessageListFooter';
-import {MessageListSkeleton} from './MessageListSkeleton';
-import {MessageRow} from './MessageRow';
-import {useNewMessageCount} from './useNewMessageCount';
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
 import {spacing, useTheme} from '@sotto/lib/themes';
 import {formatRelativeTime} from '@sotto/lib/time/format';
 import {useNow} from '@sotto/lib/time/useNow';
 
-/** Near the top the list follows new messages. Further down it keeps the reader's position. */
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: 80};
+import {MessageListFooter} from './MessageListFooter';
+import {MessageListSkeleton} from './MessageListSkeleton';
+import {MessageRow} from './MessageRow';
+import {useAutoScroll} from './useAutoScroll';
+import {useNewMessageCount} from './useNewMessageCount';
 
 interface MessageListProps {
   query: MessageListQuery;
@@ -48,6 +47,7 @@ export function MessageList({
     fetchNextPage,
   } = query;
   const newMessageCount = useNewMessageCount(messages);
+  const autoScrollProps = useAutoScroll(messages?.[0]?.id);
   const [isRefreshing, setIsRefreshing] = useState(false);
   // The id of the last row when the reader reached it.
   const [reachedMessageId, setReachedMessageId] = useState<string>();
@@ -101,6 +101,7 @@ export function MessageList({
 
   return (
     <FlashList
+      {...autoScrollProps}
       data={messages}
       keyExtractor={message => message.id}
       renderItem={({item: message, index}) => (
@@ -121,7 +122,6 @@ export function MessageList({
       ListFooterComponent={<MessageListFooter query={query} />}
       onEndReached={() => setReachedMessageId(messages.at(-1)?.id)}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

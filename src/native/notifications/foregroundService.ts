@@ -1,9 +1,9 @@
 import notifee, {AndroidImportance} from '@notifee/react-native';
-import {t} from 'i18next';
 
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {BackgroundTask} from '@sotto/lib/services/notifications';
 
+import {i18n} from '../../../i18n/i18n';
 import {commonAndroidOptions} from './androidOptions';
 
 const CHANNEL_ID = 'connection';
@@ -12,15 +12,15 @@ const NOTIFICATION_ID = 'connection';
 async function showServiceNotification(): Promise<void> {
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('notifications.instant.label'),
+    name: i18n.t('notifications.instant.label'),
     importance: AndroidImportance.LOW,
     badge: false,
     vibration: false,
   });
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
-    title: t('notifications.system.serviceTitle'),
-    body: t('notifications.system.serviceBody'),
+    title: i18n.t('notifications.system.serviceTitle'),
+    body: i18n.t('notifications.system.serviceBody'),
     android: {
       ...commonAndroidOptions,
       channelId: CHANNEL_ID,

@@ -8,7 +8,6 @@ import notifee, {
 import {createMemoryStore} from '../../../dev/fakes/storage';
 import {mockPlatform} from '../../../test/mockPlatform';
 import {createNotifier} from './notifier';
-import '../../../i18n/i18n';
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),

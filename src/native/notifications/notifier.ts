@@ -4,7 +4,6 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
 } from '@notifee/react-native';
-import {t} from 'i18next';
 
 import type {
   NotificationPermission,
@@ -12,6 +11,7 @@ import type {
 } from '@sotto/lib/services/notifications';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
 
+import {i18n} from '../../../i18n/i18n';
 import {commonAndroidOptions} from './androidOptions';
 
 const CHANNEL_ID = 'messages';
@@ -22,13 +22,13 @@ const RUNTIME_PERMISSION_API_LEVEL = 33;
 async function showNotification(messageId: string | null): Promise<void> {
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('notifications.system.messageChannel'),
+    name: i18n.t('notifications.system.messageChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
   await notifee.displayNotification({
     id: messageId ?? TEST_NOTIFICATION_ID,
-    title: t(
+    title: i18n.t(
       messageId
         ? 'notifications.system.newMessage'
         : 'notifications.system.test',

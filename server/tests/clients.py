@@ -70,9 +70,9 @@ def run_task(app, task_name):
     app.extensions["celery"].tasks[task_name].delay()
 
 
-def run_command(app, *arguments):
+def run_command(app, *arguments, standard_input=None):
     with app.app_context():
-        return app.test_cli_runner().invoke(args=arguments)
+        return app.test_cli_runner().invoke(args=arguments, input=standard_input)
 
 
 def repeat_request(request_count, send_request):

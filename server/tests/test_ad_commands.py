@@ -9,9 +9,9 @@ OPTIONS = ["--sponsor-name=Fern", "--headline=Plants", "--target-url=https://fer
 
 @pytest.fixture
 def add_ad(app, tmp_path):
-    def run_add_command(kind, file_name, *options):
+    def run_add_command(kind, file_name, *options, content=b"media"):
         media_path = tmp_path / file_name
-        media_path.write_bytes(b"media")
+        media_path.write_bytes(content)
         return run_command(app, "ads", "add", kind, str(media_path), *OPTIONS, *options)
 
     return run_add_command
@@ -51,3 +51,7 @@ def test_remove_deletes_the_ad_and_its_media(app, add_ad, gateways):
 def test_invalid_ad_is_refused_with_a_reason(add_ad, arguments, expected_reason):
     assert expected_reason in add_ad(*arguments).output
     assert count_rows(Ad) == 0
+
+
+def test_empty_media_file_is_refused(add_ad):
+    assert "'fern.png' is empty." in add_ad("banner", "fern.png", content=b"").output

@@ -52,6 +52,8 @@ def add_ad(details: AdDetails, media_path: Path) -> Ad:
             "invalid_media",
             f"A {details.kind} must be {' or '.join(allowed_types)}, got {media_path.name!r}.",
         )
+    if media_path.stat().st_size == 0:
+        raise InvalidInputError("invalid_media", f"{media_path.name!r} is empty.")
     media_key = f"ads/{generate_id()}{media_path.suffix.lower()}"
     _get_storage().upload_object(media_key, media_path, content_type)
     ad = Ad(**details.model_dump(mode="json"), media_key=media_key)

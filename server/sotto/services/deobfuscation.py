@@ -22,7 +22,12 @@ def deobfuscate_text(normalized_text: str) -> str:
 
 
 def _join_spaced_letters(text: str) -> str:
-    return SPACED_LETTERS_PATTERN.sub(lambda match: SEPARATOR_PATTERN.sub("", match[0]), text)
+    def join_letters(match: regex.Match[str]) -> str:
+        word = SEPARATOR_PATTERN.sub("", match[0])
+        # The first letter can be a separate word, as in "a l o s e r", so both readings are kept.
+        return f"{word} {word[1:]}" if match[0].startswith(("a ", "u ")) else word
+
+    return SPACED_LETTERS_PATTERN.sub(join_letters, text)
 
 
 def _translate_lookalikes(text: str) -> str:

@@ -47,15 +47,12 @@ STAFF_HANDLES = {
     "root",
     "safety",
     "security",
-    "sotto",
-    "sotto_app",
-    "sotto_support",
-    "sotto_team",
     "staff",
     "support",
     "team",
 }
 RESERVED_HANDLES = ROUTE_HANDLES | STAFF_HANDLES
+RESERVED_PREFIX = "sotto"
 
 
 @dataclass(frozen=True)
@@ -126,12 +123,14 @@ def _clean_handle(handle: str) -> str:
 
 
 def _is_reserved(claimant: User, handle: str) -> bool:
+    if handle in RESERVED_HANDLES or handle.startswith(RESERVED_PREFIX):
+        return True
     is_retired = exists().where(
         RetiredHandle.handle_hash == _hash_handle(handle),
         RetiredHandle.email_hash != _hash_email(claimant.email, handle),
         RetiredHandle.expires_at > datetime.now(UTC),
     )
-    return handle in RESERVED_HANDLES or db.session.scalars(select(is_retired)).one()
+    return db.session.scalars(select(is_retired)).one()
 
 
 def _hash_handle(handle: str) -> bytes:

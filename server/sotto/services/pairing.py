@@ -17,7 +17,12 @@ from sotto.services.sessions import (
     revoke_sessions,
 )
 from sotto.services.text import normalize_code
-from sotto.services.transactions import change_owner_data, commit_and_publish, lock_owner
+from sotto.services.transactions import (
+    change_owner_data,
+    commit_and_publish,
+    find_locked_owner,
+    lock_owner,
+)
 
 # Omits 0, O, 1, I and L, which look alike.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -42,11 +47,13 @@ def cancel_pairing_code(owner: User) -> None:
 
 
 def redeem_pairing_code(code: str, user_agent: str) -> AuthSession:
+    code = normalize_code(code)
+    find_locked_owner(User.id == PairingCode.owner_id, PairingCode.code == code)
     # One conditional UPDATE lets exactly one of several concurrent requests use the code.
     owner_id = db.session.scalar(
         update(PairingCode)
         .where(
-            PairingCode.code == normalize_code(code),
+            PairingCode.code == code,
             PairingCode.expires_at > datetime.now(UTC),
             ~PairingCode.used,
         )

@@ -8,7 +8,7 @@ from sotto.gateways import get_gateways
 from sotto.gateways.play import PlayGateway, PlayPurchaseState, PlayUnavailableError
 from sotto.models import Purchase, PurchaseState, User, db
 from sotto.services.events import LiveEvent
-from sotto.services.transactions import commit_and_publish, lock_owner
+from sotto.services.transactions import commit_and_publish, find_locked_owner, lock_owner
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +29,7 @@ def submit_purchase(owner: User, product_id: str, purchase_token: str) -> Purcha
         ) from error
     if state is None or state is PurchaseState.REFUNDED:
         raise InvalidInputError("purchase_refused", "Google Play didn’t confirm this purchase.")
-    db.session.refresh(owner)
+    lock_owner(owner)
     return state
 
 
@@ -98,6 +98,7 @@ def _set_state(purchase: Purchase, state: PurchaseState) -> None:
     has_completed_purchase = exists().where(
         Purchase.owner_id == User.id, Purchase.state == PurchaseState.COMPLETED
     )
+    find_locked_owner(User.id == purchase.owner_id)
     db.session.execute(update(Purchase).filter_by(id=purchase.id).values(state=state))
     db.session.execute(
         update(User).filter_by(id=purchase.owner_id).values(ads_removed=has_completed_purchase)

@@ -30,6 +30,14 @@ def apply_missed_days(streak: Streak, today: date) -> Streak:
     return Streak(streak.days, streak.freezes - missed_day_count, yesterday)
 
 
+def skip_missed_days(streak: Streak, today: date) -> Streak:
+    """A move to a later time zone can end the current day early, which costs nothing."""
+    if streak.last_answered_day is None:
+        return streak
+    yesterday = today - timedelta(days=1)
+    return replace(streak, last_answered_day=max(streak.last_answered_day, yesterday))
+
+
 def is_day_counted(streak: Streak, day: date) -> bool:
     # After a change of time zone, `last_answered_day` can be later than `day`.
     return streak.last_answered_day is not None and streak.last_answered_day >= day

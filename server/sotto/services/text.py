@@ -12,6 +12,8 @@ BLANK_PATTERN = regex.compile(
 )
 IGNORABLE_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]")
 APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u201b\u02bc]")
+# Case folding turns "İ" into "i" and a combining dot.
+DOTTED_I_PATTERN = regex.compile(r"i\u0307+")
 CODE_SEPARATOR_PATTERN = regex.compile(r"[\s\p{Dash}]")
 
 
@@ -40,7 +42,7 @@ def normalize_text(text: str) -> str:
     """Returns the form in which the filter and search compare text."""
     folded_text = unicodedata.normalize("NFKC", IGNORABLE_PATTERN.sub("", text)).casefold()
     # Case folding can decompose a character, so NFKC runs again.
-    composed_text = unicodedata.normalize("NFKC", folded_text)
+    composed_text = unicodedata.normalize("NFKC", DOTTED_I_PATTERN.sub("i", folded_text))
     return " ".join(APOSTROPHE_PATTERN.sub("'", composed_text).split())
 
 

@@ -6,6 +6,7 @@ from itsdangerous import BadData, URLSafeTimedSerializer
 from sotto.errors import AppError
 from sotto.models import User
 from sotto.services.accounts import delete_account, find_owner
+from sotto.services.hashing import compute_keyed_hash
 from sotto.site.rendering import mark_confidential, render_page
 from sotto.web.sign_in import verify_sign_in
 
@@ -15,7 +16,7 @@ blueprint = Blueprint("deletion", __name__, url_prefix="/delete-account")
 blueprint.after_request(mark_confidential)
 
 
-@blueprint.get("")
+@blueprint.get("", strict_slashes=False)
 @blueprint.get("/confirm")
 def show_sign_in_form() -> Response:
     return render_page("deletion/sign_in.html")
@@ -30,7 +31,7 @@ def submit_sign_in_form() -> Response:
         return render_page(
             "deletion/sign_in.html", error.status_code, email=email, error_message=error.message
         )
-    deletion_token = _create_serializer().dumps(owner.id)
+    deletion_token = _create_serializer().dumps([owner.id, _compute_password_digest(owner)])
     return render_page("deletion/confirm.html", handle=owner.handle, deletion_token=deletion_token)
 
 
@@ -64,7 +65,15 @@ def _create_serializer() -> URLSafeTimedSerializer:
 
 def _find_token_owner(deletion_token: str) -> User | None:
     try:
-        owner_id = _create_serializer().loads(deletion_token, max_age=TOKEN_LIFETIME_SECONDS)
+        owner_id, password_digest = _create_serializer().loads(
+            deletion_token, max_age=TOKEN_LIFETIME_SECONDS
+        )
     except BadData:
         return None
-    return find_owner(owner_id)
+    owner = find_owner(owner_id)
+    return owner if owner and _compute_password_digest(owner) == password_digest else None
+
+
+def _compute_password_digest(owner: User) -> str:
+    """Changes at a password reset, which therefore invalidates the deletion token."""
+    return compute_keyed_hash("deletion-token", owner.password_hash).hex()

@@ -12,17 +12,17 @@ def show_home() -> Response:
     return render_page("home.html")
 
 
-@blueprint.get("/rules")
+@blueprint.get("/rules", strict_slashes=False)
 def show_rules() -> Response:
     return render_page("legal/rules.html")
 
 
-@blueprint.get("/privacy")
+@blueprint.get("/privacy", strict_slashes=False)
 def show_privacy_policy() -> Response:
     return render_page("legal/privacy.html")
 
 
-@blueprint.get("/child-safety")
+@blueprint.get("/child-safety", strict_slashes=False)
 def show_child_safety_policy() -> Response:
     return render_page("legal/child_safety.html")
 

@@ -10,7 +10,7 @@ blueprint = Blueprint("replies", __name__)
 blueprint.after_request(mark_confidential)
 
 
-@blueprint.get("/sent")
+@blueprint.get("/sent", strict_slashes=False)
 def show_sent_messages() -> Response:
     return render_page("sent.html")
 

@@ -139,3 +139,9 @@ def test_export_streams_one_batch_at_a_time(owner, phone_client):
     chunks = phone_client.get("/account/export").iter_encoded()
 
     assert max(chunk.count(b'"text"') for chunk in chunks) == BATCH_SIZE
+
+
+def test_headline_is_stored_as_one_line(phone_client):
+    response = phone_client.patch("/account", json={"sendPageHeadline": "Ask\n\n me"})
+
+    assert response.json["sendPageHeadline"] == "Ask me"

@@ -1,5 +1,13 @@
 from sotto.models import Base, Message
-from tests.clients import count_statuses, get_error, run_concurrently, send_message
+from tests.auth_flows import create_pairing_code, redeem_pairing_code
+from tests.clients import (
+    count_statuses,
+    create_owner_client,
+    get_error,
+    run_concurrently,
+    send_message,
+    submit_purchase,
+)
 from tests.factories import count_messages, count_rows, create_message, create_owner, dump_tables
 
 TABLES_WITHOUT_OWNER_DATA = {"ads", "retired_handles", "task_runs"}
@@ -53,3 +61,17 @@ def test_deletion_during_sends_leaves_no_message(app, phone_client):
 
     assert set(count_statuses(responses)) <= {201, 204, 404}
     assert count_rows(Message) == 0
+
+
+def test_deletion_does_not_deadlock_with_pairing_or_a_purchase(app, owner, phone_client):
+    code = create_pairing_code(phone_client)
+    buyer_client = create_owner_client(app, owner)
+    requests = [
+        lambda: phone_client.delete("/account"),
+        lambda: redeem_pairing_code(app.test_client(), code),
+        lambda: submit_purchase(buyer_client, "completed-1"),
+    ]
+
+    responses = run_concurrently(len(requests), lambda index: requests[index]())
+
+    assert max(count_statuses(responses)) < 500

@@ -34,7 +34,9 @@ def test_malformed_handle_is_refused(claimant_client, handle):
     assert get_error(claim_handle(claimant_client, handle)) == (422, "invalid_handle")
 
 
-@pytest.mark.parametrize("handle", ["SAM_Q", "admin", "sotto", "messages", "privacy"])
+@pytest.mark.parametrize(
+    "handle", ["SAM_Q", "admin", "sotto", "sotto_official", "messages", "privacy"]
+)
 def test_taken_or_reserved_handle_is_refused(owner, claimant_client, handle):
     assert get_error(claim_handle(claimant_client, handle)) == (409, "handle_taken")
 

@@ -73,3 +73,12 @@ def test_moving_to_an_earlier_date_changes_nothing(owner, phone_client, time_mac
     save_reply(phone_client, create_message(owner))
 
     assert get_streak(phone_client) == (1, 0, True)
+
+
+def test_moving_to_a_later_time_zone_keeps_the_streak(owner, phone_client, time_machine):
+    update_row(owner, time_zone="America/New_York", streak_days=4, last_answered_day=SUNDAY)
+    time_machine.shift(timedelta(hours=2))
+
+    phone_client.patch("/account", json={"timeZone": "Asia/Tokyo"})
+
+    assert get_streak(phone_client) == (4, 0, False)

@@ -27,6 +27,8 @@ def matches_safety_filter(text):
         "i.d.i.o.t.",
         "I-D-I-O-T",
         "that’s i d i o t behavior",
+        "u i.d.i.o.t",
+        "İDİOT",
         "1d10t!",
         "\u0456d\u0456\u043et",
         "\u0399D\u0399\u039f\u03a4",

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from sotto.models import User
-from tests.factories import PASSWORD, count_rows, create_auth_headers
+from tests.factories import PASSWORD, count_rows, create_auth_headers, update_row
 from tests.site.parsing import get_input_value, get_text, select_element
 
 
@@ -109,3 +109,11 @@ def test_session_token_is_not_a_deletion_token(client, owner):
     session_token = create_auth_headers(owner)["Authorization"].removeprefix("Bearer ")
 
     assert confirm_deletion(client, session_token).status_code == 403
+
+
+def test_password_change_invalidates_the_deletion_token(client, owner, deletion_token):
+    update_row(owner, password_hash="another hash")
+
+    confirm_deletion(client, deletion_token)
+
+    assert count_rows(User) == 1

@@ -33,3 +33,10 @@ def test_home_page_offers_the_source_code_without_a_store(client, site_settings)
     link = select_element(client.get("/"), ".hero-actions a")
 
     assert link["href"] == site_settings.source_code_url
+
+
+@pytest.mark.parametrize(
+    "path", ["/rules/", "/privacy/", "/child-safety/", "/sent/", "/delete-account/"]
+)
+def test_page_opens_with_a_trailing_slash(client, path):
+    assert client.get(path).status_code == 200

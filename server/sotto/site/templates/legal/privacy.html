@@ -44,7 +44,8 @@
       handle, your question and whether your link is paused.
     {% endcall %}
     {% call render_entry("Your inbox") %}
-      Messages, replies, filtered words, reports and blocks, until you delete them or the account.
+      Messages, replies, filtered words and blocks, until you delete them or the account.
+      Reports and reported messages stay until you delete the account, and aren’t in your export.
       Your phone keeps an encrypted copy for offline reading until you sign out.
     {% endcall %}
     {% call render_entry("Paired browsers") %}

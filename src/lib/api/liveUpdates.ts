@@ -3,6 +3,8 @@ import {io} from 'socket.io-client';
 import type {LiveEvents, LiveUpdates} from '@sotto/lib/services/network';
 import type {TokenStore} from '@sotto/lib/services/storage';
 
+const HANDSHAKE_TIMEOUT_MS = 10_000;
+
 interface LiveUpdatesOptions {
   baseUrl: string;
   tokenStore: TokenStore;
@@ -15,6 +17,16 @@ export function createSocketLiveUpdates({
   const socket = io(baseUrl, {transports: ['websocket'], autoConnect: false});
   let socketToken: string | null = null;
   let subscriberCount = 0;
+
+  // During a database outage the server opens the transport but never answers the handshake.
+  socket.io.on('open', () => {
+    const {engine} = socket.io;
+    setTimeout(() => {
+      if (!socket.connected) {
+        engine.close();
+      }
+    }, HANDSHAKE_TIMEOUT_MS);
+  });
 
   function connectWithCurrentToken(): void {
     const token = tokenStore.getToken();

@@ -1,5 +1,7 @@
 import {useImperativeHandle, useState} from 'react';
 
+import {Portal} from '@gorhom/portal';
+
 /**
  * The real modal never closes without layout events, and the library's own mock
  * renders its children while it is closed.
@@ -17,5 +19,5 @@ export function MockBottomSheetModal({ref, onDismiss, children}) {
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

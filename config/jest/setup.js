@@ -13,4 +13,5 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./MockBottomSheetModal').MockBottomSheetModal,
+  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
 }));

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../../App';
+import {createBrowserFileStore} from '../../web/services/fileStore';
 import {
   browserFontLoader,
   loadInterfaceFonts,
@@ -24,6 +25,7 @@ const server = new InMemoryServer(window.location.origin);
 const {owner, device, backend} = loadScenario(server, window.scenario);
 const services = {
   ...createFakeServices(device, backend),
+  fileStore: createBrowserFileStore(),
   fontLoader: browserFontLoader,
   VideoPlayer: BrowserVideoPlayer,
 };

@@ -14,3 +14,8 @@ export function formatLink(url: string): string {
 export function formatCappedCount(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
+
+/** The first letter decides, as in the Unicode bidirectional algorithm. */
+export function isRightToLeft(text: string): boolean {
+  return /^\P{Letter}*[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(text);
+}

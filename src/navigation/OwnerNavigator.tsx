@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {useBottomSheetModal} from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
 
 import {useNotifications} from '@sotto/lib/notifications/useNotifications';
@@ -28,11 +29,16 @@ import {TabNavigator} from './TabNavigator';
 /** The screens of an owner who has a handle. */
 export function OwnerNavigator(): ReactNode {
   const navigation = useNavigation();
+  const {dismissAll: dismissSheets} = useBottomSheetModal();
+
   useLiveInbox();
   useTimeZoneSync();
   usePurchaseCompletion();
   useNotifications({
-    onOpenMessage: messageId => navigation.navigate('Message', {messageId}),
+    onOpenMessage(messageId) {
+      dismissSheets();
+      navigation.navigate('Message', {messageId});
+    },
   });
 
   return (

@@ -1,15 +1,16 @@
 import {type ReactNode, useEffect} from 'react';
 import {StatusBar} from 'react-native';
 
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useIsRestoring} from '@tanstack/react-query';
 
-import {SignedInNavigator} from './SignedInNavigator';
-import {SignedOutNavigator} from './SignedOutNavigator';
+import {SheetProvider} from '@sotto/components/sheets/SheetProvider';
 import {useSession} from '@sotto/lib/auth/SessionProvider';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useTheme} from '@sotto/lib/themes';
+
+import {SignedInNavigator} from './SignedInNavigator';
+import {SignedOutNavigator} from './SignedOutNavigator';
 
 export function RootNavigator(): ReactNode {
   const {splashScreen} = usePhoneServices();
@@ -33,9 +34,9 @@ export function RootNavigator(): ReactNode {
       theme={navigationTheme}
       documentTitle={{enabled: false}}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

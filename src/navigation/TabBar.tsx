@@ -8,11 +8,12 @@ import type {TabName} from '@sotto/components/tabs/tabIcons';
 export function TabBar({state, navigation}: BottomTabBarProps): ReactNode {
   const tabNames = state.routeNames as TabName[];
 
+  // Without `merge`, returning to the Studio would discard the text that it was opened with.
   return (
     <BottomTabs
       tabNames={tabNames}
       selectedName={tabNames[state.index]}
-      onSelect={name => navigation.navigate(name)}
+      onSelect={name => navigation.navigate(name, undefined, {merge: true})}
     />
   );
 }

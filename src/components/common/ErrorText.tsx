@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
 import {Text} from './Text';
 
@@ -7,13 +8,20 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({message}: ErrorTextProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }
   return (
     <Text
       role="alert"
-      aria-live="polite"
+
       variant="captionStrong"
       color="danger">
       {message}

@@ -1,10 +1,14 @@
 import {type ReactNode, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
+import {useLayoutSize} from '@sotto/lib/useLayoutSize';
 
 import {OfflineBar} from './OfflineBar';
 
@@ -27,9 +31,11 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
-  const hasOverflow = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const hasOverflow =
+    Math.floor(contentHeight) > Math.ceil(viewportSize.height);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -47,20 +53,21 @@ export function Screen({
         <View style={styles.column}>
           {header}
           {isScrollable ? (
-            <ScrollView
+            <KeyboardAwareScrollView
+              bottomOffset={footerSize.height + spacing.lg}
               keyboardShouldPersistTaps="handled"
-              onLayout={event =>
-                setViewportHeight(event.nativeEvent.layout.height)
-              }
+              onLayout={handleViewportLayout}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={styles.scrollContent}>
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? (
-            <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>
+            <View
+              onLayout={handleFooterLayout}
+              style={[styles.footer, hasOverflow && styles.dividedFooter]}>
               {footer}
             </View>
           ) : null}

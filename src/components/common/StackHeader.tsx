@@ -1,48 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 
-import {IconButton} from './IconButton';
-import {Text} from './Text';
-import {sizes, spacing} from '@sotto/lib/themes';
+import {BackHeader, type BackHeaderProps} from './BackHeader';
 
-interface StackHeaderProps {
-  title?: string;
-  /** Content after the title. */
-  children?: ReactNode;
-}
-
-export function StackHeader({title, children}: StackHeaderProps): ReactNode {
-  const {t} = useTranslation();
+export function StackHeader(props: Omit<BackHeaderProps, 'onBack'>): ReactNode {
   const navigation = useNavigation();
 
-  return (
-    <View style={styles.header}>
-      <IconButton
-        label={t('common.back')}
-        icon="arrow-left"
-        onPress={navigation.goBack}
-      />
-      {title !== undefined && (
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
-      )}
-      {children}
-    </View>
-  );
+  return <BackHeader onBack={navigation.goBack} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: 6,
-    paddingRight: spacing.lg,
-  },
-  title: {flex: 1},
-});

@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import {isRightToLeft} from '@sotto/lib/text';
 import {
   type TextVariant,
   type ThemeColors,
@@ -32,13 +33,18 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const {colors} = useTheme();
+  // Android aligns text by the app's direction, not by the text's own.
+  const defaultAlign =
+    typeof props.children === 'string' && isRightToLeft(props.children)
+      ? 'right'
+      : undefined;
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
-        {color: colors[color], textAlign: align},
+        {color: colors[color], textAlign: align ?? defaultAlign},
         style,
       ]}
       {...props}

@@ -1,17 +1,14 @@
-import {useState} from 'react';
+import {useDebounce} from 'use-debounce';
 
 import type {Message} from '@sotto/lib/api/types';
+import {durationsMs} from '@sotto/lib/themes';
 
-/** Counts the messages above the one that was newest when the list first had rows. */
+/** Counts the messages that were just added at the top, until their animation has finished. */
 export function useNewMessageCount(messages: Message[] = []): number {
-  const newestId = messages[0]?.id;
-  const [initialNewestId, setInitialNewestId] = useState(newestId);
+  const [previousNewestId] = useDebounce(messages[0]?.id, durationsMs.medium);
 
-  if (initialNewestId === undefined && newestId !== undefined) {
-    setInitialNewestId(newestId);
-  }
   return Math.max(
-    messages.findIndex(message => message.id === initialNewestId),
+    messages.findIndex(message => message.id === previousNewestId),
     0,
   );
 }

@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useRef} from 'react';
+import {type ReactNode, useContext, useEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
 
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
@@ -10,6 +10,7 @@ import {useBackPress} from '@sotto/lib/useBackPress';
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetBackground} from './SheetBackground';
 import {SheetContent, type SheetContentProps} from './SheetContent';
+import {OpenSheetContext} from './SheetProvider';
 
 const ANIMATION_CONFIG = {duration: durationsMs.medium};
 
@@ -25,8 +26,13 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const registerOpenSheet = useContext(OpenSheetContext);
 
   useBackPress(isOpen, onClose);
+  useEffect(
+    () => (isOpen ? registerOpenSheet?.() : undefined),
+    [isOpen, registerOpenSheet],
+  );
 
   useEffect(() => {
     if (isOpen) {

@@ -1,6 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {ActivityIndicator, StatusBar, StyleSheet, View} from 'react-native';
 
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
@@ -35,11 +36,12 @@ export function RewardPlayback({
 }: RewardPlaybackProps): ReactNode {
   const {t} = useTranslation();
   const {VideoPlayer} = usePhoneServices();
+  const isFocused = useIsFocused();
   const [positionSeconds, setPositionSeconds] = useState(0);
   const [isMuted, setIsMuted] = useState(false);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
-  useBackPress(!hasEnded, () => setIsConfirmingClose(true));
+  useBackPress(isFocused && !hasEnded, () => setIsConfirmingClose(true));
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -68,7 +70,7 @@ export function RewardPlayback({
         {!hasEnded && (
           <VideoPlayer
             uri={ad.mediaUrl}
-            isPaused={isConfirmingClose}
+            isPaused={isConfirmingClose || !isFocused}
             isMuted={isMuted}
             onProgress={setPositionSeconds}
             onEnd={onEnd}

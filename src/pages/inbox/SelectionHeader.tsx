@@ -1,13 +1,12 @@
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import type {MessageSelection} from './useMessageSelection';
+import {HeaderBar} from '@sotto/components/common/HeaderBar';
 import {IconButton} from '@sotto/components/common/IconButton';
-import {Text} from '@sotto/components/common/Text';
 import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
-import {sizes, spacing} from '@sotto/lib/themes';
+
+import type {MessageSelection} from './useMessageSelection';
 
 interface SelectionHeaderProps {
   selection: MessageSelection;
@@ -18,19 +17,15 @@ export function SelectionHeader({selection}: SelectionHeaderProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <View style={styles.header}>
-      <IconButton
-        label={t('selection.cancel')}
-        icon="close"
-        onPress={selection.clearSelection}
-      />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        style={styles.title}>
-        {t('selection.title', {count: selection.ids.length})}
-      </Text>
+    <HeaderBar
+      leadingButton={
+        <IconButton
+          label={t('selection.cancel')}
+          icon="close"
+          onPress={selection.clearSelection}
+        />
+      }
+      title={t('selection.title', {count: selection.ids.length})}>
       <IconButton
         label={t('selection.delete')}
         icon="trash-can-outline"
@@ -44,17 +39,6 @@ export function SelectionHeader({selection}: SelectionHeaderProps): ReactNode {
         onClose={() => setIsConfirming(false)}
         onDeleted={selection.clearSelection}
       />
-    </View>
+    </HeaderBar>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.lg,
-  },
-  title: {flex: 1},
-});

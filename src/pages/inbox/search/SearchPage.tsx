@@ -1,28 +1,26 @@
 import {type ReactNode, useState} from 'react';
 
-import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 
-import {SelectionHeader} from '../SelectionHeader';
-import {useMessageSelection} from '../useMessageSelection';
-import {SearchResults} from './SearchResults';
-import {EmptyState} from '@sotto/components/common/EmptyState';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {
   SEARCH_DEBOUNCE_DELAY_MS,
   SearchField,
 } from '@sotto/components/messages/SearchField';
+import {SearchPlaceholder} from '@sotto/components/messages/SearchPlaceholder';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 
+import {SelectionHeader} from '../SelectionHeader';
+import {useMessageSelection} from '../useMessageSelection';
+import {SearchResults} from './SearchResults';
+
 export function SearchPage(): ReactNode {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
   const selection = useMessageSelection();
   const [text, setText] = useState('');
   const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_DELAY_MS);
   const hasResults = isOnline && searchText !== '';
-  const placeholderName = isOnline ? 'idle' : 'offline';
 
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} />
@@ -37,11 +35,7 @@ export function SearchPage(): ReactNode {
       {hasResults ? (
         <SearchResults searchText={searchText} selection={selection} />
       ) : (
-        <EmptyState
-          icon={isOnline ? 'magnify' : 'cloud-off-outline'}
-          title={t(`search.${placeholderName}.title`)}
-          description={t(`search.${placeholderName}.description`)}
-        />
+        <SearchPlaceholder />
       )}
     </Screen>
   );

@@ -12,10 +12,10 @@ from dev.seeding import Login, create_account
 from sotto.api.blueprint import JsonBlueprint
 from sotto.api.schemas.account import Authentication
 from sotto.api.schemas.base import Schema
+from sotto.gateways import get_gateways
 from sotto.models import Report, db
 from sotto.services.authentication import start_phone_session
 from sotto.services.retention import purge_expired_rows
-from sotto.web.throttles import limiter
 
 
 class ClockRequest(Schema):
@@ -56,7 +56,7 @@ def create_dev_blueprint(mailer: FakeMailer, storage: FakeStorage) -> JsonBluepr
     @blueprint.respond_empty()
     def reset_clock_and_throttles() -> None:
         clock.reset()
-        limiter.reset()
+        get_gateways().attempts.shared_storage.reset()
 
     @blueprint.post("/accounts")
     @blueprint.input(Login, arg_name="body")

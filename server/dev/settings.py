@@ -6,7 +6,7 @@ from sotto.config import REPOSITORY_DIRECTORY, Settings, Url
 
 
 class DevelopmentSettings(Settings):
-    """One process with no Redis: tasks run inline, and throttles are kept in memory."""
+    """One process with no Redis: tasks run inline."""
 
     database_url: str = "postgresql:///sotto"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
@@ -24,6 +24,5 @@ class DevelopmentSettings(Settings):
                 "task_eager_propagates": True,
             },
             "SOCKETIO": {"async_mode": "threading"},
-            "RATELIMIT_STORAGE_URI": "memory://",
             "TEMPLATES_AUTO_RELOAD": True,
         }

@@ -11,7 +11,6 @@ from sotto.gateways import Gateways
 from sotto.models import db
 from sotto.site import register_site
 from sotto.tasks import register_celery
-from sotto.web.throttles import limiter
 
 
 class SottoFlask(Flask):
@@ -33,7 +32,6 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     )
 
     db.init_app(app)
-    limiter.init_app(app)
     register_celery(app)
     register_cli(app)
     register_api(app)

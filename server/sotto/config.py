@@ -9,6 +9,23 @@ from sqlalchemy import URL, make_url
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 MAX_REQUEST_BYTES = 64 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+TRANSACTION_POOL_SIZE = 5
+AUTOCOMMIT_POOL_SIZE = 10
+AUTOCOMMIT_BIND_KEY = "autocommit"
+
+ENGINE_OPTIONS = {
+    "hide_parameters": True,
+    # An overflow connection is closed after one use, which costs more than waiting for the pool.
+    "max_overflow": 0,
+    "pool_timeout": 10,
+    "connect_args": {
+        "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+        # These close a connection whose peer vanished without a FIN or RST.
+        "keepalives_idle": 30,
+        "tcp_user_timeout": 10_000,
+        "options": "-c timezone=UTC",
+    },
+}
 
 Url = Annotated[str, AfterValidator(lambda url: str(HttpUrl(url)).rstrip("/"))]
 
@@ -42,13 +59,15 @@ class Settings(BaseSettings):
             "SECRET_KEY": self.secret_key.get_secret_value(),
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": self.sqlalchemy_url,
-            "SQLALCHEMY_ENGINE_OPTIONS": {
-                "hide_parameters": True,
-                "pool_pre_ping": True,
-                "connect_args": {
-                    "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
-                    "options": "-c timezone=UTC",
-                },
+            "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS | {"pool_size": TRANSACTION_POOL_SIZE},
+            "SQLALCHEMY_BINDS": {
+                AUTOCOMMIT_BIND_KEY: {
+                    **ENGINE_OPTIONS,
+                    "url": self.sqlalchemy_url,
+                    "pool_size": AUTOCOMMIT_POOL_SIZE,
+                    "isolation_level": "AUTOCOMMIT",
+                    "skip_autocommit_rollback": True,
+                }
             },
         }
 

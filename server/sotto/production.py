@@ -1,21 +1,37 @@
 from typing import Literal, Self
 
+from argon2 import PasswordHasher
 from flask import Flask
 from flask_mail import Mail
+from limits.storage import RedisStorage
 from pydantic import FilePath, RedisDsn, SecretStr, model_validator
 
 from sotto.api.sockets import socketio
 from sotto.app import create_app
 from sotto.config import Settings, Url
 from sotto.gateways import Gateways
+from sotto.gateways.attempts import AttemptCounter
 from sotto.gateways.events import SocketEventPublisher
 from sotto.gateways.mail import SmtpMailer
+from sotto.gateways.passwords import ThreadedPasswordHasher
 from sotto.gateways.play import GooglePlayClient, create_authorized_session
 from sotto.gateways.storage import S3Storage, create_s3_client
 from sotto.logs import configure_logging
 
+# Each emit waits for Redis, so a single thread falls behind concurrent sends.
+EVENT_THREAD_COUNT = 16
 THROTTLE_STORAGE_TIMEOUT_SECONDS = 0.25
+# Above redis-py's default of 100, a burst of requests would force the fallback to memory.
+THROTTLE_STORAGE_MAX_CONNECTIONS = 5000
 BROKER_TIMEOUT_SECONDS = 2
+BROKER_TRANSPORT_OPTIONS = {
+    "socket_timeout": BROKER_TIMEOUT_SECONDS,
+    "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+    "max_retries": 0,
+    # With it, the worker crashes if Redis fails while a task waits for a retry. It would only
+    # redeliver a task after an hour, when its mailed code has expired.
+    "ack_emulation": False,
+}
 
 
 class ProductionSettings(Settings):
@@ -49,12 +65,11 @@ class ProductionSettings(Settings):
         return super().create_flask_config() | {
             "CELERY": {
                 "broker_url": redis_url,
-                "broker_transport_options": _create_timeout_options(BROKER_TIMEOUT_SECONDS),
+                "broker_transport_options": BROKER_TRANSPORT_OPTIONS,
+                "broker_connection_max_retries": None,
                 "task_publish_retry": False,
             },
             "SOCKETIO": {"async_mode": "gevent", "message_queue": redis_url},
-            "RATELIMIT_STORAGE_URI": redis_url,
-            "RATELIMIT_STORAGE_OPTIONS": _create_timeout_options(THROTTLE_STORAGE_TIMEOUT_SECONDS),
             "MAIL_SERVER": self.smtp_host,
             "MAIL_PORT": self.smtp_port,
             "MAIL_USE_TLS": self.smtp_security == "starttls",
@@ -71,7 +86,9 @@ def create_production_app() -> Flask:
     mail = Mail()
     gateways = Gateways(
         mailer=SmtpMailer(mail),
-        events=SocketEventPublisher(socketio),
+        events=SocketEventPublisher(socketio, EVENT_THREAD_COUNT),
+        attempts=_create_attempt_counter(settings),
+        passwords=ThreadedPasswordHasher(PasswordHasher()),
         storage=_create_storage(settings),
         play=_create_play_client(settings),
     )
@@ -80,8 +97,15 @@ def create_production_app() -> Flask:
     return app
 
 
-def _create_timeout_options(timeout_seconds: float) -> dict[str, float]:
-    return {"socket_timeout": timeout_seconds, "socket_connect_timeout": timeout_seconds}
+def _create_attempt_counter(settings: ProductionSettings) -> AttemptCounter:
+    storage = RedisStorage(
+        str(settings.redis_url),
+        wrap_exceptions=True,
+        max_connections=THROTTLE_STORAGE_MAX_CONNECTIONS,
+        socket_timeout=THROTTLE_STORAGE_TIMEOUT_SECONDS,
+        socket_connect_timeout=THROTTLE_STORAGE_TIMEOUT_SECONDS,
+    )
+    return AttemptCounter(storage)
 
 
 def _create_storage(settings: ProductionSettings) -> S3Storage | None:

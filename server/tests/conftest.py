@@ -1,10 +1,7 @@
-from unittest.mock import patch
-
 import click
 import pytest
-from argon2 import PasswordHasher
-from argon2.profiles import CHEAPEST
 from hypothesis import settings as hypothesis_settings
+from limits.storage import MemoryStorage
 
 from dev.clock import MovableClock
 from dev.databases import create_temporary_database
@@ -13,20 +10,24 @@ from dev.settings import DevelopmentSettings
 from sotto.app import create_app
 from sotto.cli.database import apply_migrations
 from sotto.gateways import Gateways
+from sotto.gateways.attempts import AttemptCounter
 from sotto.models import Base, SessionKind, db
-from sotto.services import credentials
-from sotto.web.throttles import limiter
 from tests.clients import SynchronousEventPublisher, create_owner_client
-from tests.factories import Session, create_message, create_owner
+from tests.factories import CHEAP_PASSWORD_HASHER, Session, create_message, create_owner
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
 
 
-@pytest.fixture(scope="session", autouse=True)
-def use_cheap_password_hashing():
-    with patch.object(credentials, "password_hasher", PasswordHasher.from_parameters(CHEAPEST)):
-        yield
+def create_gateways(storage_directory):
+    return Gateways(
+        mailer=FakeMailer(),
+        events=SynchronousEventPublisher(),
+        attempts=AttemptCounter(MemoryStorage()),
+        passwords=CHEAP_PASSWORD_HASHER,
+        storage=FakeStorage(storage_directory),
+        play=FakePlay(),
+    )
 
 
 @pytest.fixture(scope="session")
@@ -42,8 +43,8 @@ def settings():
 
 
 @pytest.fixture(scope="session")
-def migrated_app(settings):
-    app = create_app(settings, Gateways(FakeMailer(), SynchronousEventPublisher(), None, None))
+def migrated_app(settings, tmp_path_factory):
+    app = create_app(settings, create_gateways(tmp_path_factory.mktemp("storage")))
     with app.app_context():
         apply_migrations()
         engine = db.engine
@@ -54,8 +55,7 @@ def migrated_app(settings):
 
 @pytest.fixture
 def gateways(tmp_path):
-    storage = FakeStorage(tmp_path / "storage")
-    return Gateways(FakeMailer(), SynchronousEventPublisher(), storage, FakePlay())
+    return create_gateways(tmp_path / "storage")
 
 
 @pytest.fixture
@@ -65,7 +65,6 @@ def app(migrated_app, gateways):
         for table in Base.metadata.sorted_tables:
             session.execute(table.delete())
     migrated_app.extensions["gateways"] = gateways
-    limiter.reset()
     return migrated_app
 
 

@@ -1,8 +1,9 @@
 """Creates and reads rows on connections of its own, as another process would."""
 
 import secrets
-from functools import cache
 
+from argon2 import PasswordHasher
+from argon2.profiles import CHEAPEST
 from sqlalchemy import func, select
 from sqlalchemy.orm import sessionmaker
 
@@ -18,14 +19,13 @@ from sotto.models import (
     db,
     generate_id,
 )
-from sotto.services.credentials import hash_password
 from sotto.services.sessions import add_session, encode_token
-from sotto.services.text import normalize_text
+from sotto.services.text import create_search_text, normalize_text
 
 PASSWORD = "correct horse battery"
+CHEAP_PASSWORD_HASHER = PasswordHasher.from_parameters(CHEAPEST)
 
 Session = sessionmaker(expire_on_commit=False)
-hash_password_once = cache(hash_password)
 
 
 def insert_row(row):
@@ -68,7 +68,7 @@ def create_owner(**columns):
     defaults = {
         "email": f"{name}@example.com",
         "handle": name,
-        "password_hash": hash_password_once(PASSWORD),
+        "password_hash": CHEAP_PASSWORD_HASHER.hash(PASSWORD),
     }
     return insert_row(User(**defaults | columns))
 
@@ -96,8 +96,10 @@ def create_messages(owner, message_count, **columns):
 
 
 def create_reply(message, text="Dune"):
-    update_row(message, answered=True, read=True)
-    return insert_row(Reply(message_id=message.id, text=text, search_text=normalize_text(text)))
+    update_row(
+        message, answered=True, read=True, search_text=create_search_text(message.text, text)
+    )
+    return insert_row(Reply(message_id=message.id, text=text))
 
 
 def create_filter_term(owner, term):

@@ -1,9 +1,8 @@
-from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect
 
-from sotto.cli.database import apply_migrations, create_alembic_config
+from sotto.cli.database import apply_migrations, run_alembic
 from sotto.models import Base, db
 
 
@@ -16,7 +15,7 @@ def test_migrations_match_the_models(app):
 
 def test_migrations_are_reversible(app):
     with app.app_context():
-        command.downgrade(create_alembic_config(), "base")
+        run_alembic("downgrade", "base")
         table_names = inspect(db.engine).get_table_names()
         apply_migrations()
 

@@ -218,6 +218,7 @@ def upgrade() -> None:
         "sender_quotas",
         sa.Column("sender_ip_hash", sa.LargeBinary(), nullable=False),
         sa.Column("owner_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("send_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_sender_quotas_owner_id"), ondelete="CASCADE"
@@ -230,7 +231,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("message_id", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["message_id"], ["messages.id"], name=op.f("fk_replies_message_id"), ondelete="CASCADE"

@@ -20,6 +20,7 @@ from sotto.api.access import register_login_manager
 from sotto.api.error_handlers import register_error_handlers
 from sotto.api.json_provider import PydanticJsonProvider
 from sotto.api.sockets import register_sockets
+from sotto.services.text import validate_url_encoding
 
 api_blueprint = APIBlueprint("api", __name__)
 for resource_blueprint in (
@@ -38,6 +39,11 @@ for resource_blueprint in (
     status.public_blueprint,
 ):
     api_blueprint.register_blueprint(resource_blueprint)
+
+
+@api_blueprint.before_request
+def validate_query_string() -> None:
+    validate_url_encoding(request.query_string)
 
 
 @api_blueprint.after_request

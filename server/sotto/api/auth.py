@@ -6,11 +6,11 @@ from pydantic import StrictBool
 from sotto.api.access import create_owner_blueprint, create_public_blueprint, get_session
 from sotto.api.schemas.account import Authentication
 from sotto.api.schemas.base import InputText, Schema
+from sotto.http.sign_in import verify_sign_in
+from sotto.http.throttles import CODE_REQUEST_THROTTLE, CREDENTIAL_THROTTLE, get_client_network
 from sotto.services import authentication
-from sotto.services.email_codes import create_code_mail
+from sotto.services.email_codes import issue_code
 from sotto.tasks import enqueue_mail
-from sotto.web.sign_in import verify_sign_in
-from sotto.web.throttles import limiter, throttle_credential_failures
 
 blueprint = create_owner_blueprint("auth")
 public_blueprint = create_public_blueprint("public_auth")
@@ -37,18 +37,21 @@ class SignUpRequest(SignInRequest):
 @public_blueprint.post("/auth/code")
 @public_blueprint.input(CodeRequest, arg_name="body")
 @public_blueprint.respond_with(EmptySchema, HTTPStatus.ACCEPTED)
-@limiter.limit("20 per hour")
 def request_code(body: CodeRequest) -> dict[str, object]:
-    enqueue_mail(*create_code_mail(body.email))
+    CODE_REQUEST_THROTTLE.count_attempt(get_client_network())
+    with issue_code(body.email) as mail:
+        enqueue_mail(*mail)
     return {}
 
 
 @public_blueprint.post("/auth/signup")
 @public_blueprint.input(SignUpRequest, arg_name="body")
 @public_blueprint.respond_with(Authentication, HTTPStatus.CREATED)
-@throttle_credential_failures
 def sign_up(body: SignUpRequest) -> Authentication:
-    session = authentication.sign_up(body.email, body.code, body.password, body.has_accepted_rules)
+    with CREDENTIAL_THROTTLE.count_failure(get_client_network()):
+        session = authentication.sign_up(
+            body.email, body.code, body.password, body.has_accepted_rules
+        )
     return Authentication.from_session(session)
 
 
@@ -63,9 +66,9 @@ def sign_in(body: SignInRequest) -> Authentication:
 @public_blueprint.post("/auth/password-reset")
 @public_blueprint.input(PasswordResetRequest, arg_name="body")
 @public_blueprint.respond_with(Authentication)
-@throttle_credential_failures
 def reset_password(body: PasswordResetRequest) -> Authentication:
-    session = authentication.reset_password(body.email, body.code, body.password)
+    with CREDENTIAL_THROTTLE.count_failure(get_client_network()):
+        session = authentication.reset_password(body.email, body.code, body.password)
     return Authentication.from_session(session)
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError as DatabaseError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from sotto.errors import AppError, InvalidInputError, RateLimitError, UnavailableError
+from sotto.errors import AppError, InvalidInputError, UnavailableError
 
 HTTP_ERRORS: dict[int, tuple[str, str]] = {
     HTTPStatus.BAD_REQUEST: ("malformed_request", "The request isn’t valid JSON text."),
@@ -45,8 +45,6 @@ def _render_schema_error(error: HTTPError) -> ResponseReturnValue:
 
 def _render_http_error(error: HTTPException) -> ResponseReturnValue:
     status_code = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
-    if status_code == HTTPStatus.TOO_MANY_REQUESTS:
-        return _render_app_error(RateLimitError())
     code, message = HTTP_ERRORS.get(status_code, UNEXPECTED_ERROR)
     headers = [(name, value) for name, value in error.get_headers() if name != "Content-Type"]
     return {"code": code, "message": message}, status_code, headers

@@ -1,19 +1,10 @@
-from http import HTTPStatus
-
 from sotto.api.access import create_owner_blueprint, get_owner
 from sotto.api.schemas.account import Account
 from sotto.api.schemas.base import InputText, Schema
+from sotto.http.throttles import HANDLE_CHANGE_THROTTLE
 from sotto.services import handles
-from sotto.web.throttles import limiter
 
 blueprint = create_owner_blueprint("handles")
-
-# Each change reserves the old handle, so unlimited changes could reserve every good name.
-throttle_handle_changes = limiter.limit(
-    "10 per day",
-    key_func=lambda: get_owner().id,
-    deduct_when=lambda response: response.status_code == HTTPStatus.OK,
-)
 
 
 class HandleRequest(Schema):
@@ -35,7 +26,7 @@ def check_availability(handle: str) -> handles.HandleAvailability:
 @blueprint.post("/handles")
 @blueprint.input(HandleRequest, arg_name="body")
 @blueprint.respond_with(Account)
-@throttle_handle_changes
 def claim_handle(body: HandleRequest) -> Account:
-    handles.claim_handle(get_owner(), body.handle)
+    with HANDLE_CHANGE_THROTTLE.count_success(get_owner().id):
+        handles.claim_handle(get_owner(), body.handle)
     return Account.from_owner(get_owner())

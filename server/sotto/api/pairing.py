@@ -12,11 +12,11 @@ from sotto.api.access import (
     get_session,
 )
 from sotto.api.schemas.base import InputText, Schema
+from sotto.http.throttles import PAIRING_THROTTLE, get_client_network
 from sotto.services import pairing
 from sotto.services.handles import create_link_url, require_handle
 from sotto.services.sessions import encode_token
 from sotto.services.streaks import get_current_streak
-from sotto.web.throttles import is_failed_attempt, limiter
 
 blueprint = create_owner_blueprint("pairing")
 public_blueprint = create_public_blueprint("public_pairing")
@@ -65,9 +65,9 @@ def create_pairing_code() -> models.PairingCode:
 @public_blueprint.post("/pair/redeem")
 @public_blueprint.input(PairingRequest, arg_name="body")
 @public_blueprint.respond_with(WebAuthentication)
-@limiter.limit("10 per 15 minutes", deduct_when=is_failed_attempt)
 def redeem_pairing_code(body: PairingRequest) -> WebAuthentication:
-    session = pairing.redeem_pairing_code(body.code, request.user_agent.string)
+    with PAIRING_THROTTLE.count_failure(get_client_network()):
+        session = pairing.redeem_pairing_code(body.code, request.user_agent.string)
     return WebAuthentication(token=encode_token(session), expires_at=session.expires_at)
 
 

@@ -5,13 +5,10 @@ from pydantic import Field
 from sotto.api.access import create_owner_blueprint, get_owner
 from sotto.api.schemas.account import Account
 from sotto.api.schemas.base import Schema
+from sotto.http.throttles import PURCHASE_THROTTLE
 from sotto.services import purchases
-from sotto.web.throttles import limiter
 
 blueprint = create_owner_blueprint("purchases")
-
-# Verification spends the Play Developer API's daily quota.
-throttle_purchases = limiter.limit("30 per hour", key_func=lambda: get_owner().id)
 
 
 class PurchaseRequest(Schema):
@@ -27,7 +24,7 @@ class PurchaseResult(Schema):
 @blueprint.post("/purchases")
 @blueprint.input(PurchaseRequest, arg_name="body")
 @blueprint.respond_with(PurchaseResult)
-@throttle_purchases
 def submit_purchase(body: PurchaseRequest) -> PurchaseResult:
+    PURCHASE_THROTTLE.count_attempt(get_owner().id)
     state = purchases.submit_purchase(get_owner(), body.product_id, body.purchase_token)
     return PurchaseResult(state=state.value, account=Account.from_owner(get_owner()))

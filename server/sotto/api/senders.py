@@ -4,8 +4,8 @@ from pydantic import Field
 
 from sotto.api.access import create_public_blueprint
 from sotto.api.schemas.base import InputText, Schema
+from sotto.http.sending import submit_from_request
 from sotto.services import conversations, links, prompts
-from sotto.web.sending import submit_from_request
 
 public_blueprint = create_public_blueprint("senders")
 

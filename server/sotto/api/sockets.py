@@ -1,3 +1,5 @@
+import logging
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
@@ -10,6 +12,9 @@ SERVER_OPTIONS = {
     "cors_allowed_origins": "*",
     "manage_session": False,
     "max_http_buffer_size": 4096,
+    # The default loggers add handlers of their own, which bypass PrivateFormatter.
+    "logger": logging.getLogger("socketio"),
+    "engineio_logger": logging.getLogger("engineio"),
 }
 
 socketio = SocketIO()

@@ -3,8 +3,8 @@ from typing import Literal
 from sotto.api.access import create_public_blueprint
 from sotto.api.schemas.base import Schema
 from sotto.config import get_settings
-from sotto.services.retention import is_purge_running
-from sotto.web.throttles import limiter
+from sotto.gateways import get_gateways
+from sotto.services.retention import has_recent_purge
 
 public_blueprint = create_public_blueprint("status")
 
@@ -36,8 +36,8 @@ def get_health() -> Health:
     Answers 503 `database_unavailable` without PostgreSQL. A degraded server answers 200, because
     it still accepts messages and must stay in the load balancer.
     """
-    is_purge_ok = is_purge_running()
-    is_redis_ok = limiter.storage.check()
+    is_purge_ok = has_recent_purge()
+    is_redis_ok = get_gateways().attempts.shared_storage.check()
     return Health(
         status="ok" if is_purge_ok and is_redis_ok else "degraded",
         database="ok",

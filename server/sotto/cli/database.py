@@ -1,6 +1,4 @@
 import click
-from alembic import command
-from alembic.config import Config
 from flask.cli import AppGroup
 
 from sotto.config import REPOSITORY_DIRECTORY
@@ -8,12 +6,16 @@ from sotto.config import REPOSITORY_DIRECTORY
 database_group = AppGroup("db", help="Manage the database schema.")
 
 
-def create_alembic_config() -> Config:
-    return Config(toml_file=REPOSITORY_DIRECTORY / "server" / "pyproject.toml")
+def run_alembic(*arguments: str) -> None:
+    # A top-level import would add 7 MB to each web worker.
+    import alembic.config
+
+    config_path = REPOSITORY_DIRECTORY / "server" / "pyproject.toml"
+    alembic.config.main(["--config", str(config_path), "--raiseerr", *arguments])
 
 
 def apply_migrations() -> None:
-    command.upgrade(create_alembic_config(), "head")
+    run_alembic("upgrade", "head")
 
 
 @database_group.command("upgrade")
@@ -27,4 +29,4 @@ def upgrade_schema() -> None:
 @click.argument("message")
 def create_revision(message: str) -> None:
     """Generate a migration from the changes to the models."""
-    command.revision(create_alembic_config(), message, autogenerate=True)
+    run_alembic("revision", "--autogenerate", "--message", message)

@@ -2,8 +2,10 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from sotto.gateways.attempts import AttemptCounter
 from sotto.gateways.events import EventPublisher
 from sotto.gateways.mail import Mailer
+from sotto.gateways.passwords import PasswordHasher
 from sotto.gateways.play import PlayGateway
 from sotto.gateways.storage import ObjectStorage
 
@@ -14,6 +16,8 @@ class Gateways:
 
     mailer: Mailer
     events: EventPublisher
+    attempts: AttemptCounter
+    passwords: PasswordHasher
     storage: ObjectStorage | None
     play: PlayGateway | None
 

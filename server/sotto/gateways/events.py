@@ -20,14 +20,14 @@ class EventPublisher(Protocol):
 
 
 class SocketEventPublisher:
-    """Emits in order from one background thread, so that a hanging Redis delays no request.
+    """Emits from background threads, so that a hanging Redis delays no request.
 
     Events only tell clients to refetch, so dropping one loses no data.
     """
 
-    def __init__(self, socketio: SocketIO) -> None:
+    def __init__(self, socketio: SocketIO, thread_count: int = 1) -> None:
         self._socketio = socketio
-        self._executor = ThreadPoolExecutor(max_workers=1)
+        self._executor = ThreadPoolExecutor(thread_count)
         self._queue_slots = BoundedSemaphore(MAX_QUEUED_EVENTS)
 
     def publish_event(

@@ -1,5 +1,6 @@
 from sotto.models.auth import IS_ACTIVE_SESSION, AuthSession, EmailCode, PairingCode, SessionKind
-from sotto.models.base import Base, db, generate_id
+from sotto.models.base import Base, generate_id
+from sotto.models.database import db, execute_autocommit
 from sotto.models.messages import (
     IS_UNANSWERED,
     IS_UNREAD,
@@ -43,5 +44,6 @@ __all__ = [
     "TaskRun",
     "User",
     "db",
+    "execute_autocommit",
     "generate_id",
 ]

@@ -3,7 +3,6 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated
 
-from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -39,6 +38,3 @@ class Base(DeclarativeBase):
             ),
         },
     )
-
-
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

@@ -20,7 +20,6 @@ class Reply(Base):
     id: Mapped[Id]
     message_id: Mapped[MessageId] = mapped_column(unique=True)
     text: Mapped[str]
-    search_text: Mapped[str] = mapped_column(deferred=True)
     created_at: Mapped[CreatedAt]
 
 
@@ -30,6 +29,7 @@ class Message(Base):
     id: Mapped[Id]
     owner_id: Mapped[OwnerId]
     text: Mapped[str]
+    # The message and its reply on one line each, so that a search reads only this table.
     # Normalized in Python, because PostgreSQL's case folding depends on the database's locale.
     search_text: Mapped[str] = mapped_column(deferred=True)
     created_at: Mapped[CreatedAt]
@@ -64,5 +64,6 @@ class SenderQuota(Base):
 
     sender_ip_hash: Mapped[bytes] = mapped_column(primary_key=True)
     owner_id: Mapped[OwnerId] = mapped_column(index=True)
+    created_at: Mapped[CreatedAt]
     # Newest first.
     send_times: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))

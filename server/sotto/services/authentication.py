@@ -31,9 +31,12 @@ def sign_up(email: str, code: str, password: str, has_accepted_rules: bool) -> A
 
 
 def verify_credentials(email: str, password: str) -> User:
-    owner = _find_owner_by_email(clean_email(email))
-    is_correct = verify_password(owner.password_hash if owner else None, password)
-    if owner is None or not is_correct:
+    email = clean_email(email)
+    password_hash = db.session.scalar(select(User.password_hash).filter_by(email=email))
+    # Releases the connection, so that sign-ins waiting for Argon2 can't exhaust the pool.
+    db.session.commit()
+    owner = _find_owner_by_email(email) if verify_password(password_hash, password) else None
+    if owner is None or owner.password_hash != password_hash:
         raise InvalidInputError("invalid_credentials", "Wrong email or password.")
     return owner
 

@@ -2,12 +2,14 @@
 
 import hmac
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
-from sotto.models import Block, User, db
+from sotto.models import Block, User, db, execute_autocommit
 from sotto.services.events import LiveEvent
 from sotto.services.inbox import get_message
 from sotto.services.transactions import change_owner_data
+
+SELECT_BLOCKS = select(Block.message_id, Block.sender_tag).filter_by(owner_id=bindparam("owner_id"))
 
 
 def compute_sender_tag(sender_secret: str, message_id: str) -> bytes:
@@ -15,9 +17,7 @@ def compute_sender_tag(sender_secret: str, message_id: str) -> bytes:
 
 
 def is_sender_blocked(owner_id: str, sender_secret: str) -> bool:
-    blocks = db.session.execute(
-        select(Block.message_id, Block.sender_tag).where(Block.owner_id == owner_id)
-    ).all()
+    blocks = execute_autocommit(SELECT_BLOCKS, {"owner_id": owner_id})
     return any(
         hmac.compare_digest(sender_tag, compute_sender_tag(sender_secret, message_id))
         for message_id, sender_tag in blocks

@@ -2,22 +2,20 @@ import secrets
 import unicodedata
 from functools import cache
 
-from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 from email_validator import EmailNotValidError, validate_email
 
 from sotto.errors import InvalidInputError
-from sotto.services.text import validate_characters
+from sotto.gateways import get_gateways
+from sotto.services.text import IGNORABLE_PATTERN, validate_characters
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 MAX_EMAIL_LENGTH = 254
 
-password_hasher = PasswordHasher()
-
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    return unicodedata.normalize("NFKC", IGNORABLE_PATTERN.sub("", email)).strip().lower()
 
 
 def clean_email(email: str) -> str:
@@ -33,13 +31,13 @@ def hash_password(password: str) -> str:
             "invalid_password",
             f"Use a password of {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters.",
         )
-    return password_hasher.hash(_normalize_password(password))
+    return get_gateways().passwords.hash(_normalize_password(password))
 
 
 def verify_password(password_hash: str | None, password: str) -> bool:
     """Takes as long for a null `password_hash`, so timing doesn't reveal who has an account."""
     try:
-        return password_hasher.verify(
+        return get_gateways().passwords.verify(
             password_hash or _get_dummy_hash(), _normalize_password(password)
         )
     except VerifyMismatchError:
@@ -61,4 +59,4 @@ def _normalize_password(password: str) -> str:
 
 @cache
 def _get_dummy_hash() -> str:
-    return password_hasher.hash(secrets.token_hex())
+    return get_gateways().passwords.hash(secrets.token_hex())

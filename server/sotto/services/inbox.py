@@ -3,16 +3,17 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum, auto
+from functools import cache
+from typing import TypedDict
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select, tuple_
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, ScalarSelect, Select, bindparam, func, select, tuple_
 
 from sotto.errors import InvalidInputError, NotFoundError
 from sotto.models import IS_UNANSWERED, IS_UNREAD, IS_VISIBLE, Message, Reply, User, db
 from sotto.services.text import normalize_text
 
-MAX_COUNT = 100
-BATCH_SIZE = 500
+MAX_COUNTED_MESSAGES = 100
+EXPORT_BATCH_SIZE = 500
 CURSOR_PATTERN = re.compile(r"(?P<microseconds>[0-9]{1,17})\.(?P<message_id>[0-9a-f]+)")
 EPOCH = datetime.fromtimestamp(0, UTC)
 NEWEST_FIRST = (Message.created_at.desc(), Message.id.desc())
@@ -26,9 +27,24 @@ class InboxFilter(StrEnum):
 FILTER_CONDITIONS = {InboxFilter.ALL: IS_VISIBLE, InboxFilter.UNANSWERED: IS_UNANSWERED}
 
 
+class InboxReply(TypedDict):
+    text: str
+    created_at: datetime
+
+
+class InboxItem(TypedDict):
+    """Lists hold these in place of ORM objects, which are slower to load and serialize."""
+
+    id: str
+    text: str
+    created_at: datetime
+    read: bool
+    reply: InboxReply | None
+
+
 @dataclass(frozen=True)
 class InboxPage:
-    items: Sequence[Message]
+    items: Sequence[InboxItem]
     next_cursor: str | None
 
 
@@ -42,43 +58,53 @@ def list_messages(
     owner: User,
     *,
     limit: int,
-    cursor: str | None,
+    cursor: str,
     inbox_filter: InboxFilter = InboxFilter.ALL,
     query: str = "",
 ) -> InboxPage:
-    statement = (
-        select(Message)
-        .outerjoin(Message.reply)
-        .options(contains_eager(Message.reply))
-        .where(Message.owner_id == owner.id, FILTER_CONDITIONS[inbox_filter])
-        .order_by(*NEWEST_FIRST)
-        .limit(limit + 1)
-    )
-    if cursor:
-        statement = statement.where(tuple_(Message.created_at, Message.id) < _decode_cursor(cursor))
-    if search_text := normalize_text(query):
-        statement = statement.where(
-            Message.search_text.contains(search_text, autoescape=True)
-            | Reply.search_text.contains(search_text, autoescape=True)
+    search_text = normalize_text(query)
+    parameters = {"owner_id": owner.id, "row_count": limit + 1, "search_text": search_text}
+    rows = (
+        db.session.connection()
+        .execute(
+            _select_page(inbox_filter, has_cursor=bool(cursor), has_query=bool(search_text)),
+            parameters | _decode_cursor(cursor) if cursor else parameters,
         )
-    messages = db.session.scalars(statement).all()
-    next_cursor = _encode_cursor(messages[limit - 1]) if len(messages) > limit else None
-    return InboxPage(messages[:limit], next_cursor)
+        .all()
+    )
+    items: list[InboxItem] = [
+        {
+            "id": message_id,
+            "text": text,
+            "created_at": created_at,
+            "read": read,
+            "reply": {"text": reply_text, "created_at": replied_at} if reply_text else None,
+        }
+        for message_id, text, created_at, read, reply_text, replied_at in rows[:limit]
+    ]
+    if len(rows) <= limit:
+        return InboxPage(items, None)
+    return InboxPage(items, encode_cursor(items[-1]["created_at"], items[-1]["id"]))
 
 
-def iterate_message_batches(owner: User) -> Iterator[Sequence[Message]]:
-    cursor = None
-    while batch := list_messages(owner, limit=BATCH_SIZE, cursor=cursor).items:
+def iterate_message_batches(owner: User) -> Iterator[Sequence[InboxItem]]:
+    cursor: str | None = ""
+    while cursor is not None:
+        page = list_messages(owner, limit=EXPORT_BATCH_SIZE, cursor=cursor)
         # Returns the connection to the pool while a slow client reads the batch.
         db.session.close()
-        yield batch
-        cursor = _encode_cursor(batch[-1])
+        if page.items:
+            yield page.items
+        cursor = page.next_cursor
 
 
 def count_messages(owner: User) -> InboxCounts:
-    """Each count stops at MAX_COUNT, so its cost doesn't grow with the inbox."""
-    statement = select(_select_count(owner, IS_UNREAD), _select_count(owner, IS_UNANSWERED))
-    return InboxCounts(*db.session.execute(statement).one())
+    """Each count stops at MAX_COUNTED_MESSAGES, so its cost doesn't grow with the inbox."""
+    return InboxCounts(*db.session.execute(_select_counts(), {"owner_id": owner.id}).one())
+
+
+def encode_cursor(created_at: datetime, message_id: str) -> str:
+    return f"{(created_at - EPOCH) // timedelta(microseconds=1)}.{message_id}"
 
 
 def get_message(owner: User, message_id: str, *, include_reported: bool = False) -> Message:
@@ -89,23 +115,46 @@ def get_message(owner: User, message_id: str, *, include_reported: bool = False)
     return message
 
 
-def _select_count(owner: User, condition: ColumnElement[bool]) -> ScalarSelect[int]:
+@cache
+def _select_page(
+    inbox_filter: InboxFilter, *, has_cursor: bool, has_query: bool
+) -> Select[str, str, datetime, bool, str, datetime]:
+    statement = (
+        select(
+            Message.id, Message.text, Message.created_at, Message.read, Reply.text, Reply.created_at
+        )
+        .outerjoin(Message.reply)
+        .where(Message.owner_id == bindparam("owner_id"), FILTER_CONDITIONS[inbox_filter])
+        .order_by(*NEWEST_FIRST)
+        .limit(bindparam("row_count"))
+    )
+    if has_cursor:
+        cursor_key = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+        statement = statement.where(tuple_(Message.created_at, Message.id) < cursor_key)
+    if has_query:
+        statement = statement.where(func.strpos(Message.search_text, bindparam("search_text")) > 0)
+    return statement
+
+
+@cache
+def _select_counts() -> Select[int, int]:
+    return select(_select_count(IS_UNREAD), _select_count(IS_UNANSWERED))
+
+
+def _select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:
     # The ordering makes the planner use the partial index instead of scanning the table.
     rows = (
         select(Message.id)
-        .where(Message.owner_id == owner.id, condition)
+        .where(Message.owner_id == bindparam("owner_id"), condition)
         .order_by(*NEWEST_FIRST)
-        .limit(MAX_COUNT)
+        .limit(MAX_COUNTED_MESSAGES)
     )
     return select(func.count()).select_from(rows.subquery()).scalar_subquery()
 
 
-def _encode_cursor(message: Message) -> str:
-    return f"{(message.created_at - EPOCH) // timedelta(microseconds=1)}.{message.id}"
-
-
-def _decode_cursor(cursor: str) -> tuple[datetime, str]:
+def _decode_cursor(cursor: str) -> dict[str, object]:
     match = CURSOR_PATTERN.fullmatch(cursor)
     if match is None:
         raise InvalidInputError("invalid_cursor", "This list is out of date. Refresh it.")
-    return EPOCH + timedelta(microseconds=int(match["microseconds"])), match["message_id"]
+    cursor_time = EPOCH + timedelta(microseconds=int(match["microseconds"]))
+    return {"cursor_time": cursor_time, "cursor_id": match["message_id"]}

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from sqlalchemy import bindparam, select
 
 from sotto.errors import NotFoundError
-from sotto.models import User, db
+from sotto.models import User, execute_autocommit
 from sotto.services.handles import normalize_handle
 from sotto.services.pausing import is_paused
 
@@ -29,9 +29,10 @@ class LinkNotFoundError(NotFoundError):
 
 
 def get_link(handle: str) -> Link:
-    row = db.session.execute(SELECT_LINK, {"handle": normalize_handle(handle)}).first()
-    if row is None:
+    rows = execute_autocommit(SELECT_LINK, {"handle": normalize_handle(handle)})
+    if not rows:
         raise LinkNotFoundError
+    [row] = rows
     return Link(
         handle=row.handle,
         headline=row.send_page_headline or DEFAULT_HEADLINE,

@@ -6,7 +6,7 @@ from sotto.models import IS_UNREAD, IS_VISIBLE, Message, Reply, User, db
 from sotto.services.events import LiveEvent
 from sotto.services.inbox import get_message
 from sotto.services.streaks import record_reply, update_streak
-from sotto.services.text import clean_text, normalize_text
+from sotto.services.text import clean_text, create_search_text
 from sotto.services.transactions import change_owner_data
 
 
@@ -49,7 +49,7 @@ def save_reply(owner: User, message_id: str, text: str) -> Message:
             message.reply = Reply()
             update_streak(owner, record_reply)
         message.reply.text = text
-        message.reply.search_text = normalize_text(text)
+        message.search_text = create_search_text(message.text, text)
         message.answered = True
         message.read = True
     return message
@@ -59,4 +59,5 @@ def delete_reply(owner: User, message_id: str) -> None:
     with change_owner_data(owner, LiveEvent.MESSAGES_CHANGED):
         message = get_message(owner, message_id)
         message.reply = None
+        message.search_text = create_search_text(message.text)
         message.answered = False

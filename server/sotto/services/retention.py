@@ -19,12 +19,15 @@ from sotto.services.sessions import SessionEndReason, publish_session_end
 PURGE_TASK_NAME = "purge_expired_rows"
 PURGE_INTERVAL = timedelta(minutes=10)
 MAX_PURGE_DELAY = 3 * PURGE_INTERVAL
+# Keeps the hash of a sender who writes every hour from becoming 24 hours old.
+SENDER_HASH_LIFETIME = timedelta(hours=24) - MAX_PURGE_DELAY
 
 
 def purge_expired_rows() -> None:
     now = datetime.now(UTC)
     for statement in (
         delete(SenderQuota).where(SenderQuota.send_times[1] <= now - SENDER_LIMIT_WINDOW),
+        delete(SenderQuota).where(SenderQuota.created_at <= now - SENDER_HASH_LIFETIME),
         delete(EmailCode).where(EmailCode.created_at <= now - CODE_LIMIT_WINDOW),
         delete(PairingCode).where(PairingCode.expires_at <= now),
         delete(AdReward).where(AdReward.expires_at <= now),
@@ -40,6 +43,6 @@ def purge_expired_rows() -> None:
     publish_session_end(expired_session_ids, SessionEndReason.EXPIRED)
 
 
-def is_purge_running() -> bool:
+def has_recent_purge() -> bool:
     last_run = db.session.get(TaskRun, PURGE_TASK_NAME)
     return last_run is not None and datetime.now(UTC) - last_run.finished_at <= MAX_PURGE_DELAY

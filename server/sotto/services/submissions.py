@@ -1,18 +1,22 @@
 import secrets
 from dataclasses import dataclass
+from datetime import UTC, datetime
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import bindparam, exists, func, insert, select
 from sqlalchemy.exc import IntegrityError
 
-from sotto.errors import AppError, ForbiddenError, InvalidInputError
+from sotto.errors import AppError, ConflictError, ForbiddenError, InvalidInputError, RateLimitError
 from sotto.models import (
     IS_ACTIVE_SESSION,
     AuthSession,
     Block,
     FilterTerm,
     Message,
+    MessageStatus,
     User,
     db,
+    execute_autocommit,
     generate_id,
 )
 from sotto.services.blocks import compute_sender_tag, is_sender_blocked
@@ -22,7 +26,7 @@ from sotto.services.handles import normalize_handle
 from sotto.services.hashing import compute_keyed_hash
 from sotto.services.links import LinkNotFoundError
 from sotto.services.pausing import is_paused
-from sotto.services.sender_limit import consume_quota
+from sotto.services.sender_limit import RECORD_SEND, create_quota_parameters
 from sotto.services.text import clean_text, normalize_text
 
 REPLY_TOKEN_BYTES = 16
@@ -45,7 +49,19 @@ SELECT_RECIPIENT = select(
         .scalar_subquery()
     ).label("session_ids"),
 ).where(User.handle == bindparam("handle"))
-INSERT_MESSAGE = insert(Message)
+INSERTED_COLUMNS = [column for column in Message.__table__.columns if column.name != "owner_id"]
+# One statement records the send and stores the message, so either both happen or neither does.
+INSERT_MESSAGE_WITHIN_LIMIT = (
+    insert(Message)
+    .from_select(
+        [Message.owner_id, *INSERTED_COLUMNS],
+        select(
+            RECORD_SEND.cte(),
+            *(bindparam(column.name, type_=column.type) for column in INSERTED_COLUMNS),
+        ),
+    )
+    .returning(Message.id)
+)
 
 
 @dataclass(frozen=True)
@@ -54,6 +70,11 @@ class Sender:
 
     ip_address: str
     secret: str
+
+
+class DuplicateMessageError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("duplicate_message", "This message was already sent.")
 
 
 def submit_message(handle: str, text: str, sender: Sender, idempotency_key: str | None) -> str:
@@ -67,7 +88,7 @@ def submit_message(handle: str, text: str, sender: Sender, idempotency_key: str 
     try:
         return _deliver_message(handle, text, sender, idempotency_hash)
     except AppError:
-        db.session.rollback()
+        # A repeat can be refused as a duplicate, or by a pause, filter or limit that came later.
         reply_token = db.session.scalar(
             select(Message.reply_token).where(Message.idempotency_hash == idempotency_hash)
         )
@@ -77,10 +98,10 @@ def submit_message(handle: str, text: str, sender: Sender, idempotency_key: str 
 
 
 def _deliver_message(handle: str, text: str, sender: Sender, idempotency_hash: bytes | None) -> str:
-    connection = db.session.connection()
-    recipient = connection.execute(SELECT_RECIPIENT, {"handle": handle}).first()
-    if recipient is None:
+    recipients = execute_autocommit(SELECT_RECIPIENT, {"handle": handle})
+    if not recipients:
         raise LinkNotFoundError
+    [recipient] = recipients
     if is_paused(recipient.paused_indefinite, recipient.paused_until):
         raise ForbiddenError("link_paused", "This link isn’t taking messages right now.")
     normalized_text = normalize_text(text)
@@ -92,23 +113,32 @@ def _deliver_message(handle: str, text: str, sender: Sender, idempotency_hash: b
     reply_token = secrets.token_hex(REPLY_TOKEN_BYTES)
     message = {
         "id": message_id,
-        "owner_id": recipient.id,
         "text": text,
         "search_text": normalized_text,
+        "created_at": datetime.now(UTC),
+        "read": False,
+        "answered": False,
+        "status": MessageStatus.VISIBLE,
         "reply_token": reply_token,
         "sender_tag": compute_sender_tag(sender.secret, message_id),
         "idempotency_hash": idempotency_hash,
     }
-    try:
-        connection.execute(INSERT_MESSAGE, message)
-    except IntegrityError as error:
-        # Either the recipient was just deleted, or this is a repeat, which the caller resolves.
-        raise LinkNotFoundError from error
-    consume_quota(recipient.id, sender.ip_address)
-    db.session.commit()
+    _insert_message(message | create_quota_parameters(recipient.id, sender.ip_address))
 
     payload = {"messageId": message_id}
     publish_event(LiveEvent.MESSAGE_CREATED, recipient.session_ids, payload)
     if recipient.notify_on and recipient.push_session_id in recipient.session_ids:
         publish_event(LiveEvent.NOTIFICATION, [recipient.push_session_id], payload)
     return reply_token
+
+
+def _insert_message(parameters: dict[str, object]) -> None:
+    try:
+        inserted_rows = execute_autocommit(INSERT_MESSAGE_WITHIN_LIMIT, parameters)
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise DuplicateMessageError from error
+        # A foreign key fails when the recipient was deleted after SELECT_RECIPIENT.
+        raise LinkNotFoundError from error
+    if not inserted_rows:
+        raise RateLimitError

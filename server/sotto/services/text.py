@@ -1,4 +1,5 @@
 import unicodedata
+from urllib.parse import unquote_to_bytes
 
 import regex
 
@@ -34,6 +35,11 @@ def validate_characters(text: str) -> str:
     return text
 
 
+def validate_url_encoding(encoded_data: bytes) -> None:
+    """Rejects escapes that aren't UTF-8, which Werkzeug would keep as literal text."""
+    validate_characters(unquote_to_bytes(encoded_data).decode(errors="surrogateescape"))
+
+
 def is_blank(text: str) -> bool:
     return BLANK_PATTERN.fullmatch(text) is not None
 
@@ -44,6 +50,11 @@ def normalize_text(text: str) -> str:
     # Case folding can decompose a character, so NFKC runs again.
     composed_text = unicodedata.normalize("NFKC", DOTTED_I_PATTERN.sub("i", folded_text))
     return " ".join(APOSTROPHE_PATTERN.sub("'", composed_text).split())
+
+
+def create_search_text(*texts: str) -> str:
+    """A normalized query has no line break, so it can't match across two of `texts`."""
+    return "\n".join(map(normalize_text, texts))
 
 
 def normalize_code(code: str) -> str:

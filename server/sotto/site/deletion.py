@@ -4,11 +4,11 @@ from flask import Blueprint, Response, current_app, request
 from itsdangerous import BadData, URLSafeTimedSerializer
 
 from sotto.errors import AppError
+from sotto.http.sign_in import verify_sign_in
 from sotto.models import User
 from sotto.services.accounts import delete_account, find_owner
 from sotto.services.hashing import compute_keyed_hash
 from sotto.site.rendering import mark_confidential, render_page
-from sotto.web.sign_in import verify_sign_in
 
 TOKEN_LIFETIME_SECONDS = 10 * 60
 

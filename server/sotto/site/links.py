@@ -7,12 +7,12 @@ from flask.typing import ResponseReturnValue
 from werkzeug.routing import BaseConverter, ValidationError
 
 from sotto.errors import AppError, NotFoundError
+from sotto.http.sending import submit_from_request
 from sotto.services.handles import ROUTE_HANDLES, create_link_url
 from sotto.services.links import get_link
 from sotto.services.prompts import get_random_prompt
-from sotto.services.text import MAX_MESSAGE_LENGTH
+from sotto.services.text import MAX_MESSAGE_LENGTH, validate_url_encoding
 from sotto.site.rendering import render_page
-from sotto.web.sending import submit_from_request
 
 blueprint = Blueprint("links", __name__)
 
@@ -33,6 +33,8 @@ def show_send_page(handle: str) -> Response:
 
 @blueprint.post("/<handle:handle>")
 def submit_send_form(handle: str) -> ResponseReturnValue:
+    # Parsing `request.form` first would consume the body.
+    encoded_form = request.get_data()
     text = request.form.get("text", "")
     if "previous_idea" in request.form:
         idea = get_random_prompt()
@@ -40,6 +42,7 @@ def submit_send_form(handle: str) -> ResponseReturnValue:
         return _render_send_page(handle, text=f"{typed_text}\n{idea}".lstrip(), idea=idea)
 
     try:
+        validate_url_encoding(encoded_form)
         reply_token = submit_from_request(handle, text, request.form.get("idempotency_key"))
     except AppError as error:
         return _render_send_page(handle, error.status_code, text=text, error_message=error.message)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from sotto.services.inbox import BATCH_SIZE
+from sotto.services.inbox import EXPORT_BATCH_SIZE
 from tests.clients import get_error, list_inbox, send_message
 from tests.factories import (
     count_messages,
@@ -124,7 +124,7 @@ def test_export_holds_the_profile_terms_and_messages(owner, message, phone_clien
     assert export["messages"] == list_inbox(phone_client)
 
 
-@pytest.mark.parametrize("message_count", [0, BATCH_SIZE + 1])
+@pytest.mark.parametrize("message_count", [0, EXPORT_BATCH_SIZE + 1])
 def test_export_holds_each_message_once(owner, phone_client, message_count):
     messages = create_messages(owner, message_count)
 
@@ -134,11 +134,11 @@ def test_export_holds_each_message_once(owner, phone_client, message_count):
 
 
 def test_export_streams_one_batch_at_a_time(owner, phone_client):
-    create_messages(owner, BATCH_SIZE + 1)
+    create_messages(owner, EXPORT_BATCH_SIZE + 1)
 
     chunks = phone_client.get("/account/export").iter_encoded()
 
-    assert max(chunk.count(b'"text"') for chunk in chunks) == BATCH_SIZE
+    assert max(chunk.count(b'"text"') for chunk in chunks) == EXPORT_BATCH_SIZE
 
 
 def test_headline_is_stored_as_one_line(phone_client):

@@ -60,6 +60,11 @@ def test_malformed_body_is_refused(phone_client, body, expected_error):
     assert get_error(response) == expected_error
 
 
+@pytest.mark.parametrize("query", ["hi%00", "%ED%A0%80", "%FF"])
+def test_unstorable_character_in_the_query_is_refused(phone_client, query):
+    assert get_error(phone_client.get(f"/messages?query={query}")) == (422, "invalid_characters")
+
+
 def test_wrong_type_names_the_field(client):
     response = client.post("/s/sam_q/messages", json={"text": 7})
 

@@ -100,6 +100,14 @@ def test_search_covers_replies(message, phone_client):
     assert list_inbox_texts(phone_client, query="dune") == [message.text]
 
 
+def test_search_omits_a_deleted_reply(message, phone_client):
+    phone_client.post(f"/messages/{message.id}/reply", json={"text": "Dune"})
+
+    phone_client.delete(f"/messages/{message.id}/reply")
+
+    assert list_inbox(phone_client, query="dune") == []
+
+
 def test_search_omits_reported_messages(owner, phone_client):
     create_message(owner, "Reported", status=MessageStatus.HIDDEN)
 

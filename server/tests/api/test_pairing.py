@@ -79,6 +79,12 @@ def test_used_code_is_answered_like_a_wrong_one(client, phone_client):
     assert redeem_pairing_code(client, code).data == redeem_pairing_code(client, "wrong").data
 
 
+def test_concurrent_wrong_codes_get_ten_attempts(app):
+    responses = run_concurrently(25, lambda _: redeem_pairing_code(app.test_client(), "WRONG2"))
+
+    assert count_statuses(responses) == {422: 10, 429: 15}
+
+
 def test_wrong_codes_are_throttled(client, phone_client):
     repeat_request(10, lambda _: redeem_pairing_code(client, "wrong"))
 

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import jwt
 import pytest
 
@@ -17,12 +19,16 @@ from tests.clients import (
     create_token_client,
     get_error,
     repeat_request,
+    run_concurrently,
 )
-from tests.factories import list_values
+from tests.factories import list_values, update_row
 
 
-def test_sign_in_returns_the_account(client, owner):
-    response = sign_in(client, email=" SAM@example.com ")
+@pytest.mark.parametrize(
+    "email", [" SAM@example.com ", "ｓａｍ＠example.com", "sam@example.com\u200b"]
+)
+def test_sign_in_returns_the_account(client, owner, email):
+    response = sign_in(client, email=email)
 
     assert response.json["account"]["id"] == owner.id
 
@@ -45,6 +51,23 @@ def test_failures_are_throttled_per_email_across_networks(client, owner):
     repeat_request(10, lambda index: sign_in(client, password="x", ip_address=f"192.0.2.{index}"))
 
     assert sign_in(client).json == {"code": "rate_limited", "message": "Try again later"}
+
+
+def test_concurrent_wrong_passwords_get_ten_attempts(app, owner):
+    responses = run_concurrently(25, lambda _: sign_in(app.test_client(), password="x"))
+
+    assert count_statuses(responses) == {422: 10, 429: 15}
+
+
+def test_password_that_is_replaced_during_verification_is_refused(client, owner):
+    def replace_password(*_arguments):
+        update_row(owner, password_hash="replaced")
+        return True
+
+    with patch("sotto.services.authentication.verify_password", replace_password):
+        response = sign_in(client)
+
+    assert get_error(response) == (422, "invalid_credentials")
 
 
 def test_sign_in_shares_the_network_throttle_of_code_failures(client, owner):

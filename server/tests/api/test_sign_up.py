@@ -1,6 +1,8 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from kombu.exceptions import OperationalError as BrokerError
 
 from sotto.models import User
 from tests.auth_flows import EMAIL, request_code, reset_password, sign_up
@@ -124,6 +126,26 @@ def test_concurrent_requests_get_five_codes_a_day(app):
     )
 
     assert count_statuses(responses) == {202: 5, 429: 3}
+
+
+def request_code_without_broker(client):
+    with patch("sotto.api.auth.enqueue_mail", side_effect=BrokerError):
+        return client.post("/auth/code", json={"email": EMAIL})
+
+
+def test_failed_enqueue_does_not_count_toward_the_code_limit(client):
+    responses = repeat_request(6, lambda _: request_code_without_broker(client))
+
+    assert count_statuses(responses) == {503: 6}
+    assert sign_up(client, request_code(client)).status_code == 201
+
+
+def test_failed_enqueue_keeps_the_previous_code(client):
+    code = request_code(client)
+
+    request_code_without_broker(client)
+
+    assert sign_up(client, code).status_code == 201
 
 
 def test_code_limit_ends_after_a_day(client, clock):

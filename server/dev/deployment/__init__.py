@@ -1,0 +1,1 @@
+"""Runs the production setup on loopback, for the production tests and the benchmarks."""

@@ -1,0 +1,138 @@
+"""One deployment serves all tests. Each test has its own owner and IP addresses."""
+
+import pytest
+import trustme
+from aiosmtpd.controller import Controller
+from moto.server import ThreadedMotoServer
+from sqlalchemy import NullPool, create_engine
+
+from dev.databases import create_temporary_database
+from dev.deployment.processes import LOOPBACK_HOST, find_free_port, wait_until
+from dev.deployment.release import create_redis_server, create_s3_environment, install_release
+from dev.settings import DevelopmentSettings
+from production_tests.clients import Client, create_owner_client
+from production_tests.services import MailSink, create_database_proxy, create_tls_proxy
+from tests.factories import Session, create_owner
+
+
+@pytest.fixture(scope="session")
+def directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("deployment")
+
+
+@pytest.fixture(scope="session")
+def engine():
+    with create_temporary_database(DevelopmentSettings().sqlalchemy_url) as database_url:
+        engine = create_engine(database_url, poolclass=NullPool)
+        Session.configure(bind=engine)
+        yield engine
+
+
+@pytest.fixture(scope="session")
+def database_proxy(directory, engine):
+    with create_database_proxy(directory, engine) as process:
+        yield process
+
+
+@pytest.fixture(scope="session")
+def redis_server(directory):
+    with create_redis_server(directory) as process:
+        yield process
+
+
+@pytest.fixture(scope="session")
+def mail_sink():
+    return MailSink()
+
+
+@pytest.fixture(scope="session")
+def smtp_environment(mail_sink):
+    controller = Controller(mail_sink, LOOPBACK_HOST, find_free_port(), server_hostname="localhost")
+    controller.start()
+    yield {"SMTP_PORT": str(controller.port), "SMTP_SECURITY": "none"}
+    controller.stop()
+
+
+@pytest.fixture(scope="session")
+def s3_environment():
+    port = find_free_port()
+    server = ThreadedMotoServer(LOOPBACK_HOST, port, verbose=False)
+    server.start()
+    environment = create_s3_environment(port)
+    Client(environment["S3_ENDPOINT_URL"]).put(f"/{environment['S3_BUCKET']}").raise_for_status()
+    yield environment
+    server.stop()
+
+
+@pytest.fixture(scope="session")
+def release(directory, engine, database_proxy, redis_server, smtp_environment, s3_environment):
+    proxied_url = engine.url.set(host=LOOPBACK_HOST, port=database_proxy.port)
+    settings = DevelopmentSettings.model_construct(
+        database_url=proxied_url.render_as_string(hide_password=False),
+        public_url="https://localhost",
+    )
+    release = install_release(
+        directory, settings, redis_server.port, **smtp_environment, **s3_environment
+    )
+    with (
+        release.create_celery_process("worker", "--concurrency=1"),
+        release.create_celery_process("beat"),
+    ):
+        yield release
+
+
+@pytest.fixture(scope="session")
+def web_server(release):
+    """Has one worker, so that throttles are exact in memory too."""
+    with release.create_web_server(worker_count=1) as process:
+        yield process
+
+
+@pytest.fixture(scope="session")
+def second_web_server(release):
+    with release.create_web_server(worker_count=2) as process:
+        yield process
+
+
+@pytest.fixture
+def new_web_server(release):
+    """A server that has met no fault, so it isn't waiting to retry Redis."""
+    with release.create_web_server(worker_count=1) as process:
+        wait_until(Client(process.http_url).is_healthy)
+        yield process
+
+
+@pytest.fixture(scope="session")
+def tls_proxy(directory, web_server):
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(directory / "authority.pem")
+    certificate = authority.issue_cert(LOOPBACK_HOST)
+    with create_tls_proxy(directory, web_server.port, certificate) as process:
+        yield process
+
+
+@pytest.fixture(autouse=True)
+def wait_until_healthy(client):
+    wait_until(client.is_healthy)
+
+
+@pytest.fixture
+def client(web_server):
+    return Client(web_server.http_url)
+
+
+@pytest.fixture
+def tls_client(directory, tls_proxy):
+    client = Client(f"https://{LOOPBACK_HOST}:{tls_proxy.port}")
+    client.verify = str(directory / "authority.pem")
+    return client
+
+
+@pytest.fixture
+def owner(release):
+    return create_owner()
+
+
+@pytest.fixture
+def phone_client(web_server, owner):
+    return create_owner_client(web_server.http_url, owner)

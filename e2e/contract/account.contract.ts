@@ -53,7 +53,7 @@ test('a malformed handle is refused', async ({owner}) => {
   await expectRefusal(response, 'invalid_handle');
 });
 
-test("another owner's handle is refused", async ({owner, createOwner}) => {
+test('another owner’s handle is refused', async ({owner, createOwner}) => {
   const {handle} = await createOwner();
 
   const response = owner.api.post('/handles', {body: {handle}});

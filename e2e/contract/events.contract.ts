@@ -1,3 +1,4 @@
+import {pauseLink} from '../support/ownerApi';
 import {expect, test} from './fixtures';
 
 const CONNECT = {name: 'connect'};
@@ -43,7 +44,7 @@ test('a reply emits messages:changed', async ({
 test('a pause emits account:changed', async ({owner, recordEvents}) => {
   const events = await recordEvents(owner.token);
 
-  await owner.api.put('/account/pause', {body: {duration: '1h'}});
+  await pauseLink(owner);
 
   await expect.poll(() => events).toEqual([CONNECT, {name: 'account:changed'}]);
 });

@@ -88,7 +88,7 @@ test('a bulk deletion deletes the given ids only', async ({
   expect(await api.get('/messages')).toMatchObject({items: [{text: 'Second'}]});
 });
 
-test("another owner's message is not found", async ({
+test('another owner’s message is not found', async ({
   createOwner,
   message: {id},
 }) => {

@@ -39,6 +39,10 @@ test('a web session cannot reply', async ({viewer, message: {id}}) => {
   await expectRefusal(response, 'read_only_session');
 });
 
+test('a web session cannot export', async ({viewer}) => {
+  await expectRefusal(viewer.api.get('/account/export'), 'read_only_session');
+});
+
 test('a revoked web session is refused', async ({owner: {api}, viewer}) => {
   const {items} = await api.get('/pair/sessions');
 

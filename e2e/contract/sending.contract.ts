@@ -1,3 +1,4 @@
+import {pauseLink} from '../support/ownerApi';
 import {expectRefusal} from './expectRefusal';
 import {expect, test} from './fixtures';
 
@@ -31,7 +32,7 @@ test('a timed pause reports its end time', async ({owner}) => {
 });
 
 test('a paused link refuses messages', async ({owner, sendMessage}) => {
-  await owner.api.put('/account/pause', {body: {duration: '1h'}});
+  await pauseLink(owner);
 
   await expectRefusal(sendMessage('Hello'), 'link_paused');
 });

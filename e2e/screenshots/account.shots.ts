@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
-import {openSetting} from '../account/actions';
-import {getButton} from '../support/appSteps';
+import {getButton} from '../support/locators';
+import {openSetting} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 async function fillSetting(page: Page, name: string, text: string) {

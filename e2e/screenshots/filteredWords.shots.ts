@@ -1,19 +1,19 @@
 import type {Page} from '@playwright/test';
 
-import {openSetting} from '../account/actions';
-import {getButton} from '../support/appSteps';
+import {getButton} from '../support/locators';
+import {openSetting} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 const OWNER = {
   filterTerms: ['idiot', 'loser', 'nobody likes you', '🤡', 'my ex', '🐷'],
 };
 
-function openFilteredWords({page}: {page: Page}) {
+function openFilteredWords(page: Page) {
   return openSetting(page, 'Filtered words');
 }
 
 async function addTerm(page: Page, term: string) {
-  await openFilteredWords({page});
+  await openFilteredWords(page);
   await page.getByRole('textbox').fill(term);
   await getButton(page, 'Add').click();
 }
@@ -21,19 +21,26 @@ async function addTerm(page: Page, term: string) {
 defineAppShots({
   loading: {
     faults: {'GET /filter-terms': 'hang'},
-    steps: openFilteredWords,
+    steps: ({page}) => openFilteredWords(page),
     expected: page => page.getByLabel('Loading'),
   },
   error: {
     faults: {'GET /filter-terms': {status: 429}},
-    steps: openFilteredWords,
+    steps: ({page}) => openFilteredWords(page),
     expected: 'Retry',
   },
-  empty: {steps: openFilteredWords, expected: 'Your list is empty'},
-  full: {owner: OWNER, steps: openFilteredWords, expected: '6 of 200'},
+  empty: {
+    steps: ({page}) => openFilteredWords(page),
+    expected: 'Your list is empty',
+  },
+  full: {
+    owner: OWNER,
+    steps: ({page}) => openFilteredWords(page),
+    expected: '6 of 200',
+  },
   'longest text': {
     owner: {filterTerms: ['W'.repeat(50), 'ما فيلمك المفضل؟', 'バカ']},
-    steps: openFilteredWords,
+    steps: ({page}) => openFilteredWords(page),
     expected: '3 of 200',
   },
   submitting: {
@@ -55,7 +62,7 @@ defineAppShots({
   offline: {
     owner: OWNER,
     async steps({page, device}) {
-      await openFilteredWords({page});
+      await openFilteredWords(page);
       await device.setSwitches({network: 'offline'});
     },
     expected: 'You can change this',

@@ -1,21 +1,32 @@
-import {getButton, longPressMessageRow} from '../support/appSteps';
+import type {Page} from '@playwright/test';
+
+import type {Faults} from '../../dev/server/FaultInjector';
+import {
+  longPressMessageRow,
+  scrollUntilVisible,
+  searchMessages,
+  selectTwoMessages,
+} from '../support/inbox';
+import {getButton, getMessageRow} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {
+  createNumberedTexts,
+  LONGEST_TEXTS,
+  SAMPLE_MESSAGES,
+} from '../support/sampleMessages';
 import {defineAppShots} from './harness/appShots';
-import {LONGEST_TEXTS, SAMPLE_MESSAGES} from './sampleMessages';
+import type {InMemoryServerProxy} from './harness/InMemoryServerProxy';
 
-const owner = {messages: SAMPLE_MESSAGES, streakDays: 4};
+const OWNER = {messages: SAMPLE_MESSAGES, streakDays: 4};
 
-async function selectMessages({page}) {
-  await longPressMessageRow(page, 'this week?');
-  await getButton(page, 'Select').click();
-  await page.getByRole('checkbox', {name: 'Be honest'}).click();
-}
-
-function searchFor(text: string, faults = {}) {
-  return async ({page, server}) => {
-    await getButton(page, 'Search').click();
-    await server.setFaults(faults);
-    await page.getByRole('searchbox').fill(text);
-  };
+async function searchWithFaults(
+  page: Page,
+  server: InMemoryServerProxy,
+  faults: Faults,
+) {
+  await page.getByText('Fav movie?').waitFor();
+  await server.setFaults(faults);
+  await searchMessages(page, 'you');
 }
 
 defineAppShots({
@@ -25,10 +36,10 @@ defineAppShots({
   },
   empty: {expected: 'No messages yet'},
   'all answered': {
-    steps: ({page}) => page.getByRole('tab', {name: 'Unanswered'}).click(),
+    steps: ({page}) => openTab(page, 'Unanswered'),
     expected: 'All caught up',
   },
-  full: {owner, expected: 'Fav movie?'},
+  full: {owner: OWNER, expected: 'Fav movie?'},
   'longest texts': {
     owner: {
       messages: [
@@ -43,8 +54,20 @@ defineAppShots({
     faults: {'GET /messages': {status: 429}},
     expected: 'This didn’t load',
   },
+  'next page error': {
+    owner: {
+      messages: createNumberedTexts('Question', 45).map(text => ({text})),
+    },
+    async steps({page, server}) {
+      await getMessageRow(page, 'Question 1').hover();
+      await server.setFaults({'GET /messages': {status: 429}});
+      await scrollUntilVisible(getButton(page, 'Retry'));
+      await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+    },
+    expected: 'Older messages didn’t load.',
+  },
   offline: {
-    owner,
+    owner: OWNER,
     async steps({page, device}) {
       await page.getByText('Fav movie?').waitFor();
       await device.setSwitches({network: 'offline'});
@@ -52,38 +75,48 @@ defineAppShots({
     expected: 'Showing saved messages.',
   },
   options: {
-    owner,
+    owner: OWNER,
     steps: ({page}) => longPressMessageRow(page, 'this week?'),
     expected: 'Copy text',
   },
-  selection: {owner, steps: selectMessages, expected: '2 selected'},
+  selection: {
+    owner: OWNER,
+    steps: ({page}) => selectTwoMessages(page, 'this week?', 'Be honest'),
+    expected: '2 selected',
+  },
   'selection deletion': {
-    owner,
+    owner: OWNER,
     async steps({page}) {
-      await selectMessages({page});
+      await selectTwoMessages(page, 'this week?', 'Be honest');
       await getButton(page, 'Delete selected').click();
     },
     expected: 'Delete 2 messages?',
   },
-  search: {owner, steps: searchFor(''), expected: 'Find a message'},
+  search: {
+    owner: OWNER,
+    steps: ({page}) => searchMessages(page, ''),
+    expected: 'Find a message',
+  },
   'search loading': {
-    owner,
-    steps: searchFor('you', {'GET /messages': 'hang'}),
+    owner: OWNER,
+    steps: ({page, server}) =>
+      searchWithFaults(page, server, {'GET /messages': 'hang'}),
     expected: page => page.getByRole('progressbar'),
   },
   'search results': {
-    owner,
-    steps: searchFor('week'),
-    expected: page => page.getByRole('button', {name: 'What song'}),
+    owner: OWNER,
+    steps: ({page}) => searchMessages(page, 'week'),
+    expected: page => getButton(page, 'What song'),
   },
   'search no results': {
-    owner,
-    steps: searchFor('pineapple'),
+    owner: OWNER,
+    steps: ({page}) => searchMessages(page, 'pineapple'),
     expected: 'No results',
   },
   'search offline': {
-    owner,
-    steps: searchFor('you', {'*': 'unreachable'}),
+    owner: OWNER,
+    steps: ({page, server}) =>
+      searchWithFaults(page, server, {'*': 'unreachable'}),
     expected: 'Search needs a connection',
   },
 });

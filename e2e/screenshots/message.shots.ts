@@ -1,85 +1,102 @@
-import {getButton, sendReply} from '../support/appSteps';
+import type {Page} from '@playwright/test';
+
+import {sendReply} from '../support/inbox';
+import {getButton, getField} from '../support/locators';
+import {LONGEST_TEXTS, SAMPLE_MESSAGES} from '../support/sampleMessages';
 import {defineAppShots} from './harness/appShots';
-import {LONGEST_TEXTS, SAMPLE_MESSAGES} from './sampleMessages';
 
-const unanswered = {messages: SAMPLE_MESSAGES.slice(0, 1)};
-const answered = {messages: SAMPLE_MESSAGES.slice(2, 3)};
+const UNANSWERED = {owner: {messages: SAMPLE_MESSAGES.slice(0, 1)}};
+const ANSWERED = {owner: {messages: SAMPLE_MESSAGES.slice(2, 3)}};
 
-function openMessage(...steps) {
-  return async context => {
-    await context.page.getByRole('button', {name: / ago/}).click();
-    for (const step of steps) {
-      await step(context);
-    }
-  };
+async function openMessage(page: Page) {
+  await getButton(page, / ago/).click();
 }
 
-function typeReply(text: string) {
-  return ({page}) => page.getByRole('textbox').fill(text);
+async function typeReply(page: Page, text: string) {
+  await openMessage(page);
+  await getField(page, 'Your reply').fill(text);
 }
 
-function pressButton(name: string) {
-  return ({page}) => getButton(page, name).click();
+async function openReplyEditor(page: Page) {
+  await openMessage(page);
+  await getButton(page, 'Edit reply').click();
 }
-
-const longestTextShots = Object.entries(LONGEST_TEXTS).map(([name, text]) => [
-  name,
-  {
-    owner: {messages: [{text, reply: text, ageMinutes: 5}]},
-    steps: openMessage(),
-    expected: 'Today at',
-  },
-]);
 
 defineAppShots({
-  unanswered: {owner: unanswered, steps: openMessage(), expected: '0/500'},
+  loading: {
+    faults: {'GET /messages/{id}': 'hang'},
+    steps: ({device}) => device.pressNotification('uncached-message'),
+    expected: page => page.getByRole('heading', {name: 'Message', exact: true}),
+  },
+  unanswered: {
+    ...UNANSWERED,
+    steps: ({page}) => openMessage(page),
+    expected: '0/500',
+  },
   composing: {
-    owner: unanswered,
-    steps: openMessage(typeReply('The Dune soundtrack')),
+    ...UNANSWERED,
+    steps: ({page}) => typeReply(page, 'The Dune soundtrack'),
     expected: '19/500',
   },
   'too long': {
-    owner: unanswered,
-    steps: openMessage(typeReply('So many songs. '.repeat(35))),
+    ...UNANSWERED,
+    steps: ({page}) => typeReply(page, 'So many songs. '.repeat(35)),
     expected: /too long/,
   },
   replied: {
-    owner: unanswered,
-    steps: openMessage(({page}) =>
-      sendReply(
+    ...UNANSWERED,
+    async steps({page}) {
+      await openMessage(page);
+      await sendReply(
         page,
         'The Dune soundtrack. My neighbors know it by heart now.',
-      ),
-    ),
+      );
+    },
     expected: page => getButton(page, 'Edit reply'),
   },
   editing: {
-    owner: answered,
-    steps: openMessage(pressButton('Edit reply')),
+    ...ANSWERED,
+    steps: ({page}) => openReplyEditor(page),
     expected: 'Delete reply',
   },
   'reply deletion': {
-    owner: answered,
-    steps: openMessage(pressButton('Edit reply'), pressButton('Delete reply')),
+    ...ANSWERED,
+    async steps({page}) {
+      await openReplyEditor(page);
+      await getButton(page, 'Delete reply').click();
+    },
     expected: 'Delete your reply?',
   },
   deletion: {
-    owner: answered,
-    steps: openMessage(pressButton('Delete')),
+    ...ANSWERED,
+    async steps({page}) {
+      await openMessage(page);
+      await getButton(page, 'Delete').click();
+    },
     expected: 'Delete this message?',
   },
   offline: {
-    owner: unanswered,
-    steps: openMessage(typeReply('The Dune soundtrack'), ({device}) =>
-      device.setSwitches({network: 'offline'}),
-    ),
+    ...UNANSWERED,
+    async steps({page, device}) {
+      await typeReply(page, 'The Dune soundtrack');
+      await device.setSwitches({network: 'offline'});
+    },
     expected: /You can reply when/,
   },
-  gone: {
-    owner: answered,
+  'not found': {
+    ...ANSWERED,
     faults: {'GET /messages/{id}': {status: 404}},
-    steps: openMessage(),
+    steps: ({page}) => openMessage(page),
     expected: 'This message is gone',
   },
-  ...Object.fromEntries(longestTextShots),
 });
+
+for (const [name, text] of Object.entries(LONGEST_TEXTS)) {
+  defineAppShots({
+    [name]: {
+      owner: {messages: [{text, reply: text, ageMinutes: 5}]},
+      steps: ({page}) => openMessage(page),
+      expected: 'Today at',
+    },
+  });
+}

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
-import {openSetting} from '../account/actions';
-import {getButton, getMessageRow} from '../support/appSteps';
+import {getButton, getMessageRow} from '../support/locators';
+import {openSetting} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 const OWNER = {messages: [{text: 'Nobody likes you'}, {text: 'Fav movie?'}]};

@@ -1,23 +1,22 @@
+import type {Page} from '@playwright/test';
+
+import {getButton} from '../support/locators';
+import {openSetting, openTab} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 const PROMPT_TITLE = 'Know when a message lands';
 
-async function openPromptSheet({page}) {
-  await page.getByRole('button', {name: 'Turn on notifications'}).click();
+async function openPromptSheet(page: Page) {
+  await getButton(page, 'Turn on notifications').click();
 }
 
-async function openSettings({page}) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
+async function openOptions(page: Page) {
+  await openSetting(page, 'Notification options');
 }
 
-async function openOptions({page}) {
-  await openSettings({page});
-  await page.getByRole('button', {name: 'Notification options'}).click();
-}
-
-async function sendTestNotification({page}) {
-  await openOptions({page});
-  await page.getByRole('button', {name: 'Send a test notification'}).click();
+async function sendTestNotification(page: Page) {
+  await openOptions(page);
+  await getButton(page, 'Send a test notification').click();
 }
 
 defineAppShots({
@@ -25,31 +24,34 @@ defineAppShots({
     switches: {notificationPermission: 'undetermined'},
     expected: 'Turn on notifications',
   },
-  'prompt-android': {
+  'prompt android': {
     switches: {notificationPermission: 'undetermined'},
-    steps: openPromptSheet,
+    steps: ({page}) => openPromptSheet(page),
     expected: PROMPT_TITLE,
   },
-  'prompt-ios': {
+  'prompt ios': {
     owner: {messages: [{text: 'Fav movie?'}]},
     switches: {notificationPermission: 'undetermined', platform: 'ios'},
-    steps: openPromptSheet,
+    steps: ({page}) => openPromptSheet(page),
     expected: PROMPT_TITLE,
   },
   denied: {
     switches: {notificationPermission: 'denied'},
-    steps: openSettings,
+    steps: ({page}) => openTab(page, 'Settings'),
     expected: 'Open system settings',
   },
-  android: {steps: openOptions, expected: 'Instant notifications'},
+  android: {
+    steps: ({page}) => openOptions(page),
+    expected: 'Instant notifications',
+  },
   ios: {
     switches: {platform: 'ios'},
-    steps: openOptions,
+    steps: ({page}) => openOptions(page),
     expected: 'They can be late on iPhone',
   },
   off: {
     async steps({page}) {
-      await openOptions({page});
+      await openOptions(page);
       await page
         .getByRole('switch', {name: 'Notifications', exact: true})
         .click();
@@ -58,23 +60,23 @@ defineAppShots({
   },
   offline: {
     async steps({page, device}) {
-      await openOptions({page});
+      await openOptions(page);
       await device.setSwitches({network: 'offline'});
     },
     expected: /offline/i,
   },
-  'test-sending': {
+  'test sending': {
     switches: {push: 'hang'},
-    steps: sendTestNotification,
+    steps: ({page}) => sendTestNotification(page),
     expected: page => page.getByRole('button', {disabled: true}),
   },
-  'test-sent': {
-    steps: sendTestNotification,
+  'test sent': {
+    steps: ({page}) => sendTestNotification(page),
     expected: 'Test notification sent',
   },
-  'test-failed': {
+  'test failed': {
     switches: {push: 'fail'},
-    steps: sendTestNotification,
+    steps: ({page}) => sendTestNotification(page),
     expected: /Something went wrong/,
   },
 });

@@ -1,4 +1,4 @@
-import {openSetting} from '../account/actions';
+import {openSetting} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 defineAppShots({

@@ -1,6 +1,9 @@
 import type {Page} from '@playwright/test';
 
 import prompts from '../../assets/data/prompts.json';
+import {getButton} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {hangRequests} from '../support/requests';
 import {defineAppShots} from './harness/appShots';
 
 const PROMPTS_CHUNK_PATTERN = '**/assets/prompts-*.js';
@@ -9,16 +12,13 @@ const TYPICAL_PROMPT_LENGTH = 54;
 const promptLengths = prompts.map(({text}) => text.length);
 
 /** Fixes `Math.random` so that the roulette opens on the first prompt of `promptLength`. */
-async function openPrompts(
-  page: Page,
-  promptLength = TYPICAL_PROMPT_LENGTH,
-): Promise<void> {
+async function openPrompts(page: Page, promptLength = TYPICAL_PROMPT_LENGTH) {
   const randomValue =
     (promptLengths.indexOf(promptLength) + 0.5) / prompts.length;
   await page.evaluate(value => {
     Math.random = () => value;
   }, randomValue);
-  await page.getByRole('tab', {name: 'Prompts'}).click();
+  await openTab(page, 'Prompts');
 }
 
 defineAppShots({
@@ -33,15 +33,15 @@ defineAppShots({
         .context()
         .grantPermissions(['clipboard-read', 'clipboard-write']);
       await openPrompts(page);
-      await page.getByRole('tab', {name: 'Funny'}).click();
-      await page.getByRole('button', {name: 'Copy'}).click();
+      await openTab(page, 'Funny');
+      await getButton(page, 'Copy').click();
     },
     expected: 'Prompt copied',
   },
   'headline saved': {
     async steps({page}) {
       await openPrompts(page);
-      await page.getByRole('button', {name: 'Use as my question'}).click();
+      await getButton(page, 'Use as my question').click();
     },
     expected: 'Your link now asks this question',
   },
@@ -54,7 +54,7 @@ defineAppShots({
   },
   loading: {
     async steps({page}) {
-      await page.route(PROMPTS_CHUNK_PATTERN, () => {});
+      await hangRequests(page, PROMPTS_CHUNK_PATTERN);
       await openPrompts(page);
     },
     expected: page => page.getByLabel('Loading'),

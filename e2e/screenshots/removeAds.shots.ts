@@ -1,46 +1,52 @@
+import type {Page} from '@playwright/test';
+
+import {getButton} from '../support/locators';
 import {defineAppShots} from './harness/appShots';
 
-function openPage({page}) {
-  return page.getByRole('button', {name: 'Remove ads'}).click();
+function openRemoveAds(page: Page) {
+  return getButton(page, 'Remove ads').click();
 }
 
-async function startPurchase({page}) {
-  await openPage({page});
-  await page.getByRole('button', {name: 'Remove ads for'}).click();
+async function startPurchase(page: Page) {
+  await openRemoveAds(page);
+  await getButton(page, /^Remove ads for/).click();
 }
 
-async function restorePurchase({page}) {
-  await openPage({page});
-  await page.getByRole('button', {name: 'Restore purchase'}).click();
+async function restorePurchase(page: Page) {
+  await openRemoveAds(page);
+  await getButton(page, 'Restore purchase').click();
 }
 
 defineAppShots({
   banner: {expected: 'Ad · Sotto'},
-  offer: {steps: openPage, expected: 'Remove ads for $2.99'},
+  offer: {
+    steps: ({page}) => openRemoveAds(page),
+    expected: 'Remove ads for $2.99',
+  },
   submitting: {
     faults: {'POST /purchases': 'hang'},
-    steps: startPurchase,
+    steps: ({page}) => startPurchase(page),
     expected: page =>
       page.getByRole('button', {name: 'Remove ads for', disabled: true}),
   },
   pending: {
     switches: {payment: 'pending'},
-    steps: startPurchase,
+    steps: ({page}) => startPurchase(page),
     expected: 'Payment pending',
   },
   canceled: {
     switches: {payment: 'canceled'},
-    steps: startPurchase,
+    steps: ({page}) => startPurchase(page),
     expected: 'Purchase canceled',
   },
   refused: {
     switches: {payment: 'refused'},
-    steps: startPurchase,
+    steps: ({page}) => startPurchase(page),
     expected: 'Payment didn’t go through',
   },
   unverified: {
     faults: {'POST /purchases': 'unreachable'},
-    steps: startPurchase,
+    steps: ({page}) => startPurchase(page),
     expected: 'Your purchase is safe',
   },
   rejected: {
@@ -51,24 +57,24 @@ defineAppShots({
         message: 'This purchase belongs to another Sotto account.',
       },
     },
-    steps: restorePurchase,
+    steps: ({page}) => restorePurchase(page),
     expected: 'We couldn’t remove ads',
   },
   'nothing to restore': {
-    steps: restorePurchase,
+    steps: ({page}) => restorePurchase(page),
     expected: 'Nothing to restore',
   },
   'store unavailable': {
     switches: {playStore: 'unavailable'},
-    steps: openPage,
+    steps: ({page}) => openRemoveAds(page),
     expected: 'Can’t reach Google Play',
   },
   offline: {
     async steps({page, device}) {
-      await openPage({page});
+      await openRemoveAds(page);
       await device.setSwitches({network: 'offline'});
     },
     expected: 'Go online to buy',
   },
-  owned: {steps: startPurchase, expected: 'You’re ad-free'},
+  owned: {steps: ({page}) => startPurchase(page), expected: 'You’re ad-free'},
 });

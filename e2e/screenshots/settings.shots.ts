@@ -1,5 +1,6 @@
-import {openSetting, openTab} from '../account/actions';
-import {getButton} from '../support/appSteps';
+import {getButton} from '../support/locators';
+import {openSetting, openTab} from '../support/navigation';
+import {disconnectRequests, hangRequests} from '../support/requests';
 import {defineAppShots} from './harness/appShots';
 
 defineAppShots({
@@ -20,6 +21,20 @@ defineAppShots({
       await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
     },
     expected: 'Available when you’re back online',
+  },
+  'export loading': {
+    async steps({page}) {
+      await hangRequests(page, '**/account/export');
+      await openSetting(page, 'Export my data');
+    },
+    expected: page => page.locator('[aria-busy=true]'),
+  },
+  'export error': {
+    async steps({page}) {
+      await disconnectRequests(page, '**/account/export');
+      await openSetting(page, 'Export my data');
+    },
+    expected: 'We couldn’t export your data.',
   },
   'sign out': {
     steps: ({page}) => openSetting(page, 'Sign out'),

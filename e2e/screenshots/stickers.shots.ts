@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+import {getButton, getField} from '../support/locators';
+import {openTab} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
 const LONGEST_TEXT = 'You stayed late to help everyone pack up, and I noticed. '
@@ -10,33 +12,30 @@ const ANSWERED_MESSAGE = {
   reply: 'Heat Waves',
 };
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name}).click();
+async function clickStudioButton(page: Page, name: string) {
+  await openTab(page, 'Studio');
+  await getButton(page, name).click();
 }
 
-async function openStudio(page: Page, buttonName?: string): Promise<void> {
-  await page.getByRole('tab', {name: 'Studio'}).click();
-  if (buttonName !== undefined) {
-    await pressButton(page, buttonName);
-  }
-}
-
-async function openMessageSticker(page: Page): Promise<void> {
-  await pressButton(page, /Replied/);
-  await pressButton(page, 'Make sticker');
+async function openMessageSticker(page: Page) {
+  await getButton(page, /Replied/).click();
+  await getButton(page, 'Make sticker').click();
   await page.getByRole('radio', {name: 'Tape'}).click();
 }
 
-async function typeCustomText(page: Page, text: string): Promise<void> {
-  await openStudio(page, 'Type your own text');
-  await page.getByRole('textbox', {name: 'Sticker text'}).fill(text);
+async function typeCustomText(page: Page, text: string) {
+  await clickStudioButton(page, 'Type your own text');
+  await getField(page, 'Sticker text').fill(text);
 }
 
 defineAppShots({
-  link: {steps: ({page}) => openStudio(page), expected: 'Aurora · 1 of 32'},
+  link: {
+    steps: ({page}) => openTab(page, 'Studio'),
+    expected: 'Aurora · 1 of 32',
+  },
   'link label off': {
     async steps({page}) {
-      await openStudio(page);
+      await openTab(page, 'Studio');
       await page.getByRole('switch', {name: 'Show my link'}).click();
     },
     expected: page => page.getByRole('switch', {checked: false}),
@@ -58,7 +57,7 @@ defineAppShots({
     owner: {messages: [ANSWERED_MESSAGE]},
     async steps({page}) {
       await openMessageSticker(page);
-      await pressButton(page, 'Sticker text');
+      await getButton(page, /^Sticker text/).click();
     },
     expected: 'My own text',
   },
@@ -71,16 +70,16 @@ defineAppShots({
     expected: 'too long',
   },
   'all designs': {
-    steps: ({page}) => openStudio(page, 'See all'),
+    steps: ({page}) => clickStudioButton(page, 'See all'),
     expected: 'All designs',
   },
   saved: {
-    steps: ({page}) => openStudio(page, 'Save PNG'),
+    steps: ({page}) => clickStudioButton(page, 'Save PNG'),
     expected: 'Sticker saved',
   },
   denied: {
     switches: {galleryPermission: 'denied'},
-    steps: ({page}) => openStudio(page, 'Save PNG'),
+    steps: ({page}) => clickStudioButton(page, 'Save PNG'),
     expected: 'Share instead',
   },
 });

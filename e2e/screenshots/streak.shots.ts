@@ -1,48 +1,58 @@
+import type {Page} from '@playwright/test';
+
+import {getButton} from '../support/locators';
 import {defineAppShots} from './harness/appShots';
 
-const owner = {streakDays: 4, streakFreezes: 1};
+const OWNER = {streakDays: 4, streakFreezes: 1};
 
-function openSheet({page}) {
-  return page.getByRole('button', {name: 'streak'}).click();
+function openStreakSheet(page: Page) {
+  return getButton(page, /streak/).click();
 }
 
 defineAppShots({
-  'no streak': {steps: openSheet, expected: 'to start one'},
-  'reply due': {owner, steps: openSheet, expected: 'today to make it 5'},
+  'no streak': {
+    steps: ({page}) => openStreakSheet(page),
+    expected: 'to start one',
+  },
+  'reply due': {
+    owner: OWNER,
+    steps: ({page}) => openStreakSheet(page),
+    expected: 'today to make it 5',
+  },
   'replied with two freezes': {
     owner: {streakDays: 365, streakFreezes: 2, hasRepliedToday: true},
-    steps: openSheet,
+    steps: ({page}) => openStreakSheet(page),
     expected: 'as many as you can hold',
   },
   'ad loading': {
-    owner,
+    owner: OWNER,
     faults: {'GET /ads/video': 'hang'},
-    steps: openSheet,
+    steps: ({page}) => openStreakSheet(page),
     expected: 'Watch a short ad',
   },
   'no ad': {
-    owner,
+    owner: OWNER,
     switches: {ad: 'none'},
-    steps: openSheet,
+    steps: ({page}) => openStreakSheet(page),
     expected: 'No ad right now',
   },
   offline: {
-    owner,
+    owner: OWNER,
     async steps({page, device}) {
-      await openSheet({page});
+      await openStreakSheet(page);
       await device.setSwitches({network: 'offline'});
     },
     expected: 'You can watch when',
   },
   'ads removed': {
-    owner: {...owner, adsRemoved: true},
-    steps: openSheet,
+    owner: {...OWNER, adsRemoved: true},
+    steps: ({page}) => openStreakSheet(page),
     expected: 'You removed ads',
   },
   ios: {
     owner: {streakDays: 4},
     switches: {platform: 'ios'},
-    steps: openSheet,
+    steps: ({page}) => openStreakSheet(page),
     expected: 'One reply a day',
   },
 });

@@ -16,7 +16,15 @@ export class PreviewDevice {
     );
   }
 
-  /** The records restart at each reload. */
+  async pressNotification(messageId: string): Promise<void> {
+    const deviceHandle = await this.getDeviceHandle();
+    await deviceHandle.evaluate(
+      (device, id) => device.pressNotification(id),
+      messageId,
+    );
+  }
+
+  /** A reload clears the records. */
   async getRecords(): Promise<Records> {
     const deviceHandle = await this.getDeviceHandle();
     return deviceHandle.evaluate(device => device.records);

@@ -9,7 +9,7 @@ const VIEWPORT = {width: 320, height: 568};
 test.use({viewport: VIEWPORT, contextOptions: {reducedMotion: 'reduce'}});
 
 for (const [stateName, openState] of Object.entries(PAGE_STATES)) {
-  test(`${stateName} is accessible at 320 px`, async ({page, owner}) => {
+  test(`${stateName} is accessible at 320 px`, async ({owner, page}) => {
     await openState(page, owner);
     await page.waitForLoadState();
 

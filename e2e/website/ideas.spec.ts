@@ -1,11 +1,19 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
-import {clickButton, disconnectRequests, getMessageField} from './actions';
+import {getButton} from '../support/locators';
+import {
+  disconnectRequests,
+  failRequests,
+  hangRequests,
+} from '../support/requests';
+import {getMessageField} from '../support/sendPage';
+
+const IDEA_URL = '**/prompts/random';
 
 async function requestIdea(page: Page): Promise<string> {
-  const responsePromise = page.waitForResponse('**/prompts/random');
-  await clickButton(page, 'Give me an idea');
+  const responsePromise = page.waitForResponse(IDEA_URL);
+  await getButton(page, 'Give me an idea').click();
   const {text} = await (await responsePromise).json();
   return text;
 }
@@ -45,10 +53,30 @@ test('keeps a prompt that the sender edited', async ({sender}) => {
   );
 });
 
-test('explains that a prompt needs a connection', async ({sender}) => {
-  await disconnectRequests(sender, '**/prompts/random');
+test('disables the button while a prompt loads', async ({sender}) => {
+  await hangRequests(sender, IDEA_URL);
 
-  await clickButton(sender, 'Give me an idea');
+  await getButton(sender, 'Give me an idea').click();
+
+  await expect(getButton(sender, 'Give me an idea')).toBeDisabled();
+});
+
+test('keeps the typed text when the request fails', async ({sender}) => {
+  await getMessageField(sender).fill('Hi Sam!');
+  await failRequests(sender, IDEA_URL, 429);
+
+  await getButton(sender, 'Give me an idea').click();
+
+  await expect(sender.getByRole('alert')).toContainText(
+    'We couldn’t get an idea.',
+  );
+  await expect(getMessageField(sender)).toHaveValue('Hi Sam!');
+});
+
+test('explains that a prompt needs a connection', async ({sender}) => {
+  await disconnectRequests(sender, IDEA_URL);
+
+  await getButton(sender, 'Give me an idea').click();
 
   await expect(sender.getByRole('alert')).toContainText(
     'Check your connection',

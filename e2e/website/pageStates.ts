@@ -1,19 +1,17 @@
 import type {Page} from '@playwright/test';
 
+import {confirmDeletion, signInForDeletion} from '../support/deletionPage';
 import type {Owner} from '../support/DevelopmentServer';
+import {getButton} from '../support/locators';
 import {
   addFilterTerm,
-  clickButton,
-  confirmDeletion,
   deleteNewestMessage,
-  disconnectRequests,
   pauseLink,
-  removeLocalStorage,
   replyToNewestMessage,
-  sendMessage,
-  signInForDeletion,
-  submitMessage,
-} from './actions';
+} from '../support/ownerApi';
+import {disconnectRequests, hangRequests} from '../support/requests';
+import {sendMessageInBrowser, submitMessage} from '../support/sendPage';
+import {removeLocalStorage} from '../support/webStorage';
 
 type OpenState = (page: Page, owner: Owner) => Promise<unknown>;
 
@@ -21,18 +19,22 @@ const WIDEST_TEXT = 'W'.repeat(500);
 
 function createConversationState(message: string, reply: string): OpenState {
   return async (page, owner) => {
-    await sendMessage(page, owner, message);
+    await sendMessageInBrowser(page, owner, message);
     await replyToNewestMessage(owner, reply);
     await page.reload();
   };
 }
 
 async function openSentList(page: Page, owner: Owner): Promise<void> {
-  await sendMessage(page, owner, 'Cats or dogs?');
+  await sendMessageInBrowser(page, owner, 'Cats or dogs?');
   await deleteNewestMessage(owner);
-  await sendMessage(page, owner, WIDEST_TEXT);
-  await sendMessage(page, owner, 'What song have you had on repeat this week?');
-  await sendMessage(page, owner, 'Fav movie?');
+  await sendMessageInBrowser(page, owner, WIDEST_TEXT);
+  await sendMessageInBrowser(
+    page,
+    owner,
+    'What song have you had on repeat this week?',
+  );
+  await sendMessageInBrowser(page, owner, 'Fav movie?');
   await replyToNewestMessage(owner, 'Dune');
   await page.goto('/sent');
 }
@@ -42,11 +44,11 @@ export const PAGE_STATES: Record<string, OpenState> = {
   home: page => page.goto('/'),
   rules: page => page.goto('/rules'),
   privacy: page => page.goto('/privacy'),
-  'child-safety': page => page.goto('/child-safety'),
-  'unknown-link': page => page.goto('/nobody'),
+  'child safety': page => page.goto('/child-safety'),
+  'unknown link': page => page.goto('/nobody'),
 
   send: (page, owner) => page.goto(owner.link),
-  async 'send-longest-text'(page, owner) {
+  async 'send longest text'(page, owner) {
     await owner.api.patch('/account', {
       body: {sendPageHeadline: 'W'.repeat(100)},
     });
@@ -54,34 +56,34 @@ export const PAGE_STATES: Record<string, OpenState> = {
     await submitMessage(page, `${WIDEST_TEXT}W`);
     await page.getByText('Keep it to 500').waitFor();
   },
-  async 'send-submitting'(page, owner) {
-    await page.route('**/s/*/messages', () => {});
+  async 'send submitting'(page, owner) {
+    await hangRequests(page, '**/s/*/messages');
     await page.goto(owner.link);
     await submitMessage(page, 'Fav movie?');
   },
-  async 'send-refused'(page, owner) {
+  async 'send refused'(page, owner) {
     await addFilterTerm(owner, 'idiot');
     await page.goto(owner.link);
     await submitMessage(page, 'you idiot');
     await page.getByText("This message can't be sent.").waitFor();
   },
-  async 'send-offline'(page, owner) {
+  async 'send offline'(page, owner) {
     await page.goto(owner.link);
     await disconnectRequests(page, '**/s/*/messages');
     await submitMessage(page, 'Fav movie?');
     await page.getByText('We couldn’t reach Sotto.').waitFor();
   },
-  async 'send-paused'(page, owner) {
+  async 'send paused'(page, owner) {
     await pauseLink(owner);
     await page.goto(owner.link);
   },
-  async 'send-paused-with-text'(page, owner) {
+  async 'send paused with text'(page, owner) {
     await page.goto(owner.link);
     await pauseLink(owner);
     await submitMessage(page, 'Fav movie?');
     await page.getByText('Your message wasn’t sent').waitFor();
   },
-  async 'send-oversized-form'(page, owner) {
+  async 'send oversized form'(page, owner) {
     await page.goto(owner.link);
     await page.getByRole('textbox').fill('word '.repeat(14_000));
     await page
@@ -90,60 +92,61 @@ export const PAGE_STATES: Record<string, OpenState> = {
     await page.getByText('That’s too long to send').waitFor();
   },
 
-  'reply-pending': (page, owner) => sendMessage(page, owner, 'Fav movie?'),
-  async 'reply-link-copied'(page, owner) {
-    await sendMessage(page, owner, 'Fav movie?');
-    await clickButton(page, 'Copy private link');
+  'reply pending': (page, owner) =>
+    sendMessageInBrowser(page, owner, 'Fav movie?'),
+  async 'reply link copied'(page, owner) {
+    await sendMessageInBrowser(page, owner, 'Fav movie?');
+    await getButton(page, 'Copy private link').click();
     await page.getByText('Link copied').waitFor();
   },
-  async 'reply-offline'(page, owner) {
-    await sendMessage(page, owner, 'Fav movie?');
+  async 'reply offline'(page, owner) {
+    await sendMessageInBrowser(page, owner, 'Fav movie?');
     await disconnectRequests(page, '**/conversation');
     await page.getByText('We can’t reach Sotto').waitFor();
   },
-  'reply-answered': createConversationState(
+  'reply answered': createConversationState(
     'Fav movie?',
     'Dune. I’ve seen it six times and I regret nothing.',
   ),
-  'reply-longest-text': createConversationState(WIDEST_TEXT, 'a\n'.repeat(200)),
-  'reply-other-scripts': createConversationState(
+  'reply longest text': createConversationState(WIDEST_TEXT, 'a\n'.repeat(200)),
+  'reply other scripts': createConversationState(
     '😀 ما فيلمك المفضل؟',
     '好きな映画は？',
   ),
-  'reply-deleted': page => page.goto('/reply/unknown'),
+  'reply deleted': page => page.goto('/reply/unknown'),
 
-  'sent-empty': page => page.goto('/sent'),
-  async 'sent-loading'(page, owner) {
-    await page.route('**/r/*', () => {});
+  'sent empty': page => page.goto('/sent'),
+  async 'sent loading'(page, owner) {
+    await hangRequests(page, '**/r/*');
     await openSentList(page, owner);
   },
-  async 'sent-list'(page, owner) {
+  async 'sent list'(page, owner) {
     await openSentList(page, owner);
     await page.waitForLoadState('networkidle');
   },
-  async 'sent-offline'(page, owner) {
+  async 'sent offline'(page, owner) {
     await disconnectRequests(page, '**/r/*');
     await openSentList(page, owner);
-    await page.getByRole('button', {name: 'Retry'}).waitFor();
+    await getButton(page, 'Retry').waitFor();
   },
-  async 'sent-forget-all'(page, owner) {
+  async 'sent forget all'(page, owner) {
     await openSentList(page, owner);
-    await clickButton(page, 'Forget all');
+    await getButton(page, 'Forget all').click();
   },
-  async 'sent-storage-denied'(page) {
+  async 'sent storage denied'(page) {
     await removeLocalStorage(page);
     await page.goto('/sent');
   },
 
-  'deletion-sign-in': page => page.goto('/delete-account'),
-  'deletion-wrong-password': (page, {email}) =>
+  'deletion sign-in': page => page.goto('/delete-account'),
+  'deletion wrong password': (page, {email}) =>
     signInForDeletion(page, {email, password: 'wrong password'}),
-  'deletion-confirmation': signInForDeletion,
-  async 'deletion-wrong-confirmation'(page, owner) {
+  'deletion confirmation': signInForDeletion,
+  async 'deletion wrong confirmation'(page, owner) {
     await signInForDeletion(page, owner);
     await confirmDeletion(page, 'yes');
   },
-  async 'deletion-done'(page, owner) {
+  async 'deletion done'(page, owner) {
     await signInForDeletion(page, owner);
     await confirmDeletion(page);
   },

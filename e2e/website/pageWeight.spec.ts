@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
+import {recordRequestUrls} from '../support/requests';
+import {sendMessageInBrowser} from '../support/sendPage';
 
 interface Transfer {
   name: string;
@@ -51,4 +53,15 @@ test('no request blocks the first paint of the send page', async ({sender}) => {
     transfers.map(transfer => transfer.renderBlockingStatus),
   );
   expect([...statuses]).toEqual(['non-blocking']);
+});
+
+test('the sender pages request no ad', async ({owner, page}) => {
+  const requestUrls = recordRequestUrls(page);
+
+  await page.goto('/');
+  await sendMessageInBrowser(page, owner, 'Fav movie?');
+  await page.getByText('No reply yet').waitFor();
+
+  expect(requestUrls).toContain(owner.link);
+  expect(requestUrls).not.toContainEqual(expect.stringContaining('/ads/'));
 });

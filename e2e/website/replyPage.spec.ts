@@ -1,28 +1,31 @@
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
-  clickButton,
   deleteNewestMessage,
-  disconnectRequests,
   replyToNewestMessage,
-  sendMessage,
-} from './actions';
+  setHeadline,
+} from '../support/ownerApi';
+import {disconnectRequests} from '../support/requests';
+import {sendMessageInBrowser} from '../support/sendPage';
 
-test.beforeEach(({page, owner}) => sendMessage(page, owner, 'Fav movie?'));
+test.beforeEach(({owner, page}) =>
+  sendMessageInBrowser(page, owner, 'Fav movie?'),
+);
 
-test('shows the reply when it arrives', async ({page, owner}) => {
+test('shows the reply when it arrives', async ({owner, page}) => {
   await replyToNewestMessage(owner, 'Dune');
 
   await expect(page.getByText('Dune')).toBeVisible();
   await expect(page.getByText('No reply yet')).toBeHidden();
 });
 
-test('shows markup in an arriving reply as typed', async ({page, owner}) => {
+test('shows markup in an arriving reply as typed', async ({owner, page}) => {
   await replyToNewestMessage(owner, '<b>Dune</b> {{7*7}} $t(key)');
 
   await expect(page.getByText('<b>Dune</b> {{7*7}} $t(key)')).toBeVisible();
 });
 
-test('shows an edit of the reply', async ({page, owner}) => {
+test('shows an edit of the reply', async ({owner, page}) => {
   await replyToNewestMessage(owner, 'Dune');
   await page.reload();
 
@@ -31,7 +34,7 @@ test('shows an edit of the reply', async ({page, owner}) => {
   await expect(page.getByText('Arrival')).toBeVisible();
 });
 
-test('shows the notice when the message is deleted', async ({page, owner}) => {
+test('shows the notice when the message is deleted', async ({owner, page}) => {
   await deleteNewestMessage(owner);
 
   await expect(page.getByRole('heading', {level: 1})).toHaveText(
@@ -39,7 +42,16 @@ test('shows the notice when the message is deleted', async ({page, owner}) => {
   );
 });
 
-test('catches up after a lost connection', async ({page, owner}) => {
+test('omits the owner’s question', async ({owner, page}) => {
+  await setHeadline(owner, 'Roast my playlist');
+
+  await page.reload();
+
+  await expect(page.getByText('Fav movie?')).toBeVisible();
+  expect(await page.content()).not.toContain('Roast my playlist');
+});
+
+test('shows a missed reply after reconnecting', async ({owner, page}) => {
   const connectionWarning = page.getByText('We can’t reach Sotto right now.');
   await disconnectRequests(page, '**/conversation');
   await expect(connectionWarning).toBeVisible();
@@ -52,8 +64,8 @@ test('catches up after a lost connection', async ({page, owner}) => {
 });
 
 test('is saved only in the browser that sent the message', async ({
-  page,
   openBrowser,
+  page,
 }) => {
   const otherPage = await openBrowser();
 
@@ -66,7 +78,7 @@ test('is saved only in the browser that sent the message', async ({
 });
 
 test('copies the private link', async ({page}) => {
-  await clickButton(page, 'Copy private link');
+  await getButton(page, 'Copy private link').click();
 
   await expect(page.getByText('Link copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
@@ -81,7 +93,7 @@ test('shows the private link when the clipboard is unavailable', async ({
     Object.defineProperty(navigator, 'clipboard', {value: undefined});
   });
 
-  await clickButton(page, 'Copy private link');
+  await getButton(page, 'Copy private link').click();
 
   await expect(page.getByRole('textbox')).toHaveValue(page.url());
 });

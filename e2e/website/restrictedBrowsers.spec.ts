@@ -1,23 +1,19 @@
+import {confirmDeletion, signInForDeletion} from '../support/deletionPage';
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  confirmDeletion,
-  getMessageField,
-  removeLocalStorage,
-  replyToNewestMessage,
-  sendMessage,
-  signInForDeletion,
-} from './actions';
+import {getButton} from '../support/locators';
+import {listInboxTexts, replyToNewestMessage} from '../support/ownerApi';
+import {getMessageField, sendMessageInBrowser} from '../support/sendPage';
+import {removeLocalStorage} from '../support/webStorage';
 
-test('sends when localStorage is null', async ({page, owner}) => {
+test('sends when localStorage is null', async ({owner, page}) => {
   await removeLocalStorage(page);
 
-  await sendMessage(page, owner, 'Fav movie?');
+  await sendMessageInBrowser(page, owner, 'Fav movie?');
 
   await expect(page.getByText('It isn’t saved in this browser')).toBeVisible();
 });
 
-test('sends when localStorage throws', async ({page, owner}) => {
+test('sends when localStorage throws', async ({owner, page}) => {
   await page.addInitScript(() =>
     Object.defineProperty(window, 'localStorage', {
       get() {
@@ -26,7 +22,7 @@ test('sends when localStorage throws', async ({page, owner}) => {
     }),
   );
 
-  await sendMessage(page, owner, 'Fav movie?');
+  await sendMessageInBrowser(page, owner, 'Fav movie?');
 
   await expect(page.getByText('It isn’t saved in this browser')).toBeVisible();
 });
@@ -34,8 +30,8 @@ test('sends when localStorage throws', async ({page, owner}) => {
 test.describe('without JavaScript', () => {
   test.use({javaScriptEnabled: false});
 
-  test('sends a message and reads its reply', async ({page, owner}) => {
-    await sendMessage(page, owner, 'Fav movie?');
+  test('sends a message and reads its reply', async ({owner, page}) => {
+    await sendMessageInBrowser(page, owner, 'Fav movie?');
     await replyToNewestMessage(owner, 'Dune');
 
     await page.getByRole('link', {name: 'Check for a reply'}).click();
@@ -43,11 +39,22 @@ test.describe('without JavaScript', () => {
     await expect(page.getByText('Dune')).toBeVisible();
   });
 
-  test('adds a prompt below typed text', async ({page, owner}) => {
+  test('accepts 500 characters whose line break is sent as CRLF', async ({
+    owner,
+    page,
+  }) => {
+    const text = `${'a'.repeat(498)}\na`;
+
+    await sendMessageInBrowser(page, owner, text);
+
+    expect(await listInboxTexts(owner)).toEqual([text]);
+  });
+
+  test('adds a prompt below typed text', async ({owner, page}) => {
     await page.goto(owner.link);
     await getMessageField(page).fill('Hi Sam!');
 
-    await clickButton(page, 'Give me an idea');
+    await getButton(page, 'Give me an idea').click();
 
     await expect(getMessageField(page)).toHaveValue(/^Hi Sam!\n.+/);
   });
@@ -60,7 +67,7 @@ test.describe('without JavaScript', () => {
     ).toBeVisible();
   });
 
-  test('deletes an account', async ({page, owner}) => {
+  test('deletes an account', async ({owner, page}) => {
     await signInForDeletion(page, owner);
 
     await confirmDeletion(page);

@@ -1,19 +1,17 @@
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  deleteNewestMessage,
-  replyToNewestMessage,
-  sendMessage,
-} from './actions';
+import {getButton} from '../support/locators';
+import {deleteNewestMessage, replyToNewestMessage} from '../support/ownerApi';
+import {MARKUP_TEXT} from '../support/sampleMessages';
+import {sendMessageInBrowser} from '../support/sendPage';
 
-test.beforeEach(async ({page, owner}) => {
-  await sendMessage(page, owner, 'Fav movie?');
-  await sendMessage(page, owner, 'Fav book?');
+test.beforeEach(async ({owner, page}) => {
+  await sendMessageInBrowser(page, owner, 'Fav movie?');
+  await sendMessageInBrowser(page, owner, 'Fav book?');
 });
 
 test('lists messages newest first, with their reply state', async ({
-  page,
   owner,
+  page,
 }) => {
   await replyToNewestMessage(owner, 'Dune');
 
@@ -26,9 +24,9 @@ test('lists messages newest first, with their reply state', async ({
 });
 
 test('keeps the handle out of the page and the storage', async ({
-  page,
   context,
   owner,
+  page,
 }) => {
   await page.goto('/sent');
   await page.getByText('Fav movie?').waitFor();
@@ -48,7 +46,15 @@ test('opens the reply page of a row', async ({page}) => {
   await expect(page).toHaveURL(replyUrl);
 });
 
-test('marks a deleted conversation', async ({page, owner}) => {
+test('shows markup as typed', async ({owner, page}) => {
+  await sendMessageInBrowser(page, owner, MARKUP_TEXT);
+
+  await page.goto('/sent');
+
+  await expect(page.getByText(MARKUP_TEXT)).toBeVisible();
+});
+
+test('marks a deleted conversation', async ({owner, page}) => {
   await deleteNewestMessage(owner);
 
   await page.goto('/sent');
@@ -64,7 +70,7 @@ test('loads the rows on Retry after a connection failure', async ({page}) => {
   });
   await page.goto('/sent');
 
-  await clickButton(page, 'Retry');
+  await getButton(page, 'Retry').click();
 
   await expect(page.getByRole('listitem')).toContainText([
     'Fav book?',
@@ -75,8 +81,8 @@ test('loads the rows on Retry after a connection failure', async ({page}) => {
 test('forgets one message', async ({page}) => {
   await page.goto('/sent');
 
-  await page.getByRole('button', {name: 'Forget this message'}).first().click();
-  await clickButton(page, 'Forget message');
+  await getButton(page, 'Forget this message').first().click();
+  await getButton(page, 'Forget message').click();
   await page.reload();
 
   await expect(page.getByRole('listitem')).toHaveText([/Fav movie\?/]);
@@ -85,8 +91,8 @@ test('forgets one message', async ({page}) => {
 test('forgets all messages', async ({page}) => {
   await page.goto('/sent');
 
-  await clickButton(page, 'Forget all');
-  await clickButton(page, 'Forget all messages');
+  await getButton(page, 'Forget all').click();
+  await getButton(page, 'Forget all messages').click();
 
   await expect(page.getByText('Nothing sent yet')).toBeVisible();
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
@@ -95,8 +101,8 @@ test('forgets all messages', async ({page}) => {
 test('forgets nothing after Cancel', async ({page}) => {
   await page.goto('/sent');
 
-  await clickButton(page, 'Forget all');
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Forget all').click();
+  await getButton(page, 'Cancel').click();
 
   await expect(page.getByRole('listitem')).toHaveCount(2);
 });

@@ -1,7 +1,17 @@
-import {expect, test} from './support/fixtures';
-import {getPngSize, saveStickerFile} from './support/stickers';
+import {expect, test} from '../support/fixtures';
+import {getButton, getField} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {getPngSize, saveStickerFile} from '../support/stickers';
 
-test.beforeEach(({app}) => app.getByRole('tab', {name: 'Studio'}).click());
+const LONG_TEXTS = {
+  '500 wide letters': 'W'.repeat(500),
+  '500 emoji': '😀'.repeat(500),
+  '200 lines': 'W\n'.repeat(200),
+  'long Arabic text': '😀 ما فيلمك المفضل؟ '.repeat(20),
+  'long Japanese text': '好きな映画は？'.repeat(70),
+};
+
+test.beforeEach(({app}) => openTab(app, 'Studio'));
 
 for (const deviceScaleFactor of [1, 2.625]) {
   test.describe(`at a pixel ratio of ${deviceScaleFactor}`, () => {
@@ -27,30 +37,22 @@ test('scrolling the preview selects the next design', async ({app}) => {
 });
 
 test('the last design is selected after a restart', async ({app}) => {
-  await app.getByRole('button', {name: 'See all'}).click();
+  await getButton(app, 'See all').click();
   await app.getByRole('dialog').getByRole('radio', {name: 'Groove'}).click();
 
   await app.reload();
-  await app.getByRole('tab', {name: 'Studio'}).click();
+  await openTab(app, 'Studio');
 
   await expect(app.getByRole('img', {name: /^Groove:/})).toBeInViewport();
 });
-
-const LONG_TEXTS = {
-  '500 wide letters': 'W'.repeat(500),
-  '500 emoji': '😀'.repeat(500),
-  '200 lines': 'W\n'.repeat(200),
-  'long Arabic text': '😀 ما فيلمك المفضل؟ '.repeat(20),
-  'long Japanese text': '好きな映画は？'.repeat(70),
-};
 
 for (const [name, text] of Object.entries(LONG_TEXTS)) {
   test(`a sticker fits ${name} above its link label`, async ({app, owner}) => {
     const [firstCharacter] = text;
     const sticker = app.getByRole('img', {name: /^Aurora:/});
 
-    await app.getByRole('button', {name: 'Type your own text'}).click();
-    await app.getByRole('textbox', {name: 'Sticker text'}).fill(text);
+    await getButton(app, 'Type your own text').click();
+    await getField(app, 'Sticker text').fill(text);
 
     const textBottom = await sticker
       .getByText(new RegExp(`^${firstCharacter}`))

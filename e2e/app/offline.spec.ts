@@ -1,12 +1,12 @@
-import {getButton, getMessageRow} from './support/appSteps';
-import {expect, test} from './support/fixtures';
+import {expect, test} from '../support/fixtures';
+import {getButton, getField, getMessageRow} from '../support/locators';
+import {failRequests} from '../support/requests';
+import {readWebStorage} from '../support/webStorage';
 
 test.beforeEach(async ({app, owner, server}) => {
   await server.sendMessage(owner.handle, 'Fav movie?');
   await expect(getMessageRow(app, 'Fav movie?')).toBeVisible();
-  await app.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('Fav movie?'),
-  );
+  await expect.poll(() => readWebStorage(app)).toContain('Fav movie?');
 });
 
 test('a cold start with no network opens a cached message with Send disabled', async ({
@@ -20,7 +20,7 @@ test('a cold start with no network opens a cached message with Send disabled', a
   );
 
   await getMessageRow(app, 'Fav movie?').click();
-  await app.getByRole('textbox', {name: 'Your reply'}).fill('Dune');
+  await getField(app, 'Your reply').fill('Dune');
 
   await expect(getButton(app, 'Send')).toBeDisabled();
   await expect(
@@ -46,14 +46,12 @@ test('reconnecting clears the offline bar and loads the missed messages', async 
 
 test('a reply draft survives a restart', async ({app}) => {
   await getMessageRow(app, 'Fav movie?').click();
-  await app.getByRole('textbox', {name: 'Your reply'}).fill('Probably Du');
+  await getField(app, 'Your reply').fill('Probably Du');
 
   await app.reload();
   await getMessageRow(app, 'Fav movie?').click();
 
-  await expect(app.getByRole('textbox', {name: 'Your reply'})).toHaveValue(
-    'Probably Du',
-  );
+  await expect(getField(app, 'Your reply')).toHaveValue('Probably Du');
 });
 
 test.describe('with a failing server', () => {
@@ -62,7 +60,7 @@ test.describe('with a failing server', () => {
   test('the offline bar clears by itself when the server recovers', async ({
     app,
   }) => {
-    await app.route(/\/messages/, route => route.fulfill({status: 503}));
+    await failRequests(app, /\/messages/, 503);
     await app.reload();
     await expect(app.getByText('You’re offline.')).toBeVisible();
 

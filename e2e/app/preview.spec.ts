@@ -1,5 +1,6 @@
-import accounts from '../dev/accounts.json';
-import {expect, test} from './support/fixtures';
+import accounts from '../../dev/accounts.json';
+import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('a phone-sized window shows the app without the panel', async ({app}) => {
   await expect(app.getByText('No messages yet')).toBeVisible();
@@ -12,9 +13,7 @@ test.describe('the panel of a wide window', () => {
   test('signs in with a test login', async ({openApp}) => {
     const app = await openApp();
 
-    await app
-      .getByRole('button', {name: `Sign in as ${accounts[0].email}`})
-      .click();
+    await getButton(app, `Sign in as ${accounts[0].email}`).click();
 
     await expect(
       app.frameLocator('iframe').getByRole('heading', {name: 'Inbox'}),

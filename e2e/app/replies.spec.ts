@@ -1,38 +1,14 @@
-import {
-  getButton,
-  getMessageRow,
-  sendReply,
-  submitSignUpForm,
-} from './support/appSteps';
-import {expect, test} from './support/fixtures';
-
-test('acceptance 1: a new user claims a handle and gets an empty inbox and a link', async ({
-  openApp,
-  server,
-}) => {
-  const app = await openApp();
-  await submitSignUpForm(app, 'sam@example.com');
-  await expect(app.getByText('Check your email')).toBeVisible();
-  await app
-    .getByRole('textbox', {name: 'Code'})
-    .fill(await server.readMailedCode('sam@example.com'));
-
-  await app.getByRole('textbox', {name: 'Handle'}).fill('sam_q');
-  await getButton(app, 'Save').click();
-
-  await expect(app.getByText('No messages yet')).toBeVisible();
-  await app.getByRole('tab', {name: 'Share'}).click();
-  await expect(app.getByText(/\/sam_q$/)).toBeVisible();
-});
+import {expect, test} from '../support/fixtures';
+import {sendReply} from '../support/inbox';
+import {getButton, getMessageRow} from '../support/locators';
+import {sendMessageInBrowser} from '../support/sendPage';
 
 test('acceptance 5: the sender reads the reply, and neither side learns of the other', async ({
   app,
-  sender,
   owner,
+  sender,
 }) => {
-  await sender.getByRole('textbox').fill('Fav movie?');
-  await getButton(sender, 'Send').click();
-  await sender.waitForURL('**/reply/*');
+  await sendMessageInBrowser(sender, owner, 'Fav movie?');
   const replyToken = sender.url().match(/\/reply\/(\w+)/)[1];
   await getMessageRow(app, 'Fav movie?').click();
 
@@ -51,8 +27,21 @@ test('acceptance 5: the sender reads the reply, and neither side learns of the o
   ]);
 });
 
+test('a reply of invisible characters is refused as empty', async ({
+  app,
+  owner,
+  server,
+}) => {
+  await server.sendMessage(owner.handle, 'Fav movie?');
+  await getMessageRow(app, 'Fav movie?').click();
+
+  await sendReply(app, '\u200b');
+
+  await expect(app.getByRole('alert')).toContainText('Write something first.');
+});
+
 test.describe('an answered message', () => {
-  test.beforeEach(async ({app, page, owner, server}) => {
+  test.beforeEach(async ({app, owner, page, server}) => {
     const replyToken = await server.sendMessage(owner.handle, 'Fav movie?');
     await getMessageRow(app, 'Fav movie?').click();
     await sendReply(app, 'Dune');
@@ -75,10 +64,7 @@ test.describe('an answered message', () => {
     await getButton(app, 'Edit reply').click();
     await getButton(app, 'Delete reply').click();
 
-    await app
-      .getByRole('dialog')
-      .getByRole('button', {name: 'Delete reply'})
-      .click();
+    await getButton(app.getByRole('dialog'), 'Delete reply').click();
 
     await expect(page.getByText('No reply yet')).toBeVisible();
   });

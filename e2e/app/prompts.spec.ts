@@ -1,7 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
 
-import prompts from '../assets/data/prompts.json';
-import {expect, test} from './support/fixtures';
+import prompts from '../../assets/data/prompts.json';
+import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
+import {openTab} from '../support/navigation';
 
 const BUNDLED_TEXTS = new Set(prompts.map(prompt => prompt.text));
 
@@ -12,13 +14,13 @@ function getPrompt(app: Page): Locator {
 async function spinRoulette(app: Page, spinCount: number): Promise<string[]> {
   const texts: string[] = [];
   while (texts.length < spinCount) {
-    await app.getByRole('button', {name: 'Spin'}).click();
+    await getButton(app, 'Spin').click();
     texts.push(await getPrompt(app).innerText());
   }
   return texts;
 }
 
-test.beforeEach(({app}) => app.getByRole('tab', {name: 'Prompts'}).click());
+test.beforeEach(({app}) => openTab(app, 'Prompts'));
 
 test('acceptance 8: ten spins show ten different bundled prompts', async ({
   app,
@@ -36,7 +38,7 @@ test('a prompt becomes the headline of the send page', async ({
 }) => {
   const text = await getPrompt(app).innerText();
 
-  await app.getByRole('button', {name: 'Use as my question'}).click();
+  await getButton(app, 'Use as my question').click();
   await expect(app.getByText('Your link now asks this question')).toBeVisible();
   await page.goto(owner.link);
 

@@ -1,6 +1,8 @@
 import {secondsInDay} from 'date-fns/constants';
 
-import {expect, test} from './support/fixtures';
+import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
+import {replyToNewestMessage} from '../support/ownerApi';
 
 /** Replies on `dayCount` consecutive days, at noon so that no test crosses midnight. */
 async function buildStreak(server, owner, dayCount) {
@@ -9,41 +11,37 @@ async function buildStreak(server, owner, dayCount) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     await server.advanceClock(secondsInDay);
     await server.sendMessage(owner.handle, 'Fav movie?');
-    const {items} = await owner.api.get('/messages');
-    await owner.api.post('/messages/{id}/reply', {
-      path: {id: items[0].id},
-      body: {text: 'Dune'},
-    });
+    await replyToNewestMessage(owner, 'Dune');
   }
 }
 
 test('acceptance 11: a freeze from the full video covers a skipped day', async ({
-  server,
-  owner,
   openApp,
+  owner,
+  server,
 }) => {
   await buildStreak(server, owner, 4);
   const app = await openApp(owner);
-  await app.getByRole('button', {name: '4-day streak'}).click();
+  await getButton(app, '4-day streak').click();
   await expect(app.getByText('Streak freezes: 0 of 2')).toBeVisible();
 
-  await app.getByRole('button', {name: 'Watch a short ad'}).click();
+  await getButton(app, 'Watch a short ad for a freeze').click();
   await app.getByRole('heading', {name: 'Freeze added'}).waitFor();
   await expect(app.getByText('Streak freezes: 1 of 2')).toBeVisible();
 
   await server.advanceClock(2 * secondsInDay);
   await app.reload();
-  await app.getByRole('button', {name: '4-day streak'}).click();
+  await getButton(app, '4-day streak').click();
   await expect(app.getByText('Streak freezes: 0 of 2')).toBeVisible();
   await expect(app.getByRole('heading', {name: '4-day streak'})).toBeVisible();
 });
 
 test('closing the video early adds no freeze', async ({app, owner}) => {
-  await app.getByRole('button', {name: 'No streak yet'}).click();
-  await app.getByRole('button', {name: 'Watch a short ad'}).click();
+  await getButton(app, 'No streak yet').click();
+  await getButton(app, 'Watch a short ad for a freeze').click();
 
-  await app.getByRole('button', {name: 'Close'}).click();
-  await app.getByRole('button', {name: 'Close without a freeze'}).click();
+  await getButton(app, 'Close').click();
+  await getButton(app, 'Close without a freeze').click();
 
   await expect(app.getByRole('heading', {name: 'Inbox'})).toBeVisible();
   await expect(app.getByRole('dialog')).toBeHidden();

@@ -27,3 +27,17 @@ export const LONGEST_TEXTS = {
   arabic: '😀 ما فيلمك المفضل؟',
   japanese: '好きな映画は？',
 };
+
+export const MARKUP_TEXT =
+  '<script>alert(1)</script> {{7*7}} $t(common.back) 100%_';
+
+/** Returns "`prefix` 1" to "`prefix` `textCount`". */
+export function createNumberedTexts(
+  prefix: string,
+  textCount: number,
+): string[] {
+  return Array.from(
+    {length: textCount},
+    (_, index) => `${prefix} ${index + 1}`,
+  );
+}

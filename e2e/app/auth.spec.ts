@@ -1,7 +1,28 @@
-import {fillCredentials, getButton, signIn} from './support/appSteps';
-import {expect, test} from './support/fixtures';
+import {fillCredentials, signIn, submitSignUpForm} from '../support/authForms';
+import {expect, test} from '../support/fixtures';
+import {getButton, getField} from '../support/locators';
+import {openTab} from '../support/navigation';
 
-test('signs in with an e-mail address as it was typed', async ({
+test('acceptance 1: a new user claims a handle and gets an empty inbox and a link', async ({
+  openApp,
+  server,
+}) => {
+  const app = await openApp();
+  await submitSignUpForm(app, 'sam@example.com');
+  await expect(app.getByText('Check your email')).toBeVisible();
+  await getField(app, 'Code').fill(
+    await server.readMailedCode('sam@example.com'),
+  );
+
+  await getField(app, 'Handle').fill('sam_q');
+  await getButton(app, 'Save').click();
+
+  await expect(app.getByText('No messages yet')).toBeVisible();
+  await openTab(app, 'Share');
+  await expect(app.getByText(/\/sam_q$/)).toBeVisible();
+});
+
+test('sign-in ignores the case and padding of the address', async ({
   openApp,
   owner,
 }) => {
@@ -26,9 +47,9 @@ test('a password reset signs this phone in and the other phones out', async ({
   await getButton(secondApp, 'Send code').click();
   await expect(secondApp.getByText('Check your email')).toBeVisible();
 
-  await secondApp
-    .getByRole('textbox', {name: 'Code'})
-    .fill(await server.readMailedCode(owner.email));
+  await getField(secondApp, 'Code').fill(
+    await server.readMailedCode(owner.email),
+  );
 
   await expect(secondApp.getByText('No messages yet')).toBeVisible();
   await expect(getButton(app, 'Get my link')).toBeVisible();

@@ -1,12 +1,13 @@
 import {expect, test} from '../support/fixtures';
-import {clickButton, getMessageField} from '../website/actions';
-import {openSetting} from './actions';
+import {getButton} from '../support/locators';
+import {openSetting} from '../support/navigation';
+import {getMessageField} from '../support/sendPage';
 
 test.beforeEach(async ({app, owner}) => {
   await openSetting(app, 'Handle');
   await app.getByRole('textbox').fill(`${owner.handle}_new`);
-  await clickButton(app, 'Save');
-  await clickButton(app, 'Change handle');
+  await getButton(app, 'Save').click();
+  await getButton(app, 'Change handle').click();
   await expect(app.getByText('Handle changed')).toBeVisible();
 });
 

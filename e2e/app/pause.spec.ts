@@ -1,8 +1,10 @@
-import {expect, test} from '../support/fixtures';
-import {clickButton, getMessageField, pauseLink} from '../website/actions';
-import {openSetting} from './actions';
+import {secondsInHour} from 'date-fns/constants';
 
-const SECONDS_PER_HOUR = 3600;
+import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
+import {openSetting} from '../support/navigation';
+import {pauseLink} from '../support/ownerApi';
+import {getMessageField} from '../support/sendPage';
 
 test('acceptance 4: a 1 h pause replaces the form for one hour', async ({
   app,
@@ -17,7 +19,7 @@ test('acceptance 4: a 1 h pause replaces the form for one hour', async ({
   await expect(sender.getByText('is taking a break')).toBeVisible();
   await expect(getMessageField(sender)).toBeHidden();
 
-  await server.advanceClock(SECONDS_PER_HOUR);
+  await server.advanceClock(secondsInHour);
   await sender.reload();
   await expect(getMessageField(sender)).toBeVisible();
 });
@@ -29,7 +31,7 @@ test('Resume in the Inbox banner restores the form', async ({
 }) => {
   await pauseLink(owner);
 
-  await clickButton(app, 'Resume');
+  await getButton(app, 'Resume').click();
 
   await expect(app.getByText('Your link is paused')).toBeHidden();
   await sender.reload();

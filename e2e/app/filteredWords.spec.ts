@@ -1,14 +1,13 @@
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
+import {openSetting, openTab} from '../support/navigation';
+import {addFilterTerm, listInboxTexts} from '../support/ownerApi';
 import {
-  addFilterTerm,
-  clickButton,
-  listInboxTexts,
-  sendMessage,
+  SEND_REFUSAL,
+  sendMessageInBrowser,
   submitMessage,
-} from '../website/actions';
-import {openSetting, openTab} from './actions';
+} from '../support/sendPage';
 
-const REFUSAL = "This message can't be sent.";
 const THREAT = 'I will kill you';
 
 test('acceptance 3: a message with a filtered word is refused', async ({
@@ -18,14 +17,14 @@ test('acceptance 3: a message with a filtered word is refused', async ({
 }) => {
   await openSetting(app, 'Filtered words');
   await app.getByRole('textbox').fill('idiot');
-  await clickButton(app, 'Add');
+  await getButton(app, 'Add').click();
   await expect(app.getByText('1 of 200')).toBeVisible();
 
   await submitMessage(sender, 'you idiot');
 
-  await expect(sender.getByRole('alert')).toHaveText(REFUSAL);
+  await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
   expect(await listInboxTexts(owner)).toEqual([]);
-  await clickButton(app, 'Back');
+  await getButton(app, 'Back').click();
   await openTab(app, 'Inbox');
   await expect(app.getByText('No messages yet')).toBeVisible();
 });
@@ -37,10 +36,10 @@ test('a removed term no longer refuses messages', async ({
 }) => {
   await addFilterTerm(owner, 'idiot');
   await openSetting(app, 'Filtered words');
-  await clickButton(app, 'Remove idiot');
+  await getButton(app, 'Remove idiot').click();
   await expect(app.getByText('Your list is empty')).toBeVisible();
 
-  await sendMessage(sender, owner, 'you idiot');
+  await sendMessageInBrowser(sender, owner, 'you idiot');
 
   expect(await listInboxTexts(owner)).toEqual(['you idiot']);
 });
@@ -64,7 +63,7 @@ test('a term that normalizes to nothing is refused', async ({app}) => {
   await openSetting(app, 'Filtered words');
 
   await app.getByRole('textbox').fill('\u200b');
-  await clickButton(app, 'Add');
+  await getButton(app, 'Add').click();
 
   await expect(app.getByRole('alert')).toHaveText(
     'Enter a word, phrase or emoji.',
@@ -74,7 +73,7 @@ test('a term that normalizes to nothing is refused', async ({app}) => {
 test('the safety filter refuses a threat by default', async ({sender}) => {
   await submitMessage(sender, THREAT);
 
-  await expect(sender.getByRole('alert')).toHaveText(REFUSAL);
+  await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
 });
 
 test('the safety filter can be switched off', async ({app, owner, sender}) => {
@@ -83,7 +82,7 @@ test('the safety filter can be switched off', async ({app, owner, sender}) => {
   await safetySwitch.click();
   await expect(safetySwitch).not.toBeChecked();
 
-  await sendMessage(sender, owner, THREAT);
+  await sendMessageInBrowser(sender, owner, THREAT);
 
   expect(await listInboxTexts(owner)).toEqual([THREAT]);
 });

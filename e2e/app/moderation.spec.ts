@@ -1,35 +1,39 @@
-import {getMessageRow} from '../support/appSteps';
 import {expect, test} from '../support/fixtures';
+import {getButton, getMessageRow} from '../support/locators';
+import {openSetting} from '../support/navigation';
 import {
   blockNewestSender,
-  clickButton,
+  getNewestMessageId,
   listInboxTexts,
-  sendMessage,
+} from '../support/ownerApi';
+import {
+  SEND_REFUSAL,
+  sendMessageInBrowser,
   submitMessage,
-} from '../website/actions';
-import {openSetting} from './actions';
+} from '../support/sendPage';
 
-const REFUSAL = "This message can't be sent.";
 const ABUSIVE_TEXT = 'Nobody likes you';
 
-test.beforeEach(({owner, sender}) => sendMessage(sender, owner, ABUSIVE_TEXT));
+test.beforeEach(({owner, sender}) =>
+  sendMessageInBrowser(sender, owner, ABUSIVE_TEXT),
+);
 
 test('acceptance 6: reporting hides the message and opens a report', async ({
   app,
   owner,
   server,
 }) => {
-  const {items: messages} = await owner.api.get('/messages');
+  const messageId = await getNewestMessageId(owner);
   await getMessageRow(app, ABUSIVE_TEXT).click();
 
-  await clickButton(app, 'Report');
+  await getButton(app, 'Report').click();
   await app.getByRole('radio', {name: 'Harassment'}).click();
-  await clickButton(app, 'Report and hide');
+  await getButton(app, 'Report and hide').click();
 
   await expect(app.getByText('No messages yet')).toBeVisible();
   expect(await listInboxTexts(owner)).toEqual([]);
   expect(await server.listReports()).toContainEqual({
-    messageId: messages[0]?.id,
+    messageId,
     reason: 'harassment',
     state: 'open',
   });
@@ -37,16 +41,16 @@ test('acceptance 6: reporting hides the message and opens a report', async ({
 
 test('a report can also block the sender', async ({app, owner, sender}) => {
   await getMessageRow(app, ABUSIVE_TEXT).click();
-  await clickButton(app, 'Report');
+  await getButton(app, 'Report').click();
   await app.getByRole('radio', {name: 'Spam'}).click();
   await app.getByRole('switch', {name: 'Block this sender too'}).click();
-  await clickButton(app, 'Report and hide');
+  await getButton(app, 'Report and hide').click();
   await expect(app.getByText('Reported, hidden and blocked')).toBeVisible();
 
   await sender.goto(owner.link);
   await submitMessage(sender, 'Me again');
 
-  await expect(sender.getByRole('alert')).toHaveText(REFUSAL);
+  await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
 });
 
 test('a block refuses that browser only', async ({
@@ -56,15 +60,15 @@ test('a block refuses that browser only', async ({
   sender,
 }) => {
   await getMessageRow(app, ABUSIVE_TEXT).click();
-  await clickButton(app, 'Block');
-  await clickButton(app, 'Block sender');
+  await getButton(app, 'Block').click();
+  await getButton(app, 'Block sender').click();
   await expect(app.getByText('Sender blocked')).toBeVisible();
 
   await sender.goto(owner.link);
   await submitMessage(sender, 'Me again');
-  await sendMessage(await openBrowser(), owner, 'Fav movie?');
+  await sendMessageInBrowser(await openBrowser(), owner, 'Fav movie?');
 
-  await expect(sender.getByRole('alert')).toHaveText(REFUSAL);
+  await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
   expect(await listInboxTexts(owner)).toEqual(['Fav movie?', ABUSIVE_TEXT]);
 });
 
@@ -75,11 +79,11 @@ test('Unblock all accepts a blocked browser again', async ({
 }) => {
   await blockNewestSender(owner);
   await openSetting(app, 'Blocked senders, 1');
-  await clickButton(app, 'Unblock all');
-  await clickButton(app, 'Unblock everyone');
+  await getButton(app, 'Unblock all').click();
+  await getButton(app, 'Unblock everyone').click();
   await expect(app.getByText('Nobody is blocked')).toBeVisible();
 
-  await sendMessage(sender, owner, 'Sorry');
+  await sendMessageInBrowser(sender, owner, 'Sorry');
 
   expect(await listInboxTexts(owner)).toContain('Sorry');
 });

@@ -1,31 +1,24 @@
 import type {Page} from '@playwright/test';
 
-import {getMessageRow} from '../support/appSteps';
+import {confirmDeletion, signInForDeletion} from '../support/deletionPage';
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  confirmDeletion,
-  sendMessage,
-  signInForDeletion,
-} from '../website/actions';
-import {openSetting} from './actions';
+import {getButton, getField, getMessageRow} from '../support/locators';
+import {openSetting} from '../support/navigation';
+import {sendMessageInBrowser} from '../support/sendPage';
+import {readWebStorage} from '../support/webStorage';
 
 const DELETED_NOTICE = 'This conversation no longer exists';
 
 test.beforeEach(async ({app, owner, sender}) => {
-  await sendMessage(sender, owner, 'Fav movie?');
+  await sendMessageInBrowser(sender, owner, 'Fav movie?');
   await expect(getMessageRow(app, 'Fav movie?')).toBeVisible();
 });
 
 async function deleteAccountInApp(app: Page) {
   await openSetting(app, 'Delete account');
-  await app.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await clickButton(app, 'Delete my account');
-  await expect(app.getByRole('button', {name: 'Get my link'})).toBeVisible();
-}
-
-function readStorage(app: Page) {
-  return app.evaluate(() => JSON.stringify(localStorage));
+  await getField(app, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(app, 'Delete my account').click();
+  await expect(getButton(app, 'Get my link')).toBeVisible();
 }
 
 test('acceptance 12: deleting on the web removes the account everywhere', async ({
@@ -37,7 +30,7 @@ test('acceptance 12: deleting on the web removes the account everywhere', async 
   await signInForDeletion(page, owner);
   await confirmDeletion(page);
 
-  await expect(app.getByRole('button', {name: 'Get my link'})).toBeVisible();
+  await expect(getButton(app, 'Get my link')).toBeVisible();
   await sender.reload();
   await expect(sender.getByRole('heading')).toHaveText(DELETED_NOTICE);
   await sender.goto(owner.link);
@@ -57,9 +50,9 @@ test('deleting in the app removes the conversations', async ({app, sender}) => {
 });
 
 test('deleting in the app clears the cached messages', async ({app}) => {
-  await expect.poll(() => readStorage(app)).toContain('Fav movie?');
+  await expect.poll(() => readWebStorage(app)).toContain('Fav movie?');
 
   await deleteAccountInApp(app);
 
-  expect(await readStorage(app)).not.toContain('Fav movie?');
+  expect(await readWebStorage(app)).not.toContain('Fav movie?');
 });

@@ -1,25 +1,26 @@
-import {PLAY_ACCOUNT_ID_KEY} from '../dev/fakes/billing';
-import {expect, test} from './support/fixtures';
-import {PreviewDevice} from './support/PreviewDevice';
+import {PLAY_ACCOUNT_ID_KEY} from '../../dev/fakes/billing';
+import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
+import {openSetting, openTab} from '../support/navigation';
+import {PreviewDevice} from '../support/PreviewDevice';
+import {recordRequestUrls} from '../support/requests';
+
+// The comma excludes the banner's own Remove ads button.
+const REMOVE_ADS_ROW = 'Remove ads, ';
 
 function getBanner(app) {
   return app.getByRole('link', {name: 'Ad · Sotto'});
 }
 
-async function openRemoveAds(app) {
-  await app.getByRole('tab', {name: 'Settings'}).click();
-  await app.getByRole('button', {name: 'Remove ads, '}).click();
-}
-
 async function returnToInbox(app) {
-  await app.getByRole('button', {name: 'Done'}).click();
-  await app.getByRole('tab', {name: 'Inbox'}).click();
+  await getButton(app, 'Done').click();
+  await openTab(app, 'Inbox');
   await app.getByText('No messages yet').waitFor();
 }
 
 async function purchaseAdRemoval(app) {
-  await openRemoveAds(app);
-  await app.getByRole('button', {name: 'Remove ads for $2.99'}).click();
+  await openSetting(app, REMOVE_ADS_ROW);
+  await getButton(app, 'Remove ads for $2.99').click();
   await returnToInbox(app);
 }
 
@@ -39,16 +40,10 @@ async function copyPlayAccount(sourceApp, targetApp) {
   });
 }
 
-function recordRequestUrls(page) {
-  const requestUrls = [];
-  page.on('request', request => requestUrls.push(request.url()));
-  return requestUrls;
-}
-
 test('acceptance 10: the purchase removes the banner, also after reinstalling', async ({
   app,
-  owner,
   openApp,
+  owner,
 }) => {
   await expect(getBanner(app)).toBeVisible();
 
@@ -56,7 +51,7 @@ test('acceptance 10: the purchase removes the banner, also after reinstalling', 
   await expect(getBanner(app)).toBeHidden();
 
   const reinstalledApp = await openApp(owner);
-  await openRemoveAds(reinstalledApp);
+  await openSetting(reinstalledApp, REMOVE_ADS_ROW);
   await expect(reinstalledApp.getByText('You’re ad-free')).toBeVisible();
   await returnToInbox(reinstalledApp);
   await expect(getBanner(reinstalledApp)).toBeHidden();
@@ -64,8 +59,8 @@ test('acceptance 10: the purchase removes the banner, also after reinstalling', 
 
 test('acceptance 10: Restore moves a deleted account’s purchase to a new installation', async ({
   app,
-  owner,
   openApp,
+  owner,
   server,
 }) => {
   await purchaseAdRemoval(app);
@@ -74,8 +69,8 @@ test('acceptance 10: Restore moves a deleted account’s purchase to a new insta
   await copyPlayAccount(app, reinstalledApp);
   await expect(getBanner(reinstalledApp)).toBeVisible();
 
-  await openRemoveAds(reinstalledApp);
-  await reinstalledApp.getByRole('button', {name: 'Restore purchase'}).click();
+  await openSetting(reinstalledApp, REMOVE_ADS_ROW);
+  await getButton(reinstalledApp, 'Restore purchase').click();
   await returnToInbox(reinstalledApp);
 
   await expect(getBanner(reinstalledApp)).toBeHidden();
@@ -90,26 +85,12 @@ test('a purchase serves one account at a time', async ({
   const otherApp = await openApp(await server.createOwner());
   await copyPlayAccount(app, otherApp);
 
-  await openRemoveAds(otherApp);
-  await otherApp.getByRole('button', {name: 'Restore purchase'}).click();
+  await openSetting(otherApp, REMOVE_ADS_ROW);
+  await getButton(otherApp, 'Restore purchase').click();
 
   await expect(
     otherApp.getByText('This purchase belongs to another Sotto account.'),
   ).toBeVisible();
-});
-
-test('the sender pages request no ad', async ({openBrowser, owner}) => {
-  const page = await openBrowser();
-  const requestUrls = recordRequestUrls(page);
-
-  await page.goto(new URL('/', owner.link).href);
-  await page.goto(owner.link);
-  await page.getByRole('textbox').fill('Fav movie?');
-  await page.getByRole('button', {name: /^Send/}).click();
-  await page.getByText('No reply yet').waitFor();
-
-  expect(requestUrls).toContain(owner.link);
-  expect(requestUrls).not.toContainEqual(expect.stringContaining('/ads/'));
 });
 
 test('the web viewer requests no ad', async ({openBrowser, owner, server}) => {

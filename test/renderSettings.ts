@@ -1,13 +1,10 @@
-import {screen} from '@testing-library/react-native';
-
 import type {Scenario} from '../dev/scenario';
+import {openTab, pressButton} from './presses';
 import {renderApp} from './renderApp';
-import {flushUpdates} from './timers';
 
 export async function renderSettingsTab(scenario?: Scenario) {
   const app = await renderApp(scenario);
-  await app.user.press(screen.getByRole('tab', {name: 'Settings'}));
-  await flushUpdates();
+  await openTab('Settings');
   return app;
 }
 
@@ -17,7 +14,6 @@ export async function renderSetting(
   scenario?: Scenario,
 ) {
   const app = await renderSettingsTab(scenario);
-  await app.user.press(screen.getByRole('button', {name: rowName}));
-  await flushUpdates();
+  await pressButton(rowName);
   return app;
 }

@@ -1,17 +1,12 @@
-import {screen, type userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 
-import {getButton} from './queries';
-import {flushUpdates} from './timers';
+import {pressButton} from './presses';
+import {findButton} from './queries';
 
 /** Signs in, starting at Welcome. */
-export async function signIn(
-  user: ReturnType<typeof userEvent.setup>,
-  email: string,
-  password: string,
-): Promise<void> {
-  await user.press(await screen.findByRole('button', {name: 'Sign in'}));
-  await user.paste(screen.getByLabelText('Email'), email);
-  await user.paste(screen.getByLabelText('Password'), password);
-  await user.press(getButton('Sign in'));
-  await flushUpdates();
+export async function signIn(email: string, password: string): Promise<void> {
+  await userEvent.press(await findButton('Sign in'));
+  await userEvent.paste(screen.getByLabelText('Email'), email);
+  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await pressButton('Sign in');
 }

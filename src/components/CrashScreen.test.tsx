@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {getButton} from '../../test/queries';
+import {pressButton} from '../../test/presses';
 import {renderApp} from '../../test/renderApp';
 import * as tabHeader from './common/TabHeader';
 
-const renderError = new Error('Render failed');
+const RENDER_ERROR = new Error('Render failed');
 
 async function renderCrashedApp() {
   // React logs each error that a boundary catches.
@@ -12,7 +12,7 @@ async function renderCrashedApp() {
   const renderHeader = jest
     .spyOn(tabHeader, 'TabHeader')
     .mockImplementation(() => {
-      throw renderError;
+      throw RENDER_ERROR;
     });
   const app = await renderApp();
   renderHeader.mockRestore();
@@ -22,7 +22,7 @@ async function renderCrashedApp() {
 it('reports a render error', async () => {
   const {device} = await renderCrashedApp();
 
-  expect(device.records.reportedErrors).toEqual([renderError]);
+  expect(device.records.reportedErrors).toEqual([RENDER_ERROR]);
 });
 
 it('hides the splash screen', async () => {
@@ -32,9 +32,9 @@ it('hides the splash screen', async () => {
 });
 
 it('shows the app again on Retry', async () => {
-  const {user} = await renderCrashedApp();
+  await renderCrashedApp();
 
-  await user.press(getButton('Retry'));
+  await pressButton('Retry');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });

@@ -2,32 +2,35 @@ import {Linking} from 'react-native';
 
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {openTab, pressButton} from '../../../test/presses';
 import {renderApp} from '../../../test/renderApp';
 
 const ANDROID = {switches: {platform: 'android'}};
-const BANNER = {name: 'Ad · Sotto, Make it a sticker'};
+const BANNER_QUERY = {name: 'Ad · Sotto, Make it a sticker'};
 
 it('shows a banner that is labeled as an ad', async () => {
   await renderApp(ANDROID);
 
-  expect(screen.getByRole('link', BANNER)).toHaveTextContent(/Ad · Sotto/);
+  expect(screen.getByRole('link', BANNER_QUERY)).toHaveTextContent(
+    /Ad · Sotto/,
+  );
 });
 
 it('opens the sponsor’s page', async () => {
   const openURL = jest.spyOn(Linking, 'openURL');
   const {user} = await renderApp(ANDROID);
 
-  await user.press(screen.getByRole('link', BANNER));
+  await user.press(screen.getByRole('link', BANNER_QUERY));
 
   expect(openURL).toHaveBeenCalledWith('https://example.com/stickers');
 });
 
 it('shows no banner outside the inbox', async () => {
-  const {user} = await renderApp(ANDROID);
+  await renderApp(ANDROID);
 
-  await user.press(screen.getByRole('tab', {name: 'Share'}));
+  await openTab('Share');
 
-  expect(screen.queryByRole('link', BANNER)).not.toBeOnTheScreen();
+  expect(screen.queryByRole('link', BANNER_QUERY)).not.toBeOnTheScreen();
 });
 
 it.each(['none', 'fail'])(
@@ -45,13 +48,13 @@ it('hides the slot when the image fails to load', async () => {
 
   await fireEvent(screen.getByLabelText('Sotto'), 'error');
 
-  expect(screen.queryByRole('link', BANNER)).not.toBeOnTheScreen();
+  expect(screen.queryByRole('link', BANNER_QUERY)).not.toBeOnTheScreen();
 });
 
 it('requests the banner and the video on Android', async () => {
-  const {server, user} = await renderApp(ANDROID);
+  const {server} = await renderApp(ANDROID);
 
-  await user.press(screen.getByRole('button', {name: 'No streak yet'}));
+  await pressButton('No streak yet');
 
   expect(server.listRequests('GET /ads/banner')).toHaveLength(1);
   expect(server.listRequests('GET /ads/video')).toHaveLength(1);
@@ -61,9 +64,9 @@ it.each([
   ['on iOS', {switches: {platform: 'ios'}}],
   ['after ads are removed', {...ANDROID, owner: {adsRemoved: true}}],
 ])('never requests an ad %s', async (_name, scenario) => {
-  const {server, user} = await renderApp(scenario);
+  const {server} = await renderApp(scenario);
 
-  await user.press(screen.getByRole('button', {name: 'No streak yet'}));
+  await pressButton('No streak yet');
 
   expect(server.listRequests('GET /ads/banner')).toEqual([]);
   expect(server.listRequests('GET /ads/video')).toEqual([]);

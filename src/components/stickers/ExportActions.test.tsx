@@ -1,15 +1,18 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {captureRef} from 'react-native-view-shot';
 
-import {renderStudioPage} from '../../../test/stickers';
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
+import {renderStudioPage} from '../../../test/renderStudio';
 import {advanceTime} from '../../../test/timers';
 
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
 const FRAME_DURATION_MS = 17;
 
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', {name}));
+/** The capture starts on the frame after the press. */
+async function exportSticker(buttonName: string) {
+  await pressButton(buttonName);
   await advanceTime(FRAME_DURATION_MS);
 }
 
@@ -20,7 +23,7 @@ beforeEach(() => {
 it('captures a PNG of 1080 by 1920 pixels', async () => {
   await renderStudioPage();
 
-  await pressButton('Save PNG');
+  await exportSticker('Save PNG');
 
   expect(captureRef).toHaveBeenCalledWith(
     expect.anything(),
@@ -36,7 +39,7 @@ it('captures a PNG of 1080 by 1920 pixels', async () => {
 it('saves the sticker to the gallery', async () => {
   const {device} = await renderStudioPage();
 
-  await pressButton('Save PNG');
+  await exportSticker('Save PNG');
 
   expect(screen.getByText('Sticker saved')).toBeOnTheScreen();
   expect(device.records.savedImageUris).toEqual([
@@ -49,7 +52,7 @@ it.each(['granted', 'denied'] as const)(
   async galleryPermission => {
     const {device} = await renderStudioPage({switches: {galleryPermission}});
 
-    await pressButton('Save PNG');
+    await exportSticker('Save PNG');
 
     expect(device.records.temporaryFileUris).toEqual([]);
   },
@@ -58,8 +61,8 @@ it.each(['granted', 'denied'] as const)(
 it('keeps only the file that was shared last', async () => {
   const {device} = await renderStudioPage();
 
-  await pressButton('Share');
-  await pressButton('Share');
+  await exportSticker('Share');
+  await exportSticker('Share');
 
   expect(device.records.temporaryFileUris).toEqual([
     device.records.sharedFiles[1].uri,
@@ -71,8 +74,8 @@ it('offers the share sheet when permission is denied', async () => {
     switches: {galleryPermission: 'denied'},
   });
 
-  await pressButton('Save PNG');
-  await pressButton('Share instead');
+  await exportSticker('Save PNG');
+  await exportSticker('Share instead');
 
   expect(device.records.sharedFiles).toMatchObject([{mimeType: 'image/png'}]);
 });
@@ -81,8 +84,8 @@ it('ignores a second press during an export', async () => {
   jest.mocked(captureRef).mockReturnValue(new Promise(() => {}));
   await renderStudioPage();
 
-  await pressButton('Save PNG');
-  await pressButton('Share');
+  await exportSticker('Save PNG');
+  await exportSticker('Share');
 
   expect(captureRef).toHaveBeenCalledTimes(1);
 });
@@ -91,8 +94,8 @@ it('shows an error and allows a retry when the capture fails', async () => {
   jest.mocked(captureRef).mockRejectedValue(new Error('Out of memory'));
   await renderStudioPage();
 
-  await pressButton('Save PNG');
+  await exportSticker('Save PNG');
 
   expect(screen.getByText(/Couldn’t export your sticker/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Save PNG'})).toBeEnabled();
+  expect(getButton('Save PNG')).toBeEnabled();
 });

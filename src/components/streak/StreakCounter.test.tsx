@@ -1,17 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
+import {findButton, getButton, queryButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
-import {flushUpdates} from '../../../test/timers';
 
-const WATCH_BUTTON = {name: 'Watch a short ad for a freeze'};
+const WATCH_LABEL = 'Watch a short ad for a freeze';
 
-async function openStreakSheet({owner, switches} = {}) {
+async function renderStreakSheet({owner, switches} = {}) {
   const app = await renderApp({
     owner,
     switches: {platform: 'android', ...switches},
   });
-  await app.user.press(screen.getByRole('button', {name: /streak/}));
-  await flushUpdates();
+  await pressButton(/streak/);
   return app;
 }
 
@@ -20,14 +20,12 @@ it('counts the day after a reply', async () => {
     owner: {streakDays: 4, messages: [{text: 'Fav movie?'}]},
   });
 
-  await user.press(screen.getByRole('button', {name: /Fav movie\?/}));
+  await pressButton(/Fav movie\?/);
   await user.paste(screen.getByLabelText('Your reply'), 'Dune');
-  await user.press(screen.getByRole('button', {name: 'Send'}));
-  await user.press(screen.getByRole('button', {name: 'Back'}));
+  await pressButton('Send');
+  await pressButton('Back');
 
-  expect(
-    await screen.findByRole('button', {name: '5-day streak'}),
-  ).toBeOnTheScreen();
+  expect(await findButton('5-day streak')).toBeOnTheScreen();
 });
 
 it.each([
@@ -38,16 +36,16 @@ it.each([
     'Today’s done. Reply tomorrow to make it 2.',
   ],
 ])('names the next step for %j', async (owner, expectedText) => {
-  await openStreakSheet({owner});
+  await renderStreakSheet({owner});
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('offers a video at 1 of 2 freezes', async () => {
-  await openStreakSheet({owner: {streakFreezes: 1}});
+  await renderStreakSheet({owner: {streakFreezes: 1}});
 
   expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
-  expect(screen.getByRole('button', WATCH_BUTTON)).toBeEnabled();
+  expect(getButton(WATCH_LABEL)).toBeEnabled();
 });
 
 it.each([
@@ -59,36 +57,36 @@ it.each([
     'Streak freezes: 1 of 2',
   ],
 ])('offers no video for %j', async (scenario, expectedText) => {
-  await openStreakSheet(scenario);
+  await renderStreakSheet(scenario);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', WATCH_BUTTON)).not.toBeOnTheScreen();
+  expect(queryButton(WATCH_LABEL)).not.toBeOnTheScreen();
 });
 
 it.each(['none', 'fail'])(
   'says that there is no ad when the ad switch is %s',
   async ad => {
-    await openStreakSheet({switches: {ad}});
+    await renderStreakSheet({switches: {ad}});
 
     expect(screen.getByText(/^No ad right now/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', WATCH_BUTTON)).toBeDisabled();
+    expect(getButton(WATCH_LABEL)).toBeDisabled();
   },
 );
 
 it('disables the video while offline', async () => {
-  const {device} = await openStreakSheet();
+  const {device} = await renderStreakSheet();
 
   await act(() => device.setSwitches({network: 'offline'}));
 
   expect(screen.getByText(/^You can watch when/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', WATCH_BUTTON)).toBeDisabled();
+  expect(getButton(WATCH_LABEL)).toBeDisabled();
 });
 
 it('shows the server’s reason when the video was withdrawn', async () => {
-  const {server, user} = await openStreakSheet();
+  const {server} = await renderStreakSheet();
   server.database.ads.video = null;
 
-  await user.press(screen.getByRole('button', WATCH_BUTTON));
+  await pressButton(WATCH_LABEL);
 
   expect(
     await screen.findByText('This video is no longer available.'),

@@ -5,7 +5,7 @@ import {closeApp, renderApp} from '../../../test/renderApp';
 import {signIn} from '../../../test/signIn';
 import {flushUpdates} from '../../../test/timers';
 
-const scenario = {
+const SCENARIO = {
   owner: {messages: [{text: 'Fav movie?'}]},
   otherOwners: [
     {email: 'other@example.com', handle: 'other', password: 'other password'},
@@ -19,7 +19,7 @@ it('returns to Welcome on a 401', async () => {
 });
 
 it('shows the cached inbox on a cold start while the server hangs', async () => {
-  const {server, restartApp} = await renderApp(scenario);
+  const {restartApp, server} = await renderApp(SCENARIO);
   server.setFaults({'*': 'hang'});
 
   await restartApp();
@@ -28,7 +28,7 @@ it('shows the cached inbox on a cold start while the server hangs', async () => 
 });
 
 it('keeps the cache across two offline starts', async () => {
-  const {server, restartApp} = await renderApp(scenario);
+  const {restartApp, server} = await renderApp(SCENARIO);
   server.setFaults({'*': 'unreachable'});
 
   await restartApp();
@@ -38,7 +38,7 @@ it('keeps the cache across two offline starts', async () => {
 });
 
 it('leaves no token or cache when the session ends', async () => {
-  const {server, owner, services} = await renderApp(scenario);
+  const {owner, server, services} = await renderApp(SCENARIO);
 
   server.endSessions(owner, 'password_reset');
   await flushUpdates();
@@ -49,11 +49,11 @@ it('leaves no token or cache when the session ends', async () => {
 });
 
 it('never shows one account’s messages to the next', async () => {
-  const {user, server, owner} = await renderApp(scenario);
+  const {owner, server} = await renderApp(SCENARIO);
   server.endSessions(owner, 'signed_out');
   server.setFaults({'GET /messages': 'hang'});
 
-  await signIn(user, 'other@example.com', 'other password');
+  await signIn('other@example.com', 'other password');
 
   expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
   expect(screen.queryByText('Fav movie?')).not.toBeOnTheScreen();

@@ -4,13 +4,16 @@ function createPage(ids, nextCursor = null) {
   return {items: ids.map(id => ({id})), nextCursor};
 }
 
-const list = {
+const CACHED_LIST = {
   pages: [createPage(['4', '3'], 'after-3'), createPage(['2', '1'])],
   pageParams: [null, 'after-3'],
 };
 
 it('prepends new messages and keeps the loaded pages', () => {
-  const {pages} = mergeNewestPage(list, createPage(['5', '4'], 'after-4'));
+  const {pages} = mergeNewestPage(
+    CACHED_LIST,
+    createPage(['5', '4'], 'after-4'),
+  );
 
   expect(pages).toEqual([
     createPage(['5', '4', '3'], 'after-3'),
@@ -20,17 +23,17 @@ it('prepends new messages and keeps the loaded pages', () => {
 
 it('inserts a message that was committed after a newer one', () => {
   const {pages} = mergeNewestPage(
-    list,
+    CACHED_LIST,
     createPage(['4', 'late', '3'], 'after-3'),
   );
 
   expect(pages[0]).toEqual(createPage(['4', 'late', '3'], 'after-3'));
 });
 
-it('starts again when more than a page has arrived', () => {
+it('discards the loaded pages when more than a page has arrived', () => {
   const newestPage = createPage(['7', '6'], 'after-6');
 
-  expect(mergeNewestPage(list, newestPage)).toEqual({
+  expect(mergeNewestPage(CACHED_LIST, newestPage)).toEqual({
     pages: [newestPage],
     pageParams: [null],
   });

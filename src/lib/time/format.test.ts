@@ -1,7 +1,7 @@
 import '../../../i18n/i18n';
 import {formatRelativeTime} from './format';
 
-const now = new Date('2027-03-10T15:00');
+const NOW = new Date('2027-03-10T15:00');
 
 it.each([
   ['2027-03-10T15:02', 'Just now'],
@@ -13,5 +13,5 @@ it.each([
   ['2027-03-03T12:00', 'Mar 3'],
   ['2026-12-31T12:00', 'Dec 31, 2026'],
 ])('formats %s as %s', (date, expectedText) => {
-  expect(formatRelativeTime(date, now)).toBe(expectedText);
+  expect(formatRelativeTime(date, NOW)).toBe(expectedText);
 });

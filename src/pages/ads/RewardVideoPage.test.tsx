@@ -1,18 +1,13 @@
-import {BackHandler} from 'react-native';
-
 import {act, screen} from '@testing-library/react-native';
 
-import {mockPlatform} from '../../../test/mockPlatform';
+import {mockBackButton} from '../../../test/mockBackButton';
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 import {advanceTime, flushUpdates} from '../../../test/timers';
 
-async function startVideo() {
+async function renderRewardVideoPage() {
   const app = await renderApp({switches: {platform: 'android'}});
-
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole('button', {name}));
-    await flushUpdates();
-  }
 
   async function emitPlayerEvent(handlerName, payload) {
     await act(() => app.device.records.videoPlayer[handlerName](payload));
@@ -21,11 +16,11 @@ async function startVideo() {
 
   await pressButton('No streak yet');
   await pressButton('Watch a short ad for a freeze');
-  return {...app, pressButton, emitPlayerEvent};
+  return {...app, emitPlayerEvent};
 }
 
 it('shows the time left', async () => {
-  const {emitPlayerEvent} = await startVideo();
+  const {emitPlayerEvent} = await renderRewardVideoPage();
 
   await emitPlayerEvent('onProgress', 2.4);
 
@@ -33,16 +28,16 @@ it('shows the time left', async () => {
 });
 
 it('mutes the video', async () => {
-  const {device, pressButton} = await startVideo();
+  const {device} = await renderRewardVideoPage();
 
   await pressButton('Mute');
 
   expect(device.records.videoPlayer.isMuted).toBe(true);
-  expect(screen.getByRole('button', {name: 'Unmute'})).toBeOnTheScreen();
+  expect(getButton('Unmute')).toBeOnTheScreen();
 });
 
 it('adds one freeze when the video ends', async () => {
-  const {emitPlayerEvent} = await startVideo();
+  const {emitPlayerEvent} = await renderRewardVideoPage();
 
   await emitPlayerEvent('onEnd');
 
@@ -51,7 +46,7 @@ it('adds one freeze when the video ends', async () => {
 });
 
 it('pauses and warns before closing early', async () => {
-  const {device, pressButton} = await startVideo();
+  const {device} = await renderRewardVideoPage();
 
   await pressButton('Close');
 
@@ -60,18 +55,16 @@ it('pauses and warns before closing early', async () => {
 });
 
 it('warns when Android’s Back button is pressed', async () => {
-  mockPlatform('android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await startVideo();
-  const [, handleBackPress] = addEventListener.mock.lastCall;
+  const pressBackButton = mockBackButton();
+  await renderRewardVideoPage();
 
-  await act(handleBackPress);
+  await pressBackButton();
 
   expect(screen.getByText('Close the video?')).toBeOnTheScreen();
 });
 
 it('resumes after Keep watching', async () => {
-  const {device, pressButton} = await startVideo();
+  const {device} = await renderRewardVideoPage();
   await pressButton('Close');
 
   await pressButton('Keep watching');
@@ -80,7 +73,7 @@ it('resumes after Keep watching', async () => {
 });
 
 it('adds no freeze when closed early', async () => {
-  const {owner, pressButton} = await startVideo();
+  const {owner} = await renderRewardVideoPage();
   await pressButton('Close');
 
   await pressButton('Close without a freeze');
@@ -90,7 +83,7 @@ it('adds no freeze when closed early', async () => {
 });
 
 it('restarts the video after a playback error', async () => {
-  const {emitPlayerEvent, pressButton} = await startVideo();
+  const {emitPlayerEvent} = await renderRewardVideoPage();
   await emitPlayerEvent('onProgress', 5);
   await emitPlayerEvent('onError');
 
@@ -100,7 +93,7 @@ it('restarts the video after a playback error', async () => {
 });
 
 it('keeps the reward when the server is unreachable at the end', async () => {
-  const {server, emitPlayerEvent, pressButton} = await startVideo();
+  const {emitPlayerEvent, server} = await renderRewardVideoPage();
   server.setFaults({'POST /ads/rewards/redeem': 'unreachable'});
   await emitPlayerEvent('onEnd');
   server.setFaults({});
@@ -111,7 +104,7 @@ it('keeps the reward when the server is unreachable at the end', async () => {
 });
 
 it('retries when the video ends before the server expects it', async () => {
-  const {server, emitPlayerEvent} = await startVideo();
+  const {emitPlayerEvent, server} = await renderRewardVideoPage();
   server.setFaults({
     'POST /ads/rewards/redeem': {status: 422, code: 'video_unfinished'},
   });

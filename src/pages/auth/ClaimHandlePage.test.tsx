@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
 import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 
-async function typeHandle(text) {
+async function renderClaimHandlePage(text) {
   const app = await renderApp({
     owner: {handle: null},
     otherOwners: [{email: 'other@example.com', handle: 'taken'}],
@@ -13,7 +14,7 @@ async function typeHandle(text) {
 }
 
 it.each([' Sam_Q ', '@sam_q'])('previews the link of %j', async text => {
-  await typeHandle(text);
+  await renderClaimHandlePage(text);
 
   expect(await screen.findByText('It’s available')).toBeOnTheScreen();
   expect(screen.getByText('sotto.example/sam_q')).toBeOnTheScreen();
@@ -25,16 +26,16 @@ it.each([
   ['sam.q', 'Use only a–z, numbers and underscores.'],
   ['taken', 'That handle is taken.'],
 ])('refuses %j', async (text, expectedMessage) => {
-  await typeHandle(text);
+  await renderClaimHandlePage(text);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(getButton('Save')).toBeDisabled();
 });
 
 it('opens the Inbox after Save', async () => {
-  const {user, owner} = await typeHandle(' Sam_Q ');
+  const {owner} = await renderClaimHandlePage(' Sam_Q ');
 
-  await user.press(getButton('Save'));
+  await pressButton('Save');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   expect(owner.account.handle).toBe('sam_q');

@@ -1,22 +1,22 @@
 import {screen} from '@testing-library/react-native';
 
 import {EMAIL_CODE} from '../../../dev/server/routes/auth';
-import {getButton} from '../../../test/queries';
+import {pressButton} from '../../../test/presses';
 import {renderApp} from '../../../test/renderApp';
 import {signIn} from '../../../test/signIn';
 
 it('opens the Inbox', async () => {
-  const {user, owner} = await renderApp({isSignedIn: false});
+  const {owner} = await renderApp({isSignedIn: false});
 
-  await signIn(user, owner.account.email, owner.password);
+  await signIn(owner.account.email, owner.password);
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
 
 it('keeps the typed address after a wrong password', async () => {
-  const {user, owner} = await renderApp({isSignedIn: false});
+  const {owner} = await renderApp({isSignedIn: false});
 
-  await signIn(user, owner.account.email, 'wrong password');
+  await signIn(owner.account.email, 'wrong password');
 
   expect(await screen.findByText(/^Wrong .* or password/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(
@@ -25,11 +25,11 @@ it('keeps the typed address after a wrong password', async () => {
 });
 
 it('resets a forgotten password with a mailed code', async () => {
-  const {user, owner} = await renderApp({isSignedIn: false});
-  await signIn(user, owner.account.email, 'wrong password');
-  await user.press(getButton('Forgot your password?'));
+  const {owner, user} = await renderApp({isSignedIn: false});
+  await signIn(owner.account.email, 'wrong password');
+  await pressButton('Forgot your password?');
   await user.paste(screen.getByLabelText('New password'), 'a new password');
-  await user.press(getButton('Send code'));
+  await pressButton('Send code');
 
   await user.paste(await screen.findByLabelText('Code'), EMAIL_CODE);
 

@@ -3,41 +3,42 @@ import {Linking} from 'react-native';
 import {screen} from '@testing-library/react-native';
 
 import {EMAIL_CODE} from '../../../dev/server/routes/auth';
-import {getButton} from '../../../test/queries';
+import {pressButton} from '../../../test/presses';
+import {findButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 
-async function fillSignUpForm({
+async function renderFilledForm({
   email = 'new@example.com',
   password = 'long enough',
   faults = {},
 } = {}) {
   const app = await renderApp({isSignedIn: false, faults});
-  await app.user.press(getButton('Get my link'));
+  await pressButton('Get my link');
   await app.user.paste(screen.getByLabelText('Email'), email);
   await app.user.paste(screen.getByLabelText('Password'), password);
   return app;
 }
 
-async function submitSignUpForm(options) {
-  const app = await fillSignUpForm(options);
+async function renderSubmittedForm(options) {
+  const app = await renderFilledForm(options);
   await app.user.press(screen.getByRole('checkbox'));
-  await app.user.press(getButton('Continue'));
+  await pressButton('Continue');
   return app;
 }
 
 it('requires accepting the rules', async () => {
-  const {user, server} = await fillSignUpForm();
+  const {server} = await renderFilledForm();
 
-  await user.press(getButton('Continue'));
+  await pressButton('Continue');
 
   expect(screen.getByText('Confirm this to continue.')).toBeOnTheScreen();
   expect(server.listRequests('POST /auth/code')).toEqual([]);
 });
 
 it('links to the rules', async () => {
-  const {user} = await fillSignUpForm();
+  await renderFilledForm();
 
-  await user.press(getButton('Read the rules'));
+  await pressButton('Read the rules');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://sotto.example/rules');
 });
@@ -47,13 +48,13 @@ it.each([
   [{password: 'short'}, 'Use 8 to 128 characters.'],
   [{faults: {'POST /auth/code': {status: 429}}}, 'Try again later'],
 ])('explains the refusal of %j', async (options, expectedMessage) => {
-  await submitSignUpForm(options);
+  await renderSubmittedForm(options);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('opens Claim handle after a code that is pasted with spaces', async () => {
-  const {user} = await submitSignUpForm();
+  const {user} = await renderSubmittedForm();
 
   await user.paste(
     await screen.findByLabelText('Code'),
@@ -64,7 +65,7 @@ it('opens Claim handle after a code that is pasted with spaces', async () => {
 });
 
 it('says that a code is wrong', async () => {
-  const {user} = await submitSignUpForm();
+  const {user} = await renderSubmittedForm();
 
   await user.paste(await screen.findByLabelText('Code'), '000000');
 
@@ -74,23 +75,19 @@ it('says that a code is wrong', async () => {
 });
 
 it('mails a new code on request', async () => {
-  const {user, server} = await submitSignUpForm();
+  const {server} = await renderSubmittedForm();
 
-  await user.press(
-    await screen.findByRole('button', {name: 'Send a new code'}),
-  );
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('New code sent')).toBeOnTheScreen();
   expect(server.listRequests('POST /auth/code')).toHaveLength(2);
 });
 
 it('offers sign-in to an address that has an account', async () => {
-  const {user} = await submitSignUpForm({email: 'sam@example.com'});
+  const {user} = await renderSubmittedForm({email: 'sam@example.com'});
   await user.paste(await screen.findByLabelText('Code'), EMAIL_CODE);
 
-  await user.press(
-    await screen.findByRole('button', {name: 'Sign in instead'}),
-  );
+  await user.press(await findButton('Sign in instead'));
 
   expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');

@@ -2,24 +2,27 @@ import {act, screen} from '@testing-library/react-native';
 
 import * as messageAvatar from '@sotto/components/messages/MessageAvatar';
 
+import {openTab, pressButton} from '../../../test/presses';
 import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 import {advanceTime, flushUpdates} from '../../../test/timers';
 
-const messages = [
+const MESSAGES = [
   {text: 'Fav song?', ageMinutes: 2},
   {text: 'Fav movie?', ageMinutes: 180, read: true, reply: 'Dune'},
 ];
 
 describe('rows', () => {
-  it('shows the time and the unread and replied states', async () => {
-    await renderApp({owner: {messages}});
+  it.each([
+    ['an unread', 'Unread, Fav song?, 2 min ago'],
+    ['an answered', 'Fav movie?, 3 h ago, Replied'],
+  ])('labels %s message as "%s"', async (_state, expectedLabel) => {
+    await renderApp({owner: {messages: MESSAGES}});
 
-    expect(getButton('Unread, Fav song?, 2 min ago')).toBeOnTheScreen();
-    expect(getButton('Fav movie?, 3 h ago, Replied')).toBeOnTheScreen();
+    expect(getButton(expectedLabel)).toBeOnTheScreen();
   });
 
-  it.each(['<script>alert(1)</script>', '{{7*7}}', '$t(common.back)'])(
+  it.each(['<script>alert(1)</script>', '{{7*7}}', '$t(common.back)', '100%_'])(
     'shows %s as typed',
     async text => {
       await renderApp({owner: {messages: [{text}]}});
@@ -28,10 +31,10 @@ describe('rows', () => {
     },
   );
 
-  it('leaves out answered messages under Unanswered', async () => {
-    const {user} = await renderApp({owner: {messages}});
+  it('omits answered messages under Unanswered', async () => {
+    await renderApp({owner: {messages: MESSAGES}});
 
-    await user.press(screen.getByRole('tab', {name: 'Unanswered 1'}));
+    await openTab('Unanswered 1');
 
     expect(screen.getByText('Fav song?')).toBeOnTheScreen();
     expect(screen.queryByText('Fav movie?')).not.toBeOnTheScreen();
@@ -45,7 +48,7 @@ describe('rows', () => {
 
   it('renders only the new row when a message arrives', async () => {
     const renderAvatar = jest.spyOn(messageAvatar, 'MessageAvatar');
-    const {server, owner} = await renderApp({owner: {messages}});
+    const {owner, server} = await renderApp({owner: {messages: MESSAGES}});
     renderAvatar.mockClear();
 
     server.deliverMessage(owner, 'Fav book?');
@@ -56,7 +59,7 @@ describe('rows', () => {
   });
 
   it('refetches on pull to refresh', async () => {
-    const {owner} = await renderApp({owner: {messages}});
+    const {owner} = await renderApp({owner: {messages: MESSAGES}});
     owner.messages.length = 0;
     const [list] = screen.container.queryAll(
       element => element.props.refreshControl,
@@ -72,17 +75,17 @@ describe('rows', () => {
 
 describe('when empty', () => {
   it('shares the link', async () => {
-    const {user, device} = await renderApp();
+    const {device} = await renderApp();
 
-    await user.press(getButton('Share link'));
+    await pressButton('Share link');
 
     expect(device.records.sharedLinks).toEqual(['https://sotto.example/sam_q']);
   });
 
   it('opens the prompts', async () => {
-    const {user} = await renderApp();
+    await renderApp();
 
-    await user.press(getButton('Get prompts'));
+    await pressButton('Get prompts');
 
     expect(screen.getByRole('tab', {name: 'Prompts'})).toBeSelected();
   });
@@ -117,13 +120,13 @@ describe('when the request is slow or fails', () => {
   });
 
   it('loads on Retry', async () => {
-    const {user, server} = await renderApp({
-      owner: {messages},
+    const {server} = await renderApp({
+      owner: {messages: MESSAGES},
       faults: {'GET /messages': {status: 429}},
     });
     server.setFaults({});
 
-    await user.press(getButton('Retry'));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Fav song?')).toBeOnTheScreen();
   });

@@ -1,42 +1,37 @@
-import {act, screen, type userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
 import type {Faults} from '../../../dev/server/FaultInjector';
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
-import {flushUpdates} from '../../../test/timers';
 
 const OWNER = {messages: [{text: 'Nobody likes you'}]};
 
 async function renderActionSheet(name: 'Report' | 'Block', faults?: Faults) {
   const app = await renderApp({owner: OWNER, faults});
-  await app.user.press(screen.getByRole('button', {name: /Nobody likes you/}));
-  await app.user.press(screen.getByRole('button', {name}));
+  await pressButton(/Nobody likes you/);
+  await pressButton(name);
   return app;
 }
 
 describe('Report', () => {
-  async function submitReport(
-    user: ReturnType<typeof userEvent.setup>,
-    reasonLabel: string,
-  ) {
-    await user.press(screen.getByRole('radio', {name: reasonLabel}));
-    await user.press(screen.getByRole('button', {name: 'Report and hide'}));
-    await flushUpdates();
+  async function submitReport(reasonLabel: string) {
+    await userEvent.press(screen.getByRole('radio', {name: reasonLabel}));
+    await pressButton('Report and hide');
   }
 
   it('requires a reason', async () => {
     await renderActionSheet('Report');
 
-    expect(
-      screen.getByRole('button', {name: 'Report and hide'}),
-    ).toBeDisabled();
+    expect(getButton('Report and hide')).toBeDisabled();
   });
 
   it.each(['Threat', 'Harassment', 'Targeting', 'Spam', 'Other'])(
-    'files the reason %s',
+    'submits the reason %s',
     async reasonLabel => {
-      const {owner, user} = await renderActionSheet('Report');
+      const {owner} = await renderActionSheet('Report');
 
-      await submitReport(user, reasonLabel);
+      await submitReport(reasonLabel);
 
       expect(owner.messages).toMatchObject([
         {reportReason: reasonLabel.toLowerCase(), isSenderBlocked: false},
@@ -45,21 +40,19 @@ describe('Report', () => {
   );
 
   it('returns to an Inbox without the message', async () => {
-    const {user} = await renderActionSheet('Report');
+    await renderActionSheet('Report');
 
-    await submitReport(user, 'Spam');
+    await submitReport('Spam');
 
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   });
 
   it('hides a message from its long-press menu', async () => {
     const {user} = await renderApp({owner: OWNER});
-    await user.longPress(
-      screen.getByRole('button', {name: /Nobody likes you/}),
-    );
-    await user.press(screen.getByRole('button', {name: 'Report'}));
+    await user.longPress(getButton(/Nobody likes you/));
+    await pressButton('Report');
 
-    await submitReport(user, 'Spam');
+    await submitReport('Spam');
 
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   });
@@ -78,7 +71,7 @@ describe('Report', () => {
       screen.getByRole('switch', {name: 'Block this sender too'}),
     );
 
-    await submitReport(user, 'Spam');
+    await submitReport('Spam');
 
     expect(owner.messages).toMatchObject([
       {reportReason: 'spam', isSenderBlocked: true},
@@ -86,11 +79,11 @@ describe('Report', () => {
   });
 
   it('keeps the chosen reason after a failed request', async () => {
-    const {user} = await renderActionSheet('Report', {
+    await renderActionSheet('Report', {
       'POST /messages/{id}/report': {status: 429},
     });
 
-    await submitReport(user, 'Spam');
+    await submitReport('Spam');
 
     expect(screen.getByText('Try again later')).toBeOnTheScreen();
     expect(screen.getByRole('radio', {name: 'Spam'})).toBeChecked();
@@ -102,9 +95,7 @@ describe('Report', () => {
 
     await act(() => device.setSwitches({network: 'offline'}));
 
-    expect(
-      screen.getByRole('button', {name: 'Report and hide'}),
-    ).toBeDisabled();
+    expect(getButton('Report and hide')).toBeDisabled();
   });
 });
 
@@ -116,9 +107,9 @@ describe('Block', () => {
   });
 
   it('blocks the sender and keeps the message', async () => {
-    const {owner, user} = await renderActionSheet('Block');
+    const {owner} = await renderActionSheet('Block');
 
-    await user.press(screen.getByRole('button', {name: 'Block sender'}));
+    await pressButton('Block sender');
     await screen.findByText('Sender blocked');
 
     expect(owner.messages).toMatchObject([

@@ -2,8 +2,10 @@ import {act, screen} from '@testing-library/react-native';
 import {addSeconds} from 'date-fns/addSeconds';
 
 import {SCENARIO_START_TIME} from '../../../dev/scenario';
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
-import {advanceTime, flushUpdates} from '../../../test/timers';
+import {advanceTime} from '../../../test/timers';
 
 function renderPausedInbox(remainingSeconds: number) {
   const pausedUntil = addSeconds(
@@ -27,10 +29,9 @@ it.each([
 );
 
 it('disappears on Resume', async () => {
-  const {user} = await renderPausedInbox(60);
+  await renderPausedInbox(60);
 
-  await user.press(screen.getByRole('button', {name: 'Resume'}));
-  await flushUpdates();
+  await pressButton('Resume');
 
   expect(screen.queryByText('Your link is paused')).not.toBeOnTheScreen();
 });
@@ -49,5 +50,5 @@ it('disables Resume while offline', async () => {
 
   await act(() => device.setSwitches({network: 'offline'}));
 
-  expect(screen.getByRole('button', {name: 'Resume'})).toBeDisabled();
+  expect(getButton('Resume')).toBeDisabled();
 });

@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
 import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 
-async function openMessageOptions() {
+async function renderMessageOptions() {
   const app = await renderApp({
     owner: {messages: [{text: 'First'}, {text: 'Second'}, {text: 'Third'}]},
   });
@@ -12,20 +13,20 @@ async function openMessageOptions() {
 }
 
 it('copies the text of a long-pressed message', async () => {
-  const {user, device} = await openMessageOptions();
+  const {device} = await renderMessageOptions();
 
-  await user.press(getButton('Copy text'));
+  await pressButton('Copy text');
 
   expect(device.records.copiedTexts).toEqual(['First']);
 });
 
 it('deletes a selection in one request', async () => {
-  const {user, server, owner} = await openMessageOptions();
-  await user.press(getButton('Select'));
+  const {owner, server, user} = await renderMessageOptions();
+  await pressButton('Select');
   await user.press(screen.getByRole('checkbox', {name: /Third/}));
 
-  await user.press(getButton('Delete selected'));
-  await user.press(getButton('Delete 2 messages'));
+  await pressButton('Delete selected');
+  await pressButton('Delete 2 messages');
 
   expect(await screen.findByText('2 messages deleted')).toBeOnTheScreen();
   expect(owner.messages).toMatchObject([{text: 'Second'}]);
@@ -33,8 +34,8 @@ it('deletes a selection in one request', async () => {
 });
 
 it('ends the selection when its last message is deselected', async () => {
-  const {user} = await openMessageOptions();
-  await user.press(getButton('Select'));
+  const {user} = await renderMessageOptions();
+  await pressButton('Select');
 
   await user.press(screen.getByRole('checkbox', {name: /First/}));
 

@@ -1,8 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderSetting} from '../../../test/renderSettings';
 
-function renderBlockedSenders(blockedSenderCount: number) {
+function renderBlockedSendersPage(blockedSenderCount: number) {
   return renderSetting(/^Blocked senders/, {owner: {blockedSenderCount}});
 }
 
@@ -11,33 +13,33 @@ it.each([
   [1, '1 active block'],
   [3, '3 active blocks'],
 ])('describes a count of %i as "%s"', async (blockedSenderCount, name) => {
-  await renderBlockedSenders(blockedSenderCount);
+  await renderBlockedSendersPage(blockedSenderCount);
 
   expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
 });
 
 it('unblocks all senders after confirmation', async () => {
-  const {user} = await renderBlockedSenders(3);
+  await renderBlockedSendersPage(3);
 
-  await user.press(screen.getByRole('button', {name: 'Unblock all'}));
-  await user.press(screen.getByRole('button', {name: 'Unblock everyone'}));
+  await pressButton('Unblock all');
+  await pressButton('Unblock everyone');
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
 
 it('keeps the blocks when the confirmation is canceled', async () => {
-  const {owner, user} = await renderBlockedSenders(3);
+  const {owner} = await renderBlockedSendersPage(3);
 
-  await user.press(screen.getByRole('button', {name: 'Unblock all'}));
-  await user.press(screen.getByRole('button', {name: 'Cancel'}));
+  await pressButton('Unblock all');
+  await pressButton('Cancel');
 
   expect(owner.account.blockedSenderCount).toBe(3);
 });
 
 it('disables Unblock all while offline', async () => {
-  const {device} = await renderBlockedSenders(3);
+  const {device} = await renderBlockedSendersPage(3);
 
   await act(() => device.setSwitches({network: 'offline'}));
 
-  expect(screen.getByRole('button', {name: 'Unblock all'})).toBeDisabled();
+  expect(getButton('Unblock all')).toBeDisabled();
 });

@@ -1,19 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
+import {findButton, getButton} from '../../../test/queries';
 import {renderSetting} from '../../../test/renderSettings';
 
 async function renderConfirmation(newHandle: string) {
   const app = await renderSetting(/^Handle/);
   await app.user.paste(screen.getByLabelText('Handle'), newHandle);
   await screen.findByText('It’s available');
-  await app.user.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
   return app;
 }
 
 it('disables Save for the current handle', async () => {
   await renderSetting(/^Handle/);
 
-  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  expect(getButton('Save')).toBeDisabled();
 });
 
 it('names the link that stops working before it changes anything', async () => {
@@ -26,20 +28,18 @@ it('names the link that stops working before it changes anything', async () => {
 });
 
 it('shows the normalized handle in Settings after confirmation', async () => {
-  const {user} = await renderConfirmation(' @Sam_New ');
+  await renderConfirmation(' @Sam_New ');
 
-  await user.press(screen.getByRole('button', {name: 'Change handle'}));
+  await pressButton('Change handle');
 
-  expect(
-    await screen.findByRole('button', {name: 'Handle, sam_new'}),
-  ).toBeOnTheScreen();
+  expect(await findButton('Handle, sam_new')).toBeOnTheScreen();
 });
 
 it('keeps the input when another owner claims the handle first', async () => {
-  const {server, user} = await renderConfirmation('sam_new');
+  const {server} = await renderConfirmation('sam_new');
   server.seedOwner({handle: 'sam_new'});
 
-  await user.press(screen.getByRole('button', {name: 'Change handle'}));
+  await pressButton('Change handle');
 
   expect(await screen.findByText('That handle is taken.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Handle')).toHaveDisplayValue('sam_new');

@@ -1,5 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
+import {findButton, getButton} from '../../../test/queries';
 import {renderSetting, renderSettingsTab} from '../../../test/renderSettings';
 import {advanceTime} from '../../../test/timers';
 
@@ -14,7 +16,7 @@ it.each([
     owner: {filterTerms: ['idiot', 'loser'], blockedSenderCount: 3},
   });
 
-  expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+  expect(getButton(name)).toBeOnTheScreen();
 });
 
 it.each([
@@ -41,12 +43,12 @@ describe('Export my data', () => {
   });
 
   it('is busy during the download', async () => {
-    const {services, user} = await renderSettingsTab();
+    const {services} = await renderSettingsTab();
     jest
       .spyOn(services.fileStore, 'downloadFile')
       .mockReturnValue(new Promise(() => {}));
 
-    await user.press(screen.getByRole('button', {name: 'Export my data'}));
+    await pressButton('Export my data');
 
     expect(
       await screen.findByRole('button', {name: 'Export my data', busy: true}),
@@ -54,12 +56,12 @@ describe('Export my data', () => {
   });
 
   it('shows an error when the download fails', async () => {
-    const {services, user} = await renderSettingsTab();
+    const {services} = await renderSettingsTab();
     jest
       .spyOn(services.fileStore, 'downloadFile')
       .mockRejectedValue(new Error('Connection reset'));
 
-    await user.press(screen.getByRole('button', {name: 'Export my data'}));
+    await pressButton('Export my data');
 
     expect(
       await screen.findByText(/We couldn’t export your data/),
@@ -71,7 +73,7 @@ describe('Export my data', () => {
 
     await act(() => device.setSwitches({network: 'offline'}));
 
-    expect(screen.getByRole('button', {name: 'Export my data'})).toBeDisabled();
+    expect(getButton('Export my data')).toBeDisabled();
     expect(
       screen.getByText('Available when you’re back online'),
     ).toBeOnTheScreen();
@@ -79,28 +81,29 @@ describe('Export my data', () => {
 });
 
 describe('Sign out', () => {
-  it('returns to Welcome and clears the cache', async () => {
-    const {services, user} = await renderSetting('Sign out');
+  it('returns to Welcome', async () => {
+    await renderSetting('Sign out');
 
-    await user.press(
-      screen.getByRole('button', {name: 'Sign out of this phone'}),
-    );
+    await pressButton('Sign out of this phone');
+
+    expect(getButton('Get my link')).toBeOnTheScreen();
+  });
+
+  it('clears the cache', async () => {
+    const {services} = await renderSetting('Sign out');
+
+    await pressButton('Sign out of this phone');
     await advanceTime(2000);
 
-    expect(screen.getByRole('button', {name: 'Get my link'})).toBeOnTheScreen();
     expect(services.accountStore.getItem('queryCache')).toBeNull();
   });
 
   it('works offline', async () => {
-    const {device, user} = await renderSetting('Sign out');
+    const {device} = await renderSetting('Sign out');
     await act(() => device.setSwitches({network: 'offline'}));
 
-    await user.press(
-      screen.getByRole('button', {name: 'Sign out of this phone'}),
-    );
+    await pressButton('Sign out of this phone');
 
-    expect(
-      await screen.findByRole('button', {name: 'Get my link'}),
-    ).toBeOnTheScreen();
+    expect(await findButton('Get my link')).toBeOnTheScreen();
   });
 });

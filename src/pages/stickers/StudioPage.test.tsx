@@ -1,27 +1,27 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
+import {openTab, pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 import {
   layOutStickerPreview,
   PREVIEW_SIZE,
   renderStudioPage,
-} from '../../../test/stickers';
+} from '../../../test/renderStudio';
 
 async function renderMessageSticker() {
   const app = await renderApp({
     owner: {messages: [{text: 'Fav movie?', reply: 'Dune'}]},
   });
-  await app.user.press(screen.getByRole('button', {name: /Fav movie\?/}));
-  await app.user.press(screen.getByRole('button', {name: 'Make sticker'}));
+  await pressButton(/Fav movie\?/);
+  await pressButton('Make sticker');
   await layOutStickerPreview();
   return app;
 }
 
 async function renderCustomSticker(text: string) {
   const app = await renderStudioPage();
-  await app.user.press(
-    screen.getByRole('button', {name: 'Type your own text'}),
-  );
+  await pressButton('Type your own text');
   await app.user.paste(screen.getByLabelText('Sticker text'), text);
   return app;
 }
@@ -54,7 +54,7 @@ describe('text', () => {
   it('can omit the reply', async () => {
     const {user} = await renderMessageSticker();
 
-    await user.press(screen.getByRole('button', {name: /^Sticker text/}));
+    await pressButton(/^Sticker text/);
     await user.press(screen.getByRole('radio', {name: 'Message'}));
 
     expect(getSticker()).toHaveAccessibleName('Aurora: Fav movie?');
@@ -69,20 +69,20 @@ describe('text', () => {
   it('accepts 500 emoji', async () => {
     await renderCustomSticker('😀'.repeat(500));
 
-    expect(screen.getByRole('button', {name: 'Done'})).toBeEnabled();
+    expect(getButton('Done')).toBeEnabled();
   });
 
   it('refuses 501 characters', async () => {
     await renderCustomSticker('a'.repeat(501));
 
     expect(screen.getByText('That’s 1 character too long.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
+    expect(getButton('Done')).toBeDisabled();
   });
 
   it('returns to the default when the custom text is blank', async () => {
-    const {user} = await renderCustomSticker(' \n');
+    await renderCustomSticker(' \n');
 
-    await user.press(screen.getByRole('button', {name: 'Done'}));
+    await pressButton('Done');
 
     expect(getSticker()).toHaveTextContent(/^Send me an anonymous message/);
   });
@@ -90,7 +90,7 @@ describe('text', () => {
   it('is replaced by a new source', async () => {
     const {user} = await renderCustomSticker('Hello');
 
-    await user.press(screen.getByRole('tab', {name: 'Share'}));
+    await openTab('Share');
     await user.press(screen.getByText('Make sticker for my link'));
 
     expect(getSticker()).toHaveTextContent(/^Send me an anonymous message/);
@@ -111,7 +111,7 @@ describe('design', () => {
   it('is selected from the grid', async () => {
     const {user} = await renderStudioPage();
 
-    await user.press(screen.getByRole('button', {name: 'See all'}));
+    await pressButton('See all');
     await user.press(screen.getByRole('radio', {name: 'Daisy'}));
 
     expect(getSticker()).toHaveAccessibleName(/^Daisy:/);
@@ -122,7 +122,7 @@ describe('design', () => {
     await user.press(screen.getByRole('radio', {name: 'Tape'}));
 
     await restartApp();
-    await user.press(screen.getByRole('tab', {name: 'Studio'}));
+    await openTab('Studio');
 
     expect(screen.getByRole('radio', {name: 'Tape'})).toBeChecked();
   });

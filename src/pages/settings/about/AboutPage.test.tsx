@@ -4,6 +4,8 @@ import {screen} from '@testing-library/react-native';
 
 import licenseNotices from '../../../../assets/data/licenses.json';
 import {version} from '../../../../package.json';
+import {pressButton} from '../../../../test/presses';
+import {findButton} from '../../../../test/queries';
 import {renderSetting} from '../../../../test/renderSettings';
 
 it('shows the version', async () => {
@@ -20,9 +22,9 @@ it.each([
   ['Source code', 'https://code.example/sotto'],
 ])('opens %s at %s', async (name, expectedUrl) => {
   jest.mocked(Linking.openURL).mockResolvedValueOnce();
-  const {user} = await renderSetting('About');
+  await renderSetting('About');
 
-  await user.press(screen.getByRole('button', {name}));
+  await pressButton(name);
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
@@ -31,9 +33,9 @@ it('shows the contact address when the phone has no mail app', async () => {
   jest
     .mocked(Linking.openURL)
     .mockRejectedValueOnce(new Error('No activity found'));
-  const {user} = await renderSetting('About');
+  await renderSetting('About');
 
-  await user.press(screen.getByRole('button', {name: 'Contact us'}));
+  await pressButton('Contact us');
 
   expect(await screen.findByText(/hello@sotto\.example/)).toBeOnTheScreen();
 });
@@ -42,8 +44,8 @@ it('shows the full text of a license', async () => {
   const {user} = await renderSetting('About');
   const mitNotice = licenseNotices.find(notice => notice.license === 'MIT');
 
-  await user.press(screen.getByRole('button', {name: 'Licenses'}));
-  await user.press(await screen.findByRole('button', {name: mitNotice?.name}));
+  await pressButton('Licenses');
+  await user.press(await findButton(mitNotice?.name));
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -2,6 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {themeColors} from '@sotto/lib/themes/colors';
 
+import {openTab} from '../../../../test/presses';
+import {findButton} from '../../../../test/queries';
 import {renderSetting} from '../../../../test/renderSettings';
 
 it('follows the system by default', async () => {
@@ -27,9 +29,7 @@ it('keeps the chosen theme after a restart', async () => {
   await user.press(screen.getByRole('radio', {name: 'Black'}));
 
   await restartApp();
-  await user.press(screen.getByRole('tab', {name: 'Settings'}));
+  await openTab('Settings');
 
-  expect(
-    await screen.findByRole('button', {name: 'Appearance, Black'}),
-  ).toBeOnTheScreen();
+  expect(await findButton('Appearance, Black')).toBeOnTheScreen();
 });

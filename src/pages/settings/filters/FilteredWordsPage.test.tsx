@@ -1,12 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 
 import type {Scenario} from '../../../../dev/scenario';
+import {pressButton} from '../../../../test/presses';
+import {getButton} from '../../../../test/queries';
 import {renderSetting} from '../../../../test/renderSettings';
-import {flushUpdates} from '../../../../test/timers';
 
 const ONE_TERM = {owner: {filterTerms: ['idiot']}};
 
-function renderFilteredWords(scenario?: Scenario) {
+function renderFilteredWordsPage(scenario?: Scenario) {
   return renderSetting(/^Filtered words/, scenario);
 }
 
@@ -14,25 +15,27 @@ function getTermField() {
   return screen.getByLabelText('Word, phrase or emoji');
 }
 
-async function renderAndAddTerm(term: string, scenario?: Scenario) {
-  const app = await renderFilteredWords(scenario);
+async function renderSubmittedTerm(term: string, scenario?: Scenario) {
+  const app = await renderFilteredWordsPage(scenario);
   await app.user.paste(getTermField(), term);
-  await app.user.press(screen.getByRole('button', {name: 'Add'}));
-  await flushUpdates();
+  await pressButton('Add');
   return app;
 }
 
-it('lists an added term and clears the field', async () => {
-  await renderAndAddTerm(' go away ');
+it('lists an added term', async () => {
+  await renderSubmittedTerm(' go away ');
 
-  expect(
-    screen.getByRole('button', {name: 'Remove go away'}),
-  ).toBeOnTheScreen();
+  expect(getButton('Remove go away')).toBeOnTheScreen();
+});
+
+it('clears the field after adding a term', async () => {
+  await renderSubmittedTerm('idiot');
+
   expect(getTermField()).toHaveDisplayValue('');
 });
 
 it('counts the length in code points', async () => {
-  await renderAndAddTerm('😀'.repeat(50));
+  await renderSubmittedTerm('😀'.repeat(50));
 
   expect(screen.getByText('1 of 200')).toBeOnTheScreen();
 });
@@ -40,7 +43,7 @@ it('counts the length in code points', async () => {
 it.each(['$t(common.save)', '{{term}}', '<b>'])(
   'shows the term %s as typed',
   async term => {
-    await renderAndAddTerm(term);
+    await renderSubmittedTerm(term);
 
     expect(screen.getByText(`Added “${term}”`)).toBeOnTheScreen();
   },
@@ -53,7 +56,7 @@ it.each([
 ])(
   'refuses a %s term and keeps the input',
   async (_kind, term, expectedMessage) => {
-    await renderAndAddTerm(term, ONE_TERM);
+    await renderSubmittedTerm(term, ONE_TERM);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(getTermField()).toHaveProp('value', term);
@@ -63,13 +66,13 @@ it.each([
 it('refuses a term when the list is full', async () => {
   const filterTerms = Array.from({length: 200}, (_, index) => `term ${index}`);
 
-  await renderAndAddTerm('idiot', {owner: {filterTerms}});
+  await renderSubmittedTerm('idiot', {owner: {filterTerms}});
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Your list is full/);
 });
 
 it('keeps text that is typed while a term is being added', async () => {
-  const {server, user} = await renderAndAddTerm('idiot', {
+  const {server, user} = await renderSubmittedTerm('idiot', {
     faults: {'POST /filter-terms': 'hang'},
   });
   await user.paste(getTermField(), 'loser');
@@ -81,33 +84,33 @@ it('keeps text that is typed while a term is being added', async () => {
 });
 
 it('removes a term', async () => {
-  const {user} = await renderFilteredWords(ONE_TERM);
+  await renderFilteredWordsPage(ONE_TERM);
 
-  await user.press(screen.getByRole('button', {name: 'Remove idiot'}));
+  await pressButton('Remove idiot');
 
   expect(await screen.findByText('Your list is empty')).toBeOnTheScreen();
 });
 
 it('shows a skeleton while the list loads', async () => {
-  await renderFilteredWords({faults: {'GET /filter-terms': 'hang'}});
+  await renderFilteredWordsPage({faults: {'GET /filter-terms': 'hang'}});
 
   expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
 
 it('loads the list on Retry after a failure', async () => {
-  const {server, user} = await renderFilteredWords({
+  const {server} = await renderFilteredWordsPage({
     ...ONE_TERM,
     faults: {'GET /filter-terms': {status: 429}},
   });
   server.setFaults({});
 
-  await user.press(screen.getByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText('idiot')).toBeOnTheScreen();
 });
 
 it('switches the safety filter off', async () => {
-  const {owner, user} = await renderFilteredWords();
+  const {owner, user} = await renderFilteredWordsPage();
 
   await user.press(
     screen.getByRole('switch', {name: 'Safety filter', checked: true}),
@@ -122,7 +125,7 @@ it.each([
   ['button', 'Remove idiot'],
   ['switch', 'Safety filter'],
 ])('disables the %s "%s" while offline', async (role, name) => {
-  const {device} = await renderFilteredWords(ONE_TERM);
+  const {device} = await renderFilteredWordsPage(ONE_TERM);
 
   await act(() => device.setSwitches({network: 'offline'}));
 

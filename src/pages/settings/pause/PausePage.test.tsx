@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../../test/presses';
 import {renderSetting} from '../../../../test/renderSettings';
 
 const PAUSED = {owner: {pauseDuration: '6h'}} as const;
@@ -26,9 +27,9 @@ it('checks the option of the active pause', async () => {
 });
 
 it('opens the link on Resume now', async () => {
-  const {user} = await renderSetting(/^Pause/, PAUSED);
+  await renderSetting(/^Pause/, PAUSED);
 
-  await user.press(screen.getByRole('button', {name: 'Resume now'}));
+  await pressButton('Resume now');
 
   expect(await screen.findByText('Your link is open')).toBeOnTheScreen();
 });

@@ -1,58 +1,47 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../../test/presses';
+import {findButton, getButton} from '../../../../test/queries';
 import {renderApp} from '../../../../test/renderApp';
-import {flushUpdates} from '../../../../test/timers';
+import {renderSettingsTab} from '../../../../test/renderSettings';
 
 const PURCHASE_LABEL = 'Remove ads for $2.99';
 const RESTORE_LABEL = 'Restore purchase';
 
-function getButton(name) {
-  return screen.getByRole('button', {name});
-}
-
-async function openRemoveAds(switches) {
+async function renderRemoveAdsPage(switches) {
   const app = await renderApp({switches: {platform: 'android', ...switches}});
 
-  async function pressButton(name) {
-    await app.user.press(getButton(name));
-    await flushUpdates();
-  }
-
   await pressButton('Remove ads');
-  return {...app, pressButton};
+  return app;
 }
 
 it.each([
   [false, 'Remove ads, $2.99'],
   [true, 'Remove ads, Purchased'],
 ])('labels the Settings row for adsRemoved %s', async (adsRemoved, name) => {
-  const {user} = await renderApp({
+  await renderSettingsTab({
     owner: {adsRemoved},
     switches: {platform: 'android'},
   });
 
-  await user.press(screen.getByRole('tab', {name: 'Settings'}));
-
-  expect(await screen.findByRole('button', {name})).toBeOnTheScreen();
+  expect(await findButton(name)).toBeOnTheScreen();
 });
 
 it('has no Settings row on iOS', async () => {
-  const {user} = await renderApp({switches: {platform: 'ios'}});
-
-  await user.press(screen.getByRole('tab', {name: 'Settings'}));
+  await renderSettingsTab({switches: {platform: 'ios'}});
 
   expect(screen.queryByText('Remove ads')).not.toBeOnTheScreen();
 });
 
-it('says that it is one payment and that reward videos go too', async () => {
-  await openRemoveAds();
+it('says that it is one payment and that it also removes reward videos', async () => {
+  await renderRemoveAdsPage();
 
   expect(screen.getByText('One payment. No subscription.')).toBeOnTheScreen();
   expect(screen.getByText('Reward videos go too')).toBeOnTheScreen();
 });
 
 it('removes the banner after a purchase', async () => {
-  const {pressButton} = await openRemoveAds();
+  await renderRemoveAdsPage();
 
   await pressButton(PURCHASE_LABEL);
   await pressButton('Done');
@@ -66,7 +55,7 @@ it.each([
   ['canceled', 'Purchase canceled'],
   ['refused', 'Payment didn’t go through'],
 ])('keeps ads after a %s payment', async (payment, expectedText) => {
-  const {owner, pressButton} = await openRemoveAds({payment});
+  const {owner} = await renderRemoveAdsPage({payment});
 
   await pressButton(PURCHASE_LABEL);
 
@@ -75,7 +64,7 @@ it.each([
 });
 
 it('prevents a second payment while an earlier one is pending', async () => {
-  await openRemoveAds({ownedPurchase: 'pending'});
+  await renderRemoveAdsPage({ownedPurchase: 'pending'});
 
   expect(getButton(PURCHASE_LABEL)).toBeDisabled();
 });
@@ -84,7 +73,7 @@ it.each([
   ['acknowledged', 'You’re ad-free'],
   ['none', 'Nothing to restore'],
 ])('restores ownedPurchase %s', async (ownedPurchase, expectedText) => {
-  const {pressButton} = await openRemoveAds({ownedPurchase});
+  await renderRemoveAdsPage({ownedPurchase});
 
   await pressButton(RESTORE_LABEL);
 
@@ -93,7 +82,7 @@ it.each([
 
 it('shows the server’s reason for refusing a token', async () => {
   const message = 'Google Play didn’t confirm this purchase.';
-  const {server, pressButton} = await openRemoveAds();
+  const {server} = await renderRemoveAdsPage();
   server.setFaults({'POST /purchases': {status: 422, message}});
 
   await pressButton(PURCHASE_LABEL);
@@ -102,7 +91,7 @@ it('shows the server’s reason for refusing a token', async () => {
 });
 
 it('disables buying and restoring while offline', async () => {
-  const {device} = await openRemoveAds();
+  const {device} = await renderRemoveAdsPage();
 
   await act(() => device.setSwitches({network: 'offline'}));
 
@@ -112,13 +101,13 @@ it('disables buying and restoring while offline', async () => {
 });
 
 it('says that Google Play is unavailable', async () => {
-  await openRemoveAds({playStore: 'unavailable'});
+  await renderRemoveAdsPage({playStore: 'unavailable'});
 
   expect(screen.getByText('Can’t reach Google Play')).toBeOnTheScreen();
 });
 
 it('loads the price on Retry', async () => {
-  const {device, pressButton} = await openRemoveAds({playStore: 'unavailable'});
+  const {device} = await renderRemoveAdsPage({playStore: 'unavailable'});
   await act(() => device.setSwitches({playStore: 'available'}));
 
   await pressButton('Retry');
@@ -127,21 +116,21 @@ it('loads the price on Retry', async () => {
 });
 
 describe('a purchase that is paid while the server is down', () => {
-  async function purchaseDuringOutage() {
-    const app = await openRemoveAds();
+  async function renderUnverifiedPurchase() {
+    const app = await renderRemoveAdsPage();
     app.server.setFaults({'POST /purchases': 'unreachable'});
-    await app.pressButton(PURCHASE_LABEL);
+    await pressButton(PURCHASE_LABEL);
     return app;
   }
 
-  it('is reported as safe', async () => {
-    await purchaseDuringOutage();
+  it('says that the purchase is not lost', async () => {
+    await renderUnverifiedPurchase();
 
     expect(screen.getByText('Your purchase is safe')).toBeOnTheScreen();
   });
 
   it('completes on the next launch', async () => {
-    const {server, owner, restartApp} = await purchaseDuringOutage();
+    const {owner, restartApp, server} = await renderUnverifiedPurchase();
     server.setFaults({});
 
     await restartApp();

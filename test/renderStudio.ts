@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {Scenario} from '../dev/scenario';
+import {openTab} from './presses';
 import {renderApp} from './renderApp';
 
 export const PREVIEW_SIZE = {width: 390, height: 420};
@@ -14,7 +15,7 @@ export async function layOutStickerPreview(): Promise<void> {
 
 export async function renderStudioPage(scenario?: Scenario) {
   const app = await renderApp(scenario);
-  await app.user.press(screen.getByRole('tab', {name: 'Studio'}));
+  await openTab('Studio');
   await layOutStickerPreview();
   return app;
 }

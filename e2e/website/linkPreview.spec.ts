@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
 import {pauseLink, setHeadline} from '../support/ownerApi';
+import {MARKUP_TEXT} from '../support/sampleMessages';
 import {sendMessageInBrowser} from '../support/sendPage';
 
 function getMetaTag(page: Page, name: string): Locator {

@@ -17,7 +17,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 const PRIVATE_DATA_PATTERN = /Fav movie|secret-token|sam@example\.com/;
 const crashlyticsHandler = jest.fn();
 
-const axiosError = new AxiosError(
+const AXIOS_ERROR = new AxiosError(
   'Rejected sam@example.com',
   'ERR_BAD_REQUEST',
   {
@@ -41,7 +41,7 @@ beforeEach(() => {
 });
 
 it.each([
-  ['an axios error', axiosError],
+  ['an axios error', AXIOS_ERROR],
   [
     'an error whose message resembles a stack frame',
     new Error('hi\n    at Fav movie (home:1:2)'),
@@ -77,7 +77,7 @@ it('keeps the route and status of an API error', () => {
 it('passes a crash to Crashlytics without private data', () => {
   createCrashReporter();
 
-  ErrorUtils.getGlobalHandler()(axiosError, true);
+  ErrorUtils.getGlobalHandler()(AXIOS_ERROR, true);
 
   expect(crashlyticsHandler).toHaveBeenCalledWith(expect.any(Error), true);
   expect(serializeError(crashlyticsHandler.mock.calls[0][0])).not.toMatch(
@@ -88,7 +88,7 @@ it('passes a crash to Crashlytics without private data', () => {
 it('records an uncaught non-fatal error without crashing', () => {
   createCrashReporter();
 
-  ErrorUtils.getGlobalHandler()(axiosError, false);
+  ErrorUtils.getGlobalHandler()(AXIOS_ERROR, false);
 
   expect(recordError).toHaveBeenCalledTimes(1);
   expect(crashlyticsHandler).not.toHaveBeenCalled();
@@ -100,7 +100,7 @@ it('logs to the console in a build with no Firebase app', () => {
     .mockImplementationOnce(() => {});
   jest.mocked(getApps).mockReturnValueOnce([]);
 
-  createCrashReporter().recordError(axiosError);
+  createCrashReporter().recordError(AXIOS_ERROR);
 
   expect(logError).toHaveBeenCalledWith(new Error('AxiosError'));
   expect(getCrashlytics).not.toHaveBeenCalled();

@@ -1,9 +1,10 @@
-import {AppRegistry, Platform, Text} from 'react-native';
+import {AppRegistry, Text} from 'react-native';
 
 import {render, screen} from '@testing-library/react-native';
 
 import type {PhoneServices} from '@sotto/lib/services/services';
 
+import {mockPlatform} from '../../test/mockPlatform';
 import {prepareApp} from '../../test/renderApp';
 import {flushUpdates} from '../../test/timers';
 import {registerHeadlessFetch} from './notifications/backgroundFetch';
@@ -27,7 +28,7 @@ async function renderRegisteredRoot() {
 }
 
 it('gives the screens and the headless task the same services', async () => {
-  const {services, server} = prepareApp();
+  const {server, services} = prepareApp();
   const createServices = jest.fn(async () => services);
   registerApp(TestApp, createServices);
 
@@ -52,18 +53,26 @@ it('renders after a launch on which the Keychain was locked', async () => {
   expect(screen.getByText(services.api.baseUrl)).toBeOnTheScreen();
 });
 
-it('resumes background fetch without a screen on iOS only', async () => {
-  const {services, device} = prepareApp();
-  services.accountStore.setItem('pushToken', 'token');
+it.each([
+  ['ios', true],
+  ['android', false],
+] as const)(
+  'on %s, a launch without a screen sets isBackgroundFetchRunning to %s',
+  async (os, expected) => {
+    mockPlatform(os);
+    const {device, services} = prepareApp();
+    services.accountStore.setItem('pushToken', 'token');
 
-  registerApp(TestApp, async () => services);
-  await flushUpdates();
+    registerApp(TestApp, async () => services);
+    await flushUpdates();
 
-  expect(device.records.isBackgroundFetchRunning).toBe(Platform.OS === 'ios');
-});
+    expect(device.records.isBackgroundFetchRunning).toBe(expected);
+  },
+);
 
 it('does not resume background fetch while notifications are off', async () => {
-  const {services, device} = prepareApp();
+  mockPlatform('ios');
+  const {device, services} = prepareApp();
 
   registerApp(TestApp, async () => services);
   await flushUpdates();
@@ -72,7 +81,7 @@ it('does not resume background fetch while notifications are off', async () => {
 });
 
 it('deletes the files of earlier exports when the screens start', async () => {
-  const {services, device} = prepareApp();
+  const {device, services} = prepareApp();
   await services.fileStore.writeFile('', 'sticker.png');
   registerApp(TestApp, async () => services);
 

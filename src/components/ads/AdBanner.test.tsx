@@ -51,14 +51,16 @@ it('hides the slot when the image fails to load', async () => {
   expect(screen.queryByRole('link', BANNER_QUERY)).not.toBeOnTheScreen();
 });
 
-it('requests the banner and the video on Android', async () => {
-  const {server} = await renderApp(ANDROID);
+it.each(['GET /ads/banner', 'GET /ads/video'])(
+  'sends %s once on Android',
+  async route => {
+    const {server} = await renderApp(ANDROID);
 
-  await pressButton('No streak yet');
+    await pressButton('No streak yet');
 
-  expect(server.listRequests('GET /ads/banner')).toHaveLength(1);
-  expect(server.listRequests('GET /ads/video')).toHaveLength(1);
-});
+    expect(server.listRequests(route)).toHaveLength(1);
+  },
+);
 
 it.each([
   ['on iOS', {switches: {platform: 'ios'}}],

@@ -1,21 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
 import type {Switches} from '../../../dev/fakes/switches';
+import {pressButton} from '../../../test/presses';
 import {renderApp} from '../../../test/renderApp';
-import {flushUpdates} from '../../../test/timers';
 
 const CARD_LABEL = 'Turn on notifications';
 
-async function openPromptSheet(switches: Partial<Switches> = {}) {
+async function renderPromptSheet(switches: Partial<Switches> = {}) {
   const app = await renderApp({
     switches: {notificationPermission: 'undetermined', ...switches},
   });
-  await app.user.press(screen.getByRole('button', {name: CARD_LABEL}));
+  await pressButton(CARD_LABEL);
   return app;
 }
 
-it('explains before the system asks', async () => {
-  const {device} = await openPromptSheet();
+it('shows its explanation before it requests the permission', async () => {
+  const {device} = await renderPromptSheet();
 
   expect(screen.getByText(/never shows what they say/)).toBeOnTheScreen();
   expect(device.switches.notificationPermission).toBe('undetermined');
@@ -27,10 +27,9 @@ it.each([
 ] as const)(
   'closes after the answer "$permissionPrompt"',
   async ({permissionPrompt, isBackgroundFetchRunning}) => {
-    const {user, device} = await openPromptSheet({permissionPrompt});
+    const {device} = await renderPromptSheet({permissionPrompt});
 
-    await user.press(screen.getByRole('button', {name: 'Notify me'}));
-    await flushUpdates();
+    await pressButton('Notify me');
 
     expect(screen.queryByText(CARD_LABEL)).not.toBeOnTheScreen();
     expect(device.records).toMatchObject({isBackgroundFetchRunning});
@@ -38,10 +37,10 @@ it.each([
 );
 
 it('stays dismissed after a restart', async () => {
-  const {user, restartApp} = await renderApp({
+  const {restartApp} = await renderApp({
     switches: {notificationPermission: 'undetermined'},
   });
-  await user.press(screen.getByRole('button', {name: 'Not now'}));
+  await pressButton('Not now');
 
   await restartApp();
 
@@ -49,11 +48,10 @@ it('stays dismissed after a restart', async () => {
 });
 
 it('lets an Android owner decline instant notifications', async () => {
-  const {user, device} = await openPromptSheet({platform: 'android'});
+  const {device, user} = await renderPromptSheet({platform: 'android'});
 
   await user.press(screen.getByRole('switch', {name: 'Instant notifications'}));
-  await user.press(screen.getByRole('button', {name: 'Notify me'}));
-  await flushUpdates();
+  await pressButton('Notify me');
 
   expect(device.records).toMatchObject({
     isBackgroundFetchRunning: true,
@@ -62,7 +60,7 @@ it('lets an Android owner decline instant notifications', async () => {
 });
 
 it('does not offer instant notifications on iOS', async () => {
-  await openPromptSheet({platform: 'ios'});
+  await renderPromptSheet({platform: 'ios'});
 
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });

@@ -1,31 +1,28 @@
 import {focusManager} from '@tanstack/react-query';
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
 import type {Switches} from '../../../dev/fakes/switches';
-import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/presses';
+import {renderSettingsTab} from '../../../test/renderSettings';
 import {flushUpdates} from '../../../test/timers';
 
 function getSwitch() {
   return screen.getByRole('switch', {name: 'Notifications'});
 }
 
-async function renderSettings(
+async function pressSwitch() {
+  await userEvent.press(getSwitch());
+  await flushUpdates();
+}
+
+function renderNotificationsRow(
   notificationPermission: Switches['notificationPermission'],
 ) {
-  const app = await renderApp({switches: {notificationPermission}});
-  await app.user.press(screen.getByRole('tab', {name: 'Settings'}));
-  await flushUpdates();
-
-  async function pressSwitch() {
-    await app.user.press(getSwitch());
-    await flushUpdates();
-  }
-
-  return {...app, pressSwitch};
+  return renderSettingsTab({switches: {notificationPermission}});
 }
 
 it('stops notifying when it is switched off', async () => {
-  const {server, owner, device, pressSwitch} = await renderSettings('granted');
+  const {device, owner, server} = await renderNotificationsRow('granted');
 
   await pressSwitch();
   server.deliverMessage(owner, 'Fav movie?');
@@ -40,7 +37,7 @@ it('stops notifying when it is switched off', async () => {
 });
 
 it('does not notify later of messages that arrived while it was off', async () => {
-  const {server, owner, device, pressSwitch} = await renderSettings('granted');
+  const {device, owner, server} = await renderNotificationsRow('granted');
   await pressSwitch();
   server.deliverMessage(owner, 'Fav movie?');
 
@@ -51,7 +48,7 @@ it('does not notify later of messages that arrived while it was off', async () =
 });
 
 it('requests an undetermined permission when it is switched on', async () => {
-  const {device, pressSwitch} = await renderSettings('undetermined');
+  const {device} = await renderNotificationsRow('undetermined');
 
   await pressSwitch();
 
@@ -60,7 +57,7 @@ it('requests an undetermined permission when it is switched on', async () => {
 });
 
 it('stays on and says why when saving fails', async () => {
-  const {server, pressSwitch} = await renderSettings('granted');
+  const {server} = await renderNotificationsRow('granted');
   server.setFaults({'PATCH /account': {status: 429}});
 
   await pressSwitch();
@@ -70,7 +67,7 @@ it('stays on and says why when saving fails', async () => {
 });
 
 it('is disabled while offline', async () => {
-  const {device} = await renderSettings('granted');
+  const {device} = await renderNotificationsRow('granted');
 
   await act(() => device.setSwitches({network: 'offline'}));
 
@@ -79,24 +76,22 @@ it('is disabled while offline', async () => {
 
 describe('with the permission denied', () => {
   it('shows off, with a hint', async () => {
-    await renderSettings('denied');
+    await renderNotificationsRow('denied');
 
     expect(getSwitch()).not.toBeChecked();
     expect(screen.getByText(/Allow them in system settings/)).toBeOnTheScreen();
   });
 
   it('opens system settings', async () => {
-    const {user, device} = await renderSettings('denied');
+    const {device} = await renderNotificationsRow('denied');
 
-    await user.press(
-      screen.getByRole('button', {name: 'Open system settings'}),
-    );
+    await pressButton('Open system settings');
 
     expect(device.records.hasOpenedSystemSettings).toBe(true);
   });
 
   it('shows on after returning with the permission granted', async () => {
-    const {device} = await renderSettings('denied');
+    const {device} = await renderNotificationsRow('denied');
     focusManager.setFocused(false);
     device.setSwitches({notificationPermission: 'granted'});
 

@@ -1,5 +1,4 @@
-import {screen} from '@testing-library/react-native';
-
+import {findButton} from '../../../test/queries';
 import {closeApp, renderApp} from '../../../test/renderApp';
 import {flushUpdates} from '../../../test/timers';
 import {handleBackgroundFetch, subscribeInBackground} from './background';
@@ -17,7 +16,7 @@ async function prepareClosedApp() {
 
 describe('handleBackgroundFetch', () => {
   it('notifies of missed messages, oldest first', async () => {
-    const {server, owner, device, services} = await prepareClosedApp();
+    const {device, owner, server, services} = await prepareClosedApp();
     const firstMessage = server.deliverMessage(owner, 'First');
     const secondMessage = server.deliverMessage(owner, 'Second');
 
@@ -30,7 +29,7 @@ describe('handleBackgroundFetch', () => {
   });
 
   it('notifies once when two fetches overlap', async () => {
-    const {server, owner, device, services} = await prepareClosedApp();
+    const {device, owner, server, services} = await prepareClosedApp();
     server.deliverMessage(owner, 'Fav movie?');
 
     await Promise.all([
@@ -42,7 +41,7 @@ describe('handleBackgroundFetch', () => {
   });
 
   it('shows nothing if the owner signs out during the request', async () => {
-    const {server, owner, device, services} = await prepareClosedApp();
+    const {device, owner, server, services} = await prepareClosedApp();
     server.deliverMessage(owner, 'Fav movie?');
 
     await Promise.all([
@@ -54,7 +53,7 @@ describe('handleBackgroundFetch', () => {
   });
 
   it('stays signed in and scheduled while the server is unreachable', async () => {
-    const {server, device, services} = await prepareClosedApp();
+    const {device, server, services} = await prepareClosedApp();
     server.setFaults({'*': 'unreachable'});
 
     await handleBackgroundFetch(services);
@@ -67,7 +66,7 @@ describe('handleBackgroundFetch', () => {
   });
 
   it('signs out, wipes the cache and stops when the session has ended', async () => {
-    const {server, owner, device, services} = await prepareClosedApp();
+    const {device, owner, server, services} = await prepareClosedApp();
     server.endSessions(owner, 'account_deleted');
 
     await handleBackgroundFetch(services);
@@ -78,7 +77,7 @@ describe('handleBackgroundFetch', () => {
   });
 
   it('keeps a new session when the previous token is refused late', async () => {
-    const {server, owner, services} = await prepareClosedApp();
+    const {owner, server, services} = await prepareClosedApp();
     server.endSessions(owner, 'password_reset');
     const newToken = server.startSession(owner);
 
@@ -100,7 +99,7 @@ describe('subscribeInBackground', () => {
   }
 
   it('notifies while the app is closed', async () => {
-    const {server, owner, device} = await prepareSubscribedApp();
+    const {device, owner, server} = await prepareSubscribedApp();
 
     const message = server.deliverMessage(owner, 'Fav movie?');
     await flushUpdates();
@@ -109,7 +108,7 @@ describe('subscribeInBackground', () => {
   });
 
   it('notifies once when the open app and a fetch see the message too', async () => {
-    const {server, owner, device, services, launchApp} =
+    const {device, launchApp, owner, server, services} =
       await prepareSubscribedApp();
     await launchApp();
 
@@ -121,7 +120,7 @@ describe('subscribeInBackground', () => {
   });
 
   it('signs out and stops when the server ends the session', async () => {
-    const {server, owner, device, services} = await prepareSubscribedApp();
+    const {device, owner, server, services} = await prepareSubscribedApp();
 
     server.endSessions(owner, 'account_deleted');
     await flushUpdates();
@@ -131,13 +130,11 @@ describe('subscribeInBackground', () => {
   });
 
   it('lets an open app return to Welcome when the session ends', async () => {
-    const {server, owner, launchApp} = await prepareSubscribedApp();
+    const {launchApp, owner, server} = await prepareSubscribedApp();
     await launchApp();
 
     server.endSessions(owner, 'account_deleted');
 
-    expect(
-      await screen.findByRole('button', {name: 'Get my link'}),
-    ).toBeOnTheScreen();
+    expect(await findButton('Get my link')).toBeOnTheScreen();
   });
 });

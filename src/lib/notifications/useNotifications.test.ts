@@ -1,7 +1,6 @@
-import {Platform} from 'react-native';
-
 import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/presses';
 import {closeApp, prepareApp, renderApp} from '../../../test/renderApp';
 import {flushUpdates} from '../../../test/timers';
 
@@ -20,7 +19,7 @@ it('notifies of a new message', async () => {
   expect(device.records.notifications).toEqual([{messageId: message.id}]);
 });
 
-it('does not notify of it again after a restart', async () => {
+it('does not notify of a message again after a restart', async () => {
   const {device, restartApp} = await renderNotifiedApp();
 
   await restartApp();
@@ -29,7 +28,7 @@ it('does not notify of it again after a restart', async () => {
 });
 
 it('notifies at launch of a message that arrived while the app was closed', async () => {
-  const {server, owner, device, launchApp} = await renderApp(GRANTED);
+  const {device, launchApp, owner, server} = await renderApp(GRANTED);
   await closeApp();
   const message = server.deliverMessage(owner, 'Fav movie?');
 
@@ -51,7 +50,7 @@ it('opens the message whose notification launched the app', async () => {
 });
 
 it('opens a message that is not cached from a cold start with a cached inbox', async () => {
-  const {server, owner, device, launchApp} = await renderApp(GRANTED);
+  const {device, launchApp, owner, server} = await renderApp(GRANTED);
   await closeApp();
   device.pressNotification(server.deliverMessage(owner, 'Fav movie?').id);
 
@@ -61,27 +60,34 @@ it('opens a message that is not cached from a cold start with a cached inbox', a
 });
 
 it('removes notifications once every message is read', async () => {
-  const {device, user} = await renderNotifiedApp();
+  const {device} = await renderNotifiedApp();
 
-  await user.press(screen.getByRole('button', {name: /Fav movie\?/}));
-  await flushUpdates();
+  await pressButton(/Fav movie\?/);
 
   expect(device.records.notifications).toEqual([]);
 });
 
-it('keeps the background tasks running when the app is closed', async () => {
-  const {device} = await renderApp(GRANTED);
+it.each([
+  {platform: 'android', isForegroundServiceRunning: true},
+  {platform: 'ios', isForegroundServiceRunning: false},
+] as const)(
+  'keeps the background tasks of $platform running when the app is closed',
+  async ({platform, isForegroundServiceRunning}) => {
+    const {device} = await renderApp({
+      switches: {...GRANTED.switches, platform},
+    });
 
-  await closeApp();
+    await closeApp();
 
-  expect(device.records).toMatchObject({
-    isBackgroundFetchRunning: true,
-    isForegroundServiceRunning: Platform.OS === 'android',
-  });
-});
+    expect(device.records).toMatchObject({
+      isBackgroundFetchRunning: true,
+      isForegroundServiceRunning,
+    });
+  },
+);
 
-it('stops everything when the account is deleted', async () => {
-  const {server, owner, device} = await renderNotifiedApp();
+it('clears notifications and stops the background tasks when the account is deleted', async () => {
+  const {device, owner, server} = await renderNotifiedApp();
 
   server.endSessions(owner, 'account_deleted');
   await flushUpdates();
@@ -107,7 +113,7 @@ it.each(['undetermined', 'denied'] as const)(
 );
 
 it('repeats a failed registration on reconnection', async () => {
-  const {server, owner, device} = await renderApp({
+  const {device, owner, server} = await renderApp({
     switches: {...GRANTED.switches, push: 'fail'},
   });
   await act(() => device.setSwitches({network: 'offline', push: 'succeed'}));

@@ -58,7 +58,7 @@ it('is denied while the message channel is blocked', async () => {
   );
 });
 
-it('announces a message by its id only', async () => {
+it('identifies a message by its id only', async () => {
   await createNotifierWithStatus().showNotification('m1');
 
   expect(notifee.displayNotification).toHaveBeenCalledWith({

@@ -6,9 +6,15 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
 
-const notification = {id: 'm1', data: {messageId: 'm1'}};
-const initialNotification = {notification, pressAction: {id: 'default'}};
-const pressEvent = {type: EventType.PRESS, detail: {notification}};
+const NOTIFICATION = {id: 'm1', data: {messageId: 'm1'}};
+const INITIAL_NOTIFICATION = {
+  notification: NOTIFICATION,
+  pressAction: {id: 'default'},
+};
+const PRESS_EVENT = {
+  type: EventType.PRESS,
+  detail: {notification: NOTIFICATION},
+};
 const {getInitialNotification, onBackgroundEvent, onForegroundEvent} =
   jest.mocked(notifee);
 
@@ -27,13 +33,13 @@ it.each([
 ])('reports a press in the %s', async (_state, onEvent) => {
   const listener = await subscribeListener();
 
-  onEvent.mock.lastCall?.[0](pressEvent);
+  onEvent.mock.lastCall?.[0](PRESS_EVENT);
 
   expect(listener.mock.calls).toEqual([['m1']]);
 });
 
 it('reports the press that launched the app', async () => {
-  getInitialNotification.mockResolvedValue(initialNotification);
+  getInitialNotification.mockResolvedValue(INITIAL_NOTIFICATION);
 
   const listener = await subscribeListener();
 
@@ -41,16 +47,16 @@ it('reports the press that launched the app', async () => {
 });
 
 it('reports a launching press once when it also arrives as an event', async () => {
-  getInitialNotification.mockResolvedValue(initialNotification);
+  getInitialNotification.mockResolvedValue(INITIAL_NOTIFICATION);
   const listener = await subscribeListener();
 
-  onForegroundEvent.mock.lastCall?.[0](pressEvent);
+  onForegroundEvent.mock.lastCall?.[0](PRESS_EVENT);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('does not repeat the launching press for a later subscriber', async () => {
-  getInitialNotification.mockResolvedValue(initialNotification);
+  getInitialNotification.mockResolvedValue(INITIAL_NOTIFICATION);
   const subscribeToPresses = await trackPresses();
   const unsubscribe = subscribeToPresses(jest.fn());
   unsubscribe();
@@ -62,7 +68,10 @@ it('does not repeat the launching press for a later subscriber', async () => {
 });
 
 it.each([
-  ['a dismissal', {type: EventType.DISMISSED, detail: {notification}}],
+  [
+    'a dismissal',
+    {type: EventType.DISMISSED, detail: {notification: NOTIFICATION}},
+  ],
   [
     'a press on a notification with no message',
     {type: EventType.PRESS, detail: {notification: {id: 'test'}}},

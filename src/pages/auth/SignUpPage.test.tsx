@@ -4,8 +4,8 @@ import {screen} from '@testing-library/react-native';
 
 import {EMAIL_CODE} from '../../../dev/server/routes/auth';
 import {pressButton} from '../../../test/presses';
-import {findButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
+import {flushUpdates} from '../../../test/timers';
 
 async function renderFilledForm({
   email = 'new@example.com',
@@ -84,10 +84,11 @@ it('mails a new code on request', async () => {
 });
 
 it('offers sign-in to an address that has an account', async () => {
-  const {user} = await renderSubmittedForm({email: 'sam@example.com'});
+  await renderSubmittedForm({email: 'sam@example.com'});
   await user.paste(await screen.findByLabelText('Code'), EMAIL_CODE);
+  await flushUpdates();
 
-  await user.press(await findButton('Sign in instead'));
+  await pressButton('Sign in instead');
 
   expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');

@@ -1,23 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
 
 import type {Switches} from '../../../dev/fakes/switches';
-import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
+import {renderSetting} from '../../../test/renderSettings';
 import {flushUpdates} from '../../../test/timers';
 
-async function renderPage(switches: Partial<Switches> = {}) {
-  const app = await renderApp({
+const TEST_LABEL = 'Send a test notification';
+
+function renderNotificationsPage(switches: Partial<Switches> = {}) {
+  return renderSetting('Notification options', {
     switches: {notificationPermission: 'granted', ...switches},
   });
-  await app.user.press(screen.getByRole('tab', {name: 'Settings'}));
-  await app.user.press(
-    screen.getByRole('button', {name: 'Notification options'}),
-  );
-  await flushUpdates();
-  return app;
-}
-
-function getTestButton() {
-  return screen.getByRole('button', {name: 'Send a test notification'});
 }
 
 function getInstantSwitch() {
@@ -25,7 +19,7 @@ function getInstantSwitch() {
 }
 
 it('stops only the foreground service when instant notifications are switched off', async () => {
-  const {user, device} = await renderPage({platform: 'android'});
+  const {device, user} = await renderNotificationsPage({platform: 'android'});
 
   await user.press(getInstantSwitch());
   await flushUpdates();
@@ -37,7 +31,9 @@ it('stops only the foreground service when instant notifications are switched of
 });
 
 it('keeps instant notifications off after a restart', async () => {
-  const {user, device, restartApp} = await renderPage({platform: 'android'});
+  const {device, restartApp, user} = await renderNotificationsPage({
+    platform: 'android',
+  });
   await user.press(getInstantSwitch());
 
   await restartApp();
@@ -46,7 +42,7 @@ it('keeps instant notifications off after a restart', async () => {
 });
 
 it('explains the delay on iOS instead of offering instant notifications', async () => {
-  await renderPage({platform: 'ios'});
+  await renderNotificationsPage({platform: 'ios'});
 
   expect(screen.getByText('They can be late on iPhone')).toBeOnTheScreen();
   expect(screen.queryByText('Instant notifications')).not.toBeOnTheScreen();
@@ -54,46 +50,45 @@ it('explains the delay on iOS instead of offering instant notifications', async 
 
 describe('Send a test notification', () => {
   it('shows a notification with no message', async () => {
-    const {user, device} = await renderPage();
+    const {device} = await renderNotificationsPage();
 
-    await user.press(getTestButton());
+    await pressButton(TEST_LABEL);
 
     expect(await screen.findByText('Test notification sent')).toBeOnTheScreen();
     expect(device.records.notifications).toEqual([{messageId: null}]);
   });
 
   it('shows an error when the push fails', async () => {
-    const {user} = await renderPage({push: 'fail'});
+    await renderNotificationsPage({push: 'fail'});
 
-    await user.press(getTestButton());
+    await pressButton(TEST_LABEL);
 
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
   it('leaves the rest of the screen usable while the push hangs', async () => {
-    const {user} = await renderPage({push: 'hang'});
+    await renderNotificationsPage({push: 'hang'});
 
-    await user.press(getTestButton());
-    await flushUpdates();
+    await pressButton(TEST_LABEL);
 
-    expect(getTestButton()).toBeBusy();
+    expect(getButton(TEST_LABEL)).toBeBusy();
     expect(screen.getByRole('switch', {name: 'Notifications'})).toBeEnabled();
   });
 
   it('is disabled while notifications are off', async () => {
-    const {user} = await renderPage();
+    const {user} = await renderNotificationsPage();
 
     await user.press(screen.getByRole('switch', {name: 'Notifications'}));
     await flushUpdates();
 
-    expect(getTestButton()).toBeDisabled();
+    expect(getButton(TEST_LABEL)).toBeDisabled();
   });
 
   it('is disabled while offline', async () => {
-    const {device} = await renderPage();
+    const {device} = await renderNotificationsPage();
 
     await act(() => device.setSwitches({network: 'offline'}));
 
-    expect(getTestButton()).toBeDisabled();
+    expect(getButton(TEST_LABEL)).toBeDisabled();
   });
 });

@@ -88,10 +88,10 @@ describe('text', () => {
   });
 
   it('is replaced by a new source', async () => {
-    const {user} = await renderCustomSticker('Hello');
+    await renderCustomSticker('Hello');
 
     await openTab('Share');
-    await user.press(screen.getByText('Make sticker for my link'));
+    await pressButton('Make sticker for my link');
 
     expect(getSticker()).toHaveTextContent(/^Send me an anonymous message/);
   });

@@ -33,12 +33,14 @@ it('has no Settings row on iOS', async () => {
   expect(screen.queryByText('Remove ads')).not.toBeOnTheScreen();
 });
 
-it('says that it is one payment and that it also removes reward videos', async () => {
-  await renderRemoveAdsPage();
+it.each(['One payment. No subscription.', 'Reward videos go too'])(
+  'states "%s" before the purchase',
+  async expectedText => {
+    await renderRemoveAdsPage();
 
-  expect(screen.getByText('One payment. No subscription.')).toBeOnTheScreen();
-  expect(screen.getByText('Reward videos go too')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('removes the banner after a purchase', async () => {
   await renderRemoveAdsPage();

@@ -1,0 +1,1 @@
+export {openSetting, openTab} from '../support/navigation';

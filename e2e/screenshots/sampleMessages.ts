@@ -1,0 +1,1 @@
+export {SAMPLE_MESSAGES} from '../support/sampleMessages';

@@ -28,7 +28,7 @@ export function PairedLayout({expiresAt, onEnd}: PairedLayoutProps): ReactNode {
   const {t} = useTranslation();
   const {hasSidebar} = useViewerLayout();
   const [path, navigate] = useLocation();
-  const {data: profile, error, refetch} = useProfileQuery();
+  const {data: profile} = useProfileQuery();
   const tabName = getTabName(path);
 
   useSessionSync(expiresAt, onEnd);
@@ -38,8 +38,12 @@ export function PairedLayout({expiresAt, onEnd}: PairedLayoutProps): ReactNode {
     navigate(TAB_PATHS[name], {replace: name === tabName});
   }
 
-  const sessionSummary = profile && (
-    <SessionSummary profile={profile} onUnpair={() => onEnd('signed_out')} />
+  const sessionSummary = (
+    <SessionSummary
+      handle={profile?.handle}
+      expiresAt={expiresAt}
+      onUnpair={() => onEnd('signed_out')}
+    />
   );
 
   return (
@@ -56,12 +60,7 @@ export function PairedLayout({expiresAt, onEnd}: PairedLayoutProps): ReactNode {
           />
         )}
         <View role="main" style={styles.main}>
-          <TabPages
-            selectedName={tabName}
-            profile={profile}
-            profileError={error}
-            onRetry={refetch}
-          />
+          <TabPages selectedName={tabName} />
         </View>
       </View>
       {!hasSidebar && (

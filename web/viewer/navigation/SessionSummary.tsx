@@ -10,17 +10,19 @@ import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 import {formatClockTime} from '@sotto/lib/time/format';
 import {useNow} from '@sotto/lib/time/useNow';
 
-import type {ViewerProfile} from '../session/queries';
 import {useViewerLayout} from '../useViewerLayout';
 
 interface SessionSummaryProps {
-  profile: ViewerProfile;
+  /** Undefined until the profile has loaded. */
+  handle: string | undefined;
+  expiresAt: string;
   onUnpair: () => void;
 }
 
 /** A card in the sidebar, or a bar at the top of a narrow window. */
 export function SessionSummary({
-  profile: {handle, expiresAt},
+  handle,
+  expiresAt,
   onUnpair,
 }: SessionSummaryProps): ReactNode {
   const {t} = useTranslation();
@@ -32,7 +34,9 @@ export function SessionSummary({
     <View style={[styles.summary, hasSidebar ? styles.card : styles.bar]}>
       <View style={styles.texts}>
         <Text variant="captionStrong">
-          {t('viewer.session.title', {handle})}
+          {handle
+            ? t('viewer.session.title', {handle})
+            : t('viewer.session.loadingTitle')}
         </Text>
         <Text variant="caption" color="textMuted">
           {t(`viewer.session.until.${day}`, {time: formatClockTime(expiresAt)})}

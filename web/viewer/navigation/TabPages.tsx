@@ -1,11 +1,7 @@
 import {lazy, type ReactNode} from 'react';
 
-import {ErrorState} from '@sotto/components/common/ErrorState';
-
 import {InboxPage} from '../pages/inbox/InboxPage';
 import type {ViewerTabName} from '../routes';
-import type {ViewerProfile} from '../session/queries';
-import {PageSkeleton} from './PageSkeleton';
 import {TabPanel} from './TabPanel';
 
 const PromptsPage = lazy(async () => ({
@@ -17,34 +13,19 @@ const StudioPage = lazy(async () => ({
 
 interface TabPagesProps {
   selectedName: ViewerTabName;
-  profile: ViewerProfile | undefined;
-  profileError: Error | null;
-  onRetry: () => void;
 }
 
-export function TabPages({
-  selectedName,
-  profile,
-  profileError,
-  onRetry,
-}: TabPagesProps): ReactNode {
-  if (profile === undefined) {
-    return profileError ? (
-      <ErrorState error={profileError} onRetry={onRetry} />
-    ) : (
-      <PageSkeleton />
-    );
-  }
+export function TabPages({selectedName}: TabPagesProps): ReactNode {
   return (
     <>
       <TabPanel isSelected={selectedName === 'Inbox'}>
-        <InboxPage profile={profile} />
+        <InboxPage />
       </TabPanel>
       <TabPanel isSelected={selectedName === 'Prompts'}>
         <PromptsPage />
       </TabPanel>
       <TabPanel isSelected={selectedName === 'Studio'}>
-        <StudioPage profile={profile} />
+        <StudioPage />
       </TabPanel>
     </>
   );

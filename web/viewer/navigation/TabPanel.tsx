@@ -2,8 +2,8 @@ import {Activity, type ReactNode, Suspense, useState} from 'react';
 
 import {ErrorBoundary} from 'react-error-boundary';
 
+import {PageSkeleton} from '../pages/PageSkeleton';
 import {PageLoadError} from './PageLoadError';
-import {PageSkeleton} from './PageSkeleton';
 
 interface TabPanelProps {
   isSelected: boolean;

@@ -5,7 +5,7 @@ import {sizes, spacing} from '@sotto/lib/themes';
 
 import {useViewerLayout} from '../useViewerLayout';
 
-interface PageColumnProps {
+export interface PageColumnProps {
   maxWidth?: number;
   children: ReactNode;
 }

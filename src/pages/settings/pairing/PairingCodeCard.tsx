@@ -30,6 +30,7 @@ export function PairingCodeCard(): ReactNode {
     if (pairingCode) {
       return (
         <IssuedCode
+          key={pairingCode.code}
           pairingCode={pairingCode}
           requestedAt={submittedAt}
           onRequestCode={createCode}

@@ -11,6 +11,7 @@ import {formatSessionName} from '@sotto/lib/pairing/format';
 import type {WebSession} from '@sotto/lib/queries/pairing';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 import {formatClockTime} from '@sotto/lib/time/format';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 interface WebSessionRowProps {
   session: WebSession;
@@ -24,13 +25,16 @@ export function WebSessionRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWindow();
   const name = formatSessionName(session);
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name="laptop" />
-      </View>
+      {!isCompact && (
+        <View style={styles.icon}>
+          <Icon name="laptop" />
+        </View>
+      )}
       <View accessible style={styles.texts}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textMuted">

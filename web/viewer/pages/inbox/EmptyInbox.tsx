@@ -12,7 +12,7 @@ import {TAB_PATHS} from '../../routes';
 
 interface EmptyInboxProps {
   filter: MessageFilter;
-  link: string;
+  link: string | undefined;
 }
 
 export function EmptyInbox({filter, link}: EmptyInboxProps): ReactNode {
@@ -26,11 +26,13 @@ export function EmptyInbox({filter, link}: EmptyInboxProps): ReactNode {
       icon={filter === 'all' ? undefined : 'check-bold'}
       title={t(`inbox.${variant}.title`)}
       description={t(`inbox.${variant}.description`)}>
-      <Button
-        label={t('viewer.copyLink')}
-        icon="content-copy"
-        onPress={() => copyText(link)}
-      />
+      {link !== undefined && (
+        <Button
+          label={t('viewer.copyLink')}
+          icon="content-copy"
+          onPress={() => copyText(link)}
+        />
+      )}
       <Button
         label={t('inbox.empty.getPrompts')}
         icon="dice-5"

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 
 import {createThemedStyles} from '@sotto/lib/themes';
 
-import type {ViewerProfile} from '../../session/queries';
 import {useViewerLayout} from '../../useViewerLayout';
 import {PageColumn} from '../PageColumn';
 import {InboxPane} from './InboxPane';
@@ -12,11 +11,7 @@ import {NoMessagePane} from './NoMessagePane';
 import {SearchPane} from './SearchPane';
 import {useInboxRoute} from './useInboxRoute';
 
-interface InboxPageProps {
-  profile: ViewerProfile;
-}
-
-export function InboxPage({profile}: InboxPageProps): ReactNode {
+export function InboxPage(): ReactNode {
   const styles = useStyles();
   const {hasTwoPanes} = useViewerLayout();
   const {listName, messageId, openList} = useInboxRoute();
@@ -29,7 +24,7 @@ export function InboxPage({profile}: InboxPageProps): ReactNode {
             {listName === 'search' ? (
               <SearchPane />
             ) : (
-              <InboxPane profile={profile} filter={listName} />
+              <InboxPane filter={listName} />
             )}
           </PageColumn>
         </View>

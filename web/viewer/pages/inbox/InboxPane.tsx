@@ -10,25 +10,25 @@ import {StreakPill} from '@sotto/components/streak/StreakPill';
 import type {MessageFilter} from '@sotto/lib/queries/messageCache';
 import {spacing} from '@sotto/lib/themes';
 
-import type {ViewerProfile} from '../../session/queries';
+import {useProfileQuery} from '../../session/queries';
 import {EmptyInbox} from './EmptyInbox';
 import {ReadOnlyMessageList} from './ReadOnlyMessageList';
 import {useInboxRoute} from './useInboxRoute';
 
 interface InboxPaneProps {
-  profile: ViewerProfile;
   filter: MessageFilter;
 }
 
-export function InboxPane({profile, filter}: InboxPaneProps): ReactNode {
+export function InboxPane({filter}: InboxPaneProps): ReactNode {
   const {t} = useTranslation();
+  const {data: profile} = useProfileQuery();
   const {openList} = useInboxRoute();
 
   return (
     <>
       <TabHeader title={t('inbox.title')}>
         <View style={styles.controls}>
-          <StreakPill dayCount={profile.streakDays} />
+          {profile && <StreakPill dayCount={profile.streakDays} />}
           <IconButton
             label={t('search.open')}
             icon="magnify"
@@ -41,7 +41,7 @@ export function InboxPane({profile, filter}: InboxPaneProps): ReactNode {
       <ReadOnlyMessageList
         key={filter}
         parameters={{filter}}
-        emptyState={<EmptyInbox filter={filter} link={profile.link} />}
+        emptyState={<EmptyInbox filter={filter} link={profile?.link} />}
       />
     </>
   );

@@ -7,16 +7,16 @@ import {TabHeader} from '@sotto/components/common/TabHeader';
 import {Roulette} from '@sotto/components/prompts/Roulette';
 
 import {buildStudioUrl} from '../../routes';
-import {PageColumn} from '../PageColumn';
+import {FullHeightPage} from '../FullHeightPage';
 
 export function PromptsPage(): ReactNode {
   const {t} = useTranslation();
   const [, navigate] = useLocation();
 
   return (
-    <PageColumn>
+    <FullHeightPage>
       <TabHeader title={t('prompts.title')} />
       <Roulette onMakeSticker={prompt => navigate(buildStudioUrl({prompt}))} />
-    </PageColumn>
+    </FullHeightPage>
   );
 }

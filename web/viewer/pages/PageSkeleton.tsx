@@ -5,7 +5,7 @@ import {Skeleton} from '@sotto/components/common/Skeleton';
 import {SkeletonBlock} from '@sotto/components/common/SkeletonBlock';
 import {radii, sizes, spacing} from '@sotto/lib/themes';
 
-import {PageColumn} from '../pages/PageColumn';
+import {PageColumn} from './PageColumn';
 
 export function PageSkeleton(): ReactNode {
   return (

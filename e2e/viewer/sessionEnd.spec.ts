@@ -1,0 +1,108 @@
+import type {Page} from '@playwright/test';
+
+import {openSetting} from '../account/actions';
+import {getButton, getMessageRow} from '../support/appSteps';
+import {expect, pairBrowser, revokeBrowser, test} from './fixtures';
+
+const SESSION_LIFETIME_SECONDS = 12 * 3600;
+
+async function expectClearedScreen(
+  viewer: Page,
+  reason: string,
+): Promise<void> {
+  await expect(viewer.getByRole('alert')).toContainText(reason);
+  await expect(viewer.getByText('Fav movie?')).toHaveCount(0);
+}
+
+function readWebStorage(viewer: Page): Promise<string> {
+  return viewer.evaluate(() =>
+    JSON.stringify({...localStorage, ...sessionStorage}),
+  );
+}
+
+test('revoking on the phone clears the screen', async ({viewer, app}) => {
+  await openSetting(app, 'Web pairing');
+
+  await app.getByRole('button', {name: 'Revoke'}).click();
+  await getButton(app, 'Revoke access').click();
+
+  await expectClearedScreen(viewer, 'Access was revoked');
+});
+
+test('deleting the account clears the screen', async ({viewer, owner}) => {
+  await owner.api.delete('/account');
+
+  await expectClearedScreen(viewer, 'This account was deleted');
+});
+
+test('expiry clears the screen, also while offline', async ({
+  page,
+  context,
+  owner,
+  server,
+}) => {
+  await server.sendMessage(owner.handle, 'Fav movie?');
+  await page.clock.install();
+  await pairBrowser(page, owner);
+  await getMessageRow(page, 'Fav movie?').waitFor();
+  await context.setOffline(true);
+
+  await page.clock.fastForward(SESSION_LIFETIME_SECONDS * 1000);
+
+  await expectClearedScreen(page, 'Your pairing has expired');
+});
+
+test('expiry clears the screen when the browser’s clock is behind', async ({
+  viewer,
+  server,
+}) => {
+  await server.advanceClock(SESSION_LIFETIME_SECONDS);
+
+  await expectClearedScreen(viewer, 'Your pairing has expired');
+});
+
+test('revocation clears the screen when WebSockets are blocked', async ({
+  viewer,
+  owner,
+}) => {
+  await viewer.routeWebSocket(/socket\.io/, () => {});
+  await viewer.reload();
+  await getMessageRow(viewer, 'Fav movie?').waitFor();
+
+  await revokeBrowser(owner);
+
+  await expectClearedScreen(viewer, 'This browser is no longer paired');
+});
+
+test('a session that was revoked while the page was closed does not resume', async ({
+  viewer,
+  owner,
+}) => {
+  await viewer.goto('/rules');
+  await revokeBrowser(owner);
+
+  await viewer.goBack();
+
+  await expectClearedScreen(viewer, 'This browser is no longer paired');
+});
+
+test('Unpair leaves nothing in the browser’s storage', async ({viewer}) => {
+  await getButton(viewer, 'Search').click();
+  await viewer.getByRole('searchbox').fill('movie');
+
+  await getButton(viewer, 'Unpair').click();
+
+  await expectClearedScreen(viewer, 'This browser is unpaired');
+  expect(await readWebStorage(viewer)).toBe('{}');
+});
+
+test('message text is never in the browser’s storage or URL', async ({
+  viewer,
+}) => {
+  await getMessageRow(viewer, 'Fav movie?').click();
+  await getButton(viewer, 'Make sticker').click();
+  await viewer.getByRole('img', {name: 'Fav movie?'}).waitFor();
+
+  expect(await readWebStorage(viewer)).not.toContain('movie');
+  expect(viewer.url()).not.toContain('movie');
+});

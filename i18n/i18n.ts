@@ -1,14 +1,10 @@
 import i18next from 'i18next';
 
-import account from './strings/account.json';
-import ads from './strings/ads.json';
 import en from './strings/en.json';
-import native from './strings/native.json';
-import stickers from './strings/stickers.json';
 import viewer from './strings/viewer.json';
 
 const englishResources = {
-  translation: {...en, ...account, ...ads, ...native, ...stickers, ...viewer},
+  translation: {...en, ...viewer},
 };
 
 declare module 'i18next' {

@@ -1,7 +1,30 @@
+import type {Page} from '@playwright/test';
+
 import {expect, test} from '../support/fixtures';
 import {getButton, getField, getMessageRow} from '../support/locators';
 import {failRequests} from '../support/requests';
 import {readWebStorage} from '../support/webStorage';
+
+// An Engine.IO message (4) that holds a Socket.IO CONNECT packet (0).
+const CONNECT_PACKET_PREFIX = '40';
+
+/** Returns a list that grows with each CONNECT packet, including the dropped one. */
+async function dropFirstConnectPacket(app: Page): Promise<string[]> {
+  const connectPackets: string[] = [];
+  await app.routeWebSocket(/socket\.io/, socket => {
+    const serverSocket = socket.connectToServer();
+    socket.onMessage((packet: string) => {
+      const isConnectPacket = packet.startsWith(CONNECT_PACKET_PREFIX);
+      if (isConnectPacket) {
+        connectPackets.push(packet);
+      }
+      if (!isConnectPacket || connectPackets.length > 1) {
+        serverSocket.send(packet);
+      }
+    });
+  });
+  return connectPackets;
+}
 
 test.beforeEach(async ({app, owner, server}) => {
   await server.sendMessage(owner.handle, 'Fav movie?');
@@ -44,7 +67,21 @@ test('reconnecting clears the offline bar and loads the missed messages', async 
   await expect(app.getByText('You’re offline.')).toBeHidden();
 });
 
-test('a reply draft survives a restart', async ({app}) => {
+test('the socket reconnects when its handshake is not answered', async ({
+  app,
+  owner,
+  server,
+}) => {
+  const connectPackets = await dropFirstConnectPacket(app);
+  await app.reload();
+  await expect.poll(() => connectPackets, {timeout: 20_000}).toHaveLength(2);
+
+  await server.sendMessage(owner.handle, 'Fav book?');
+
+  await expect(getMessageRow(app, 'Fav book?')).toBeVisible();
+});
+
+test('a reply draft is restored after a restart', async ({app}) => {
   await getMessageRow(app, 'Fav movie?').click();
   await getField(app, 'Your reply').fill('Probably Du');
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {isHiddenFromAccessibility, screen} from '@testing-library/react-native';
 
 import {mockBackButton} from '../../../test/mockBackButton';
 import {pressButton} from '../../../test/presses';
@@ -11,6 +11,16 @@ async function renderSheetOverMessagePage() {
   await pressButton('Delete');
   return {pressBackButton};
 }
+
+it('hides the page behind it from accessibility', async () => {
+  await renderSheetOverMessagePage();
+
+  const replyField = screen.getByLabelText('Your reply', {
+    includeHiddenElements: true,
+  });
+
+  expect(isHiddenFromAccessibility(replyField)).toBe(true);
+});
 
 describe('Android’s Back button', () => {
   it('closes the sheet and keeps its page open', async () => {

@@ -31,6 +31,15 @@ describe('rows', () => {
     },
   );
 
+  it.each(['ما فيلمك المفضل؟', '😀 ما فيلمك المفضل؟'])(
+    'aligns %s to the right',
+    async text => {
+      await renderApp({owner: {messages: [{text}]}});
+
+      expect(screen.getByText(text)).toHaveStyle({textAlign: 'right'});
+    },
+  );
+
   it('omits answered messages under Unanswered', async () => {
     await renderApp({owner: {messages: MESSAGES}});
 

@@ -51,6 +51,15 @@ describe('text', () => {
     expect(getSticker()).toHaveTextContent(/^Fav movie\?Dune/);
   });
 
+  it('stays the message after a visit to another tab', async () => {
+    await renderMessageSticker();
+    await openTab('Share');
+
+    await openTab('Studio');
+
+    expect(getSticker()).toHaveTextContent(/^Fav movie\?Dune/);
+  });
+
   it('can omit the reply', async () => {
     const {user} = await renderMessageSticker();
 
@@ -69,6 +78,7 @@ describe('text', () => {
   it('accepts 500 emoji', async () => {
     await renderCustomSticker('😀'.repeat(500));
 
+    expect(screen.getByText('500/500')).toBeOnTheScreen();
     expect(getButton('Done')).toBeEnabled();
   });
 

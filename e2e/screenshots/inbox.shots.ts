@@ -62,9 +62,9 @@ defineAppShots({
       await getMessageRow(page, 'Question 1').hover();
       await server.setFaults({'GET /messages': {status: 429}});
       await scrollUntilVisible(getButton(page, 'Retry'));
-      await getButton(page, 'Retry').scrollIntoViewIfNeeded();
     },
     expected: 'Older messages didn’t load.',
+    isScrolled: true,
   },
   offline: {
     owner: OWNER,

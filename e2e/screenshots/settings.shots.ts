@@ -18,9 +18,9 @@ defineAppShots({
     async steps({page, device}) {
       await openTab(page, 'Settings');
       await device.setSwitches({network: 'offline'});
-      await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
     },
     expected: 'Available when you’re back online',
+    isScrolled: true,
   },
   'export loading': {
     async steps({page}) {
@@ -28,6 +28,7 @@ defineAppShots({
       await openSetting(page, 'Export my data');
     },
     expected: page => page.locator('[aria-busy=true]'),
+    isScrolled: true,
   },
   'export error': {
     async steps({page}) {

@@ -26,6 +26,8 @@ interface AppShot extends Scenario {
   steps?: (context: StepContext) => Promise<unknown>;
   /** The text or element that is visible once the state is reached. */
   expected: string | RegExp | ((page: Page) => Locator);
+  /** Scrolls to `expected` at each size, for a state that is below the first screen. */
+  isScrolled?: boolean;
 }
 
 async function emulateScreen(
@@ -74,9 +76,8 @@ async function advanceRendering(page: Page): Promise<void> {
 
 /** Declares one test for each state. It reaches the state once, then captures each size and color scheme. */
 export function defineAppShots(shots: Record<string, AppShot>): void {
-  for (const [stateName, {steps, expected, ...scenario}] of Object.entries(
-    shots,
-  )) {
+  for (const [stateName, shot] of Object.entries(shots)) {
+    const {steps, expected, isScrolled, ...scenario} = shot;
     testWithConsoleGuard(stateName, async ({page, context}) => {
       const session = await context.newCDPSession(page);
       await emulateScreen(page, session, PHONE_SCREENS[0]);
@@ -95,6 +96,11 @@ export function defineAppShots(shots: Record<string, AppShot>): void {
       await pauseClock(page);
       for (const screen of PHONE_SCREENS) {
         await emulateScreen(page, session, screen);
+        if (isScrolled) {
+          await locator.evaluate(element =>
+            element.scrollIntoView({block: 'center'}),
+          );
+        }
         await captureColorSchemes(page, {
           fullPage: false,
           waitForRender: () => advanceRendering(page),

@@ -84,7 +84,7 @@ it('mails a new code on request', async () => {
 });
 
 it('offers sign-in to an address that has an account', async () => {
-  await renderSubmittedForm({email: 'sam@example.com'});
+  const {user} = await renderSubmittedForm({email: 'sam@example.com'});
   await user.paste(await screen.findByLabelText('Code'), EMAIL_CODE);
   await flushUpdates();
 

@@ -7,12 +7,13 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import {i18n} from '../../i18n/i18n';
-import {ToastProvider} from './common/ToastProvider';
 import {useQueryManagers} from '@sotto/lib/network/useQueryManagers';
 import {ServicesContext} from '@sotto/lib/services/context';
 import type {Services} from '@sotto/lib/services/services';
 import {ThemeProvider} from '@sotto/lib/themes';
+
+import {i18n} from '../../i18n/i18n';
+import {ToastProvider} from './common/ToastProvider';
 
 interface BaseProvidersProps {
   services: Services;

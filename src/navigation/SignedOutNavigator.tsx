@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 
-import {Stack} from './Stack';
 import {EmailCodePage} from '@sotto/pages/auth/EmailCodePage';
 import {PasswordResetPage} from '@sotto/pages/auth/PasswordResetPage';
 import {SignInPage} from '@sotto/pages/auth/SignInPage';
 import {SignUpPage} from '@sotto/pages/auth/SignUpPage';
 import {WelcomePage} from '@sotto/pages/auth/WelcomePage';
+
+import {Stack} from './Stack';
 
 export function SignedOutNavigator(): ReactNode {
   return (

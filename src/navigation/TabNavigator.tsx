@@ -5,14 +5,15 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
-import type {TabRoutes} from './routes';
-import {TabBar} from './TabBar';
-import {TabPageInsets} from './TabPageInsets';
 import {InboxPage} from '@sotto/pages/inbox/InboxPage';
 import {PromptsPage} from '@sotto/pages/prompts/PromptsPage';
 import {SettingsPage} from '@sotto/pages/settings/SettingsPage';
 import {SharePage} from '@sotto/pages/share/SharePage';
 import {StudioPage} from '@sotto/pages/stickers/StudioPage';
+
+import type {TabRoutes} from './routes';
+import {TabBar} from './TabBar';
+import {TabPageInsets} from './TabPageInsets';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -6,9 +6,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 import {
   radii,
   sizes,
@@ -16,6 +13,10 @@ import {
   type ThemeColors,
   useTheme,
 } from '@sotto/lib/themes';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger';
 

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Icon} from './Icon';
 import {createThemedStyles, radii} from '@sotto/lib/themes';
+
+import {Icon} from './Icon';
 
 interface CheckMarkProps {
   isChecked: boolean;

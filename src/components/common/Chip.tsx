@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {createThemedStyles, radii, sizes, spacing} from '@sotto/lib/themes';
+
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {createThemedStyles, radii, sizes, spacing} from '@sotto/lib/themes';
 
 interface ChipProps {
   label: string;

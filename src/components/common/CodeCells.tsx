@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Text} from './Text';
 import {createThemedStyles, radii} from '@sotto/lib/themes';
+
+import {Text} from './Text';
 
 interface CodeCellsProps {
   code: string;

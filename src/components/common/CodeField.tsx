@@ -1,10 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {spacing} from '@sotto/lib/themes';
+
 import {CodeCells} from './CodeCells';
 import {ErrorText} from './ErrorText';
 import {TextInput, type TextInputProps} from './TextInput';
-import {spacing} from '@sotto/lib/themes';
 
 interface CodeFieldProps extends TextInputProps {
   value: string;

@@ -1,9 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 import {
   radii,
   sizes,
@@ -11,6 +8,10 @@ import {
   type ThemeColors,
   useTheme,
 } from '@sotto/lib/themes';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 interface CompactButtonProps {
   label: string;

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {spacing} from '@sotto/lib/themes';
+
 import {Artwork} from './Artwork';
 import type {IconName} from './Icon';
 import {Text} from './Text';
-import {spacing} from '@sotto/lib/themes';
 
 interface EmptyStateProps {
   icon?: IconName;

@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
+import {getErrorMessage} from '@sotto/lib/api/ApiError';
+
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
-import {getErrorMessage} from '@sotto/lib/api/ApiError';
 
 interface ErrorStateProps {
   error: unknown;

@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Icon, type IconName} from './Icon';
-import {Touchable} from './Touchable';
 import {
   createThemedStyles,
   radii,
@@ -10,6 +8,9 @@ import {
   spacing,
   type ThemeColors,
 } from '@sotto/lib/themes';
+
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
 
 interface IconButtonProps {
   label: string;

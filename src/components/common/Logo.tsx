@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 
-import LogoMark from '../../../assets/images/logo-mark.svg';
 import {type ThemeColors, useTheme} from '@sotto/lib/themes';
+
+import LogoMark from '../../../assets/images/logo-mark.svg';
 
 interface LogoProps {
   size: number;

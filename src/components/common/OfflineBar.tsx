@@ -3,10 +3,11 @@ import {View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {Icon} from './Icon';
-import {Text} from './Text';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {createThemedStyles, spacing} from '@sotto/lib/themes';
+
+import {Icon} from './Icon';
+import {Text} from './Text';
 
 interface OfflineBarProps {
   detail?: string;

@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {Hint} from './Hint';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+
+import {Hint} from './Hint';
 
 interface OfflineHintProps {
   text?: string;

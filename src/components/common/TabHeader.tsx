@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Text} from './Text';
 import {sizes, spacing} from '@sotto/lib/themes';
+
+import {Text} from './Text';
 
 interface TabHeaderProps {
   title: string;

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
+import {sizes, spacing, type ThemeColors} from '@sotto/lib/themes';
+
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {sizes, spacing, type ThemeColors} from '@sotto/lib/themes';
 
 interface TextButtonProps {
   label: string;

@@ -1,10 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 
+import {createThemedStyles, radii, sizes, spacing} from '@sotto/lib/themes';
+
 import {ErrorText} from './ErrorText';
 import {Text} from './Text';
 import {TextInput, type TextInputProps} from './TextInput';
-import {createThemedStyles, radii, sizes, spacing} from '@sotto/lib/themes';
 
 export interface TextFieldProps extends TextInputProps {
   /** Use where a title or the placeholder already names the field. */

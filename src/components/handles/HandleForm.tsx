@@ -4,8 +4,6 @@ import {StyleSheet} from 'react-native';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {LinkPreview} from './LinkPreview';
-import {useHandleStatus} from './useHandleStatus';
 import {Button} from '@sotto/components/common/Button';
 import {FormTextField} from '@sotto/components/common/FormTextField';
 import {Icon} from '@sotto/components/common/Icon';
@@ -16,6 +14,9 @@ import {normalizeHandle} from '@sotto/lib/handles';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useAccount} from '@sotto/lib/queries/account';
 import {fonts} from '@sotto/lib/themes';
+
+import {LinkPreview} from './LinkPreview';
+import {useHandleStatus} from './useHandleStatus';
 
 interface HandleFormProps {
   header: ReactNode;

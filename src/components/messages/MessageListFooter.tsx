@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {MessageListSkeleton} from './MessageListSkeleton';
 import {Hint} from '@sotto/components/common/Hint';
 import {TextButton} from '@sotto/components/common/TextButton';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
+
+import {MessageListSkeleton} from './MessageListSkeleton';
 
 interface MessageListFooterProps {
   query: MessageListQuery;

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AVATAR_SIZE} from './MessageAvatar';
 import {Card} from '@sotto/components/common/Card';
 import {Skeleton} from '@sotto/components/common/Skeleton';
 import {SkeletonBlock} from '@sotto/components/common/SkeletonBlock';
 import {radii, spacing} from '@sotto/lib/themes';
+
+import {AVATAR_SIZE} from './MessageAvatar';
 
 interface MessageListSkeletonProps {
   rowCount: number;

@@ -2,13 +2,14 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {MESSAGE_CARD_MIN_HEIGHT} from './MessageCard';
 import {EmptyState} from '@sotto/components/common/EmptyState';
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import {Skeleton} from '@sotto/components/common/Skeleton';
 import {SkeletonBlock} from '@sotto/components/common/SkeletonBlock';
 import {hasStatus} from '@sotto/lib/api/ApiError';
 import {radii} from '@sotto/lib/themes';
+
+import {MESSAGE_CARD_MIN_HEIGHT} from './MessageCard';
 
 interface MessagePlaceholderProps {
   error: Error | null;

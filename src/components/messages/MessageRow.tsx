@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Animated from 'react-native-reanimated';
 
-import {MessageAvatar} from './MessageAvatar';
-import {RepliedBadge} from './RepliedBadge';
-import {useArrivalAnimation} from './useArrivalAnimation';
 import {CheckMark} from '@sotto/components/common/CheckMark';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
+
+import {MessageAvatar} from './MessageAvatar';
+import {RepliedBadge} from './RepliedBadge';
+import {useArrivalAnimation} from './useArrivalAnimation';
 
 // The props are primitives and stable callbacks, so a refetch renders only the rows that changed.
 interface MessageRowProps {

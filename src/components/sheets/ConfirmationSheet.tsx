@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {Sheet} from './Sheet';
 import {Button} from '@sotto/components/common/Button';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+
+import {Sheet} from './Sheet';
 
 interface ConfirmationSheetProps {
   isOpen: boolean;

@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmationSheet} from './ConfirmationSheet';
 import {useDeleteMessages} from '@sotto/lib/queries/messages';
 import {useToast} from '@sotto/lib/toasts/context';
+
+import {ConfirmationSheet} from './ConfirmationSheet';
 
 interface DeleteMessagesSheetProps {
   messageIds: string[];

@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmationSheet} from './ConfirmationSheet';
 import type {Message} from '@sotto/lib/api/types';
 import {useDeleteReply} from '@sotto/lib/queries/replies';
 import {useToast} from '@sotto/lib/toasts/context';
+
+import {ConfirmationSheet} from './ConfirmationSheet';
 
 interface DeleteReplySheetProps {
   message: Message;

@@ -3,10 +3,11 @@ import {View} from 'react-native';
 
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {BottomTab} from './BottomTab';
-import type {TabName} from './tabIcons';
 import {useMessageCountsQuery} from '@sotto/lib/queries/messages';
 import {createThemedStyles, spacing} from '@sotto/lib/themes';
+
+import {BottomTab} from './BottomTab';
+import type {TabName} from './tabIcons';
 
 interface BottomTabsProps<Name extends TabName> {
   tabNames: readonly Name[];

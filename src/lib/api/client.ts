@@ -1,9 +1,10 @@
 import axios, {type AxiosAdapter} from 'axios';
 
-import {ApiError} from './ApiError';
-import type {HttpMethod, RequestFunction} from './types';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {TokenStore} from '@sotto/lib/services/storage';
+
+import {ApiError} from './ApiError';
+import type {HttpMethod, RequestFunction} from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

@@ -6,10 +6,11 @@ import {
   useState,
 } from 'react';
 
-import {SessionQueryProvider} from './SessionQueryProvider';
 import type {Account, Schemas} from '@sotto/lib/api/types';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useRequiredContext} from '@sotto/lib/useRequiredContext';
+
+import {SessionQueryProvider} from './SessionQueryProvider';
 
 interface Session {
   isSignedIn: boolean;

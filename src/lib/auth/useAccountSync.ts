@@ -1,11 +1,12 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {useSession} from './SessionProvider';
-import {useSessionEnd} from './useSessionEnd';
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {accountKey} from '@sotto/lib/queries/account';
 import {useToast} from '@sotto/lib/toasts/context';
+
+import {useSession} from './SessionProvider';
+import {useSessionEnd} from './useSessionEnd';
 
 /** Follows changes to the account on the server, including the end of its session. */
 export function useAccountSync(): void {

@@ -3,8 +3,9 @@ import {AppState} from 'react-native';
 
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
-import {monitorConnectivity} from './connectivity';
 import type {Services} from '@sotto/lib/services/services';
+
+import {monitorConnectivity} from './connectivity';
 
 /** Tells React Query when the app is online and when it is in the foreground. */
 export function useQueryManagers(services: Services): void {

@@ -6,9 +6,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {useCacheAccount} from './account';
 import type {Account, Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
+
+import {useCacheAccount} from './account';
 
 export function useHandleAvailabilityQuery(
   handle: string | null,

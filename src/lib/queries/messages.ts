@@ -8,6 +8,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type {ApiClient} from '@sotto/lib/api/client';
+import type {Message, Schemas} from '@sotto/lib/api/types';
+import {useServices} from '@sotto/lib/services/context';
+import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
+
 import {
   cacheMessage,
   findListedMessage,
@@ -18,10 +23,6 @@ import {
   removeListedMessages,
   updateListedMessages,
 } from './messageCache';
-import type {ApiClient} from '@sotto/lib/api/client';
-import type {Message, Schemas} from '@sotto/lib/api/types';
-import {useServices} from '@sotto/lib/services/context';
-import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
 
 export type MessageListQuery = UseInfiniteQueryResult<Message[]>;
 

@@ -4,11 +4,12 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import {accountKey} from './account';
-import {cacheMessage, messageKeys, removeListedMessages} from './messageCache';
 import type {Message} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
 import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
+
+import {accountKey} from './account';
+import {cacheMessage, messageKeys, removeListedMessages} from './messageCache';
 
 const unansweredListKey = messageKeys.list({filter: 'unanswered'});
 

@@ -1,6 +1,9 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useThrottledCallback} from 'use-debounce';
 
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
+import {useServices} from '@sotto/lib/services/context';
+
 import {
   mergeNewestPage,
   type MessageFilter,
@@ -9,8 +12,6 @@ import {
   restartMessageFetches,
 } from './messageCache';
 import {fetchMessagePage} from './messages';
-import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
-import {useServices} from '@sotto/lib/services/context';
 
 /** A popular link can deliver many messages a second. */
 const REFRESH_INTERVAL_MS = 1000;

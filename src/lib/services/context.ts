@@ -1,7 +1,8 @@
 import {createContext} from 'react';
 
-import type {PhoneServices, Services} from './services';
 import {useRequiredContext} from '@sotto/lib/useRequiredContext';
+
+import type {PhoneServices, Services} from './services';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const PhoneServicesContext = createContext<PhoneServices | null>(null);

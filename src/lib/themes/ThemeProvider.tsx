@@ -7,10 +7,11 @@ import {
 } from 'react';
 import {Appearance, useColorScheme} from 'react-native';
 
-import {type ThemeColors, themeColors} from './colors';
 import {useServices} from '@sotto/lib/services/context';
 import {useStoredState} from '@sotto/lib/storage/useStoredState';
 import {useRequiredContext} from '@sotto/lib/useRequiredContext';
+
+import {type ThemeColors, themeColors} from './colors';
 
 export type ThemePreference = 'system' | keyof typeof themeColors;
 

@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {AuthScreen} from './AuthScreen';
 import {CodeField} from '@sotto/components/common/CodeField';
 import {TextButton} from '@sotto/components/common/TextButton';
 import {hasStatus} from '@sotto/lib/api/ApiError';
@@ -17,6 +16,8 @@ import {
 } from '@sotto/lib/queries/auth';
 import {useToast} from '@sotto/lib/toasts/context';
 import type {StackPageProps} from '@sotto/navigation/routes';
+
+import {AuthScreen} from './AuthScreen';
 
 export function EmailCodePage({
   navigation,

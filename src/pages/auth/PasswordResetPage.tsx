@@ -3,11 +3,12 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import type {StackPageProps} from '@sotto/navigation/routes';
+
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {PasswordField} from './PasswordField';
 import {useEmailCodeStep} from './useEmailCodeStep';
-import type {StackPageProps} from '@sotto/navigation/routes';
 
 export function PasswordResetPage({
   route,

@@ -3,12 +3,13 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {AuthScreen} from './AuthScreen';
-import {EmailField} from './EmailField';
-import {PasswordField} from './PasswordField';
 import {TextButton} from '@sotto/components/common/TextButton';
 import {useSignIn} from '@sotto/lib/queries/auth';
 import type {StackPageProps} from '@sotto/navigation/routes';
+
+import {AuthScreen} from './AuthScreen';
+import {EmailField} from './EmailField';
+import {PasswordField} from './PasswordField';
 
 export function SignInPage({
   navigation,

@@ -3,12 +3,13 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import type {StackPageProps} from '@sotto/navigation/routes';
+
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {PasswordField} from './PasswordField';
 import {RulesField} from './RulesField';
 import {useEmailCodeStep} from './useEmailCodeStep';
-import type {StackPageProps} from '@sotto/navigation/routes';
 
 export function SignUpPage({route}: StackPageProps<'SignUp'>): ReactNode {
   const {t} = useTranslation();

@@ -4,13 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {ExampleBubbles} from './ExampleBubbles';
 import {Button} from '@sotto/components/common/Button';
 import {Screen} from '@sotto/components/common/Screen';
 import {Text} from '@sotto/components/common/Text';
 import {Wordmark} from '@sotto/components/common/Wordmark';
 import {sizes, spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
+
+import {ExampleBubbles} from './ExampleBubbles';
 
 export function WelcomePage(): ReactNode {
   const {t} = useTranslation();

@@ -2,8 +2,6 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {MESSAGE_ACTIONS, type MessageAction} from './messageActions';
-import {useOpenMessageSticker} from './useOpenMessageSticker';
 import type {IconName} from '@sotto/components/common/Icon';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {ActionRow} from '@sotto/components/common/rows/ActionRow';
@@ -13,6 +11,9 @@ import {Sheet} from '@sotto/components/sheets/Sheet';
 import type {Message} from '@sotto/lib/api/types';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useCopyText} from '@sotto/lib/sharing/useCopyText';
+
+import {MESSAGE_ACTIONS, type MessageAction} from './messageActions';
+import {useOpenMessageSticker} from './useOpenMessageSticker';
 
 interface MessageOptionsSheetProps {
   message: Message;

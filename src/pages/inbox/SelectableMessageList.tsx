@@ -3,14 +3,15 @@ import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 
-import type {MessageAction} from './messageActions';
-import {MessageActionSheets} from './MessageActionSheets';
-import {MessageOptionsSheet} from './MessageOptionsSheet';
-import type {MessageSelection} from './useMessageSelection';
 import {MessageList} from '@sotto/components/messages/MessageList';
 import type {Message} from '@sotto/lib/api/types';
 import {findListedMessage} from '@sotto/lib/queries/messageCache';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
+
+import type {MessageAction} from './messageActions';
+import {MessageActionSheets} from './MessageActionSheets';
+import {MessageOptionsSheet} from './MessageOptionsSheet';
+import type {MessageSelection} from './useMessageSelection';
 
 interface SelectableMessageListProps {
   query: MessageListQuery;

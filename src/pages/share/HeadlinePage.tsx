@@ -4,7 +4,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {HeadlineCard} from './HeadlineCard';
 import {Button} from '@sotto/components/common/Button';
 import {CharacterCounter} from '@sotto/components/common/CharacterCounter';
 import {FormTextField} from '@sotto/components/common/FormTextField';
@@ -17,6 +16,8 @@ import {useAccount, useUpdateAccount} from '@sotto/lib/queries/account';
 import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
 import {countCharacters, MAX_HEADLINE_LENGTH} from '@sotto/lib/text';
 import {useToast} from '@sotto/lib/toasts/context';
+
+import {HeadlineCard} from './HeadlineCard';
 
 export function HeadlinePage(): ReactNode {
   const {t} = useTranslation();

@@ -4,8 +4,6 @@ import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {HeadlineCard} from './HeadlineCard';
-import {StorySteps} from './StorySteps';
 import {Button} from '@sotto/components/common/Button';
 import {Card} from '@sotto/components/common/Card';
 import {CompactButton} from '@sotto/components/common/CompactButton';
@@ -16,6 +14,9 @@ import {useCopyText} from '@sotto/lib/sharing/useCopyText';
 import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
 import {formatLink} from '@sotto/lib/text';
 import {brandColors, spacing} from '@sotto/lib/themes';
+
+import {HeadlineCard} from './HeadlineCard';
+import {StorySteps} from './StorySteps';
 
 export function SharePage(): ReactNode {
   const {t} = useTranslation();

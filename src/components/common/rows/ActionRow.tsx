@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {type RowContent, RowLayout} from './RowLayout';
 import {Icon, type IconName} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {useTheme} from '@sotto/lib/themes';
+
+import {type RowContent, RowLayout} from './RowLayout';
 
 interface ActionRowProps extends RowContent {
   onPress: () => void;

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 
-import {type RowContent, RowLayout} from './RowLayout';
 import {CheckMark} from '@sotto/components/common/CheckMark';
 import {Touchable} from '@sotto/components/common/Touchable';
+
+import {type RowContent, RowLayout} from './RowLayout';
 
 interface RadioRowProps extends RowContent {
   isSelected: boolean;

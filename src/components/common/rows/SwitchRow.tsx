@@ -3,9 +3,10 @@ import {View} from 'react-native';
 
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
-import {type RowContent, RowLayout} from './RowLayout';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {createThemedStyles, durationsMs, radii} from '@sotto/lib/themes';
+
+import {type RowContent, RowLayout} from './RowLayout';
 
 const THUMB_OFFSET = 20;
 

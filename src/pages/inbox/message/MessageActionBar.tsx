@@ -4,13 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import type {Message} from '@sotto/lib/api/types';
+import {useIsOnline} from '@sotto/lib/network/useIsOnline';
+import {spacing} from '@sotto/lib/themes';
+
 import {MESSAGE_ACTIONS, type MessageAction} from '../messageActions';
 import {MessageActionSheets} from '../MessageActionSheets';
 import {useOpenMessageSticker} from '../useOpenMessageSticker';
 import {ActionTile} from './ActionTile';
-import type {Message} from '@sotto/lib/api/types';
-import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-import {spacing} from '@sotto/lib/themes';
 
 interface MessageActionBarProps {
   message: Message;

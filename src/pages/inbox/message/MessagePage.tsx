@@ -2,7 +2,6 @@ import {type ReactNode, useEffect} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {Conversation} from './Conversation';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
@@ -10,6 +9,8 @@ import {hasStatus} from '@sotto/lib/api/ApiError';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useMarkMessageRead, useMessageQuery} from '@sotto/lib/queries/messages';
 import type {StackPageProps} from '@sotto/navigation/routes';
+
+import {Conversation} from './Conversation';
 
 export function MessagePage({route}: StackPageProps<'Message'>): ReactNode {
   const {t} = useTranslation();

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 
-import {SelectableMessageList} from '../SelectableMessageList';
-import type {MessageSelection} from '../useMessageSelection';
 import {NoSearchResults} from '@sotto/components/messages/NoSearchResults';
 import {useMessageListQuery} from '@sotto/lib/queries/messages';
+
+import {SelectableMessageList} from '../SelectableMessageList';
+import type {MessageSelection} from '../useMessageSelection';
 
 interface SearchResultsProps {
   searchText: string;

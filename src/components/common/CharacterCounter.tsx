@@ -2,18 +2,21 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
+import {countCharacters} from '@sotto/lib/text';
+
 import {Text} from './Text';
 
 interface CharacterCounterProps {
-  length: number;
+  text: string;
   maxLength: number;
 }
 
 export function CharacterCounter({
-  length,
+  text,
   maxLength,
 }: CharacterCounterProps): ReactNode {
   const {t} = useTranslation();
+  const length = countCharacters(text);
 
   return (
     <Text

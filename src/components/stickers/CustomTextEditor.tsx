@@ -6,7 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@sotto/components/common/Button';
 import {CharacterCounter} from '@sotto/components/common/CharacterCounter';
 import {TextField} from '@sotto/components/common/TextField';
-import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
+import {findLengthError} from '@sotto/lib/forms/length';
+import {MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 import {spacing} from '@sotto/lib/themes';
 
 interface CustomTextEditorProps {
@@ -21,8 +22,7 @@ export function CustomTextEditor({
   onDone,
 }: CustomTextEditorProps): ReactNode {
   const {t} = useTranslation();
-  const length = countCharacters(text);
-  const excessLength = length - MAX_MESSAGE_LENGTH;
+  const lengthError = findLengthError(text, MAX_MESSAGE_LENGTH);
 
   return (
     <View style={styles.editor}>
@@ -30,14 +30,8 @@ export function CustomTextEditor({
         label={t('studio.content.title')}
         isLabelHidden
         placeholder={t('studio.editor.placeholder')}
-        errorMessage={
-          excessLength > 0
-            ? t('common.tooLong', {count: excessLength})
-            : undefined
-        }
-        suffix={
-          <CharacterCounter length={length} maxLength={MAX_MESSAGE_LENGTH} />
-        }
+        errorMessage={lengthError}
+        suffix={<CharacterCounter text={text} maxLength={MAX_MESSAGE_LENGTH} />}
         value={text}
         onChangeText={onChangeText}
         autoFocus
@@ -47,7 +41,7 @@ export function CustomTextEditor({
       <Button
         label={t('studio.editor.done')}
         onPress={onDone}
-        isDisabled={excessLength > 0}
+        isDisabled={lengthError !== undefined}
       />
     </View>
   );

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 
-import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {CodeField} from '@sotto/components/common/CodeField';
@@ -10,6 +9,7 @@ import {
   EMAIL_CODE_LENGTH,
   normalizeEmailCode,
 } from '@sotto/lib/auth/credentials';
+import {useCodeForm} from '@sotto/lib/forms/useCodeForm';
 import {
   useConfirmEmailCode,
   useRequestEmailCode,
@@ -29,37 +29,21 @@ export function EmailCodePage({
   const {email} = credentials;
   const confirmCode = useConfirmEmailCode(purpose, credentials);
   const requestCode = useRequestEmailCode();
-  const {control, handleSubmit, reset} = useForm({
-    defaultValues: {code: ''},
-    reValidateMode: 'onSubmit',
+  const {code, errorMessage, changeCode, submitForm, resetForm} = useCodeForm({
+    length: EMAIL_CODE_LENGTH,
+    incompleteMessage: t('emailCode.incomplete'),
+    onSubmit: confirmCode.mutate,
   });
-  const {field, fieldState} = useController({
-    control,
-    name: 'code',
-    rules: {
-      validate: code =>
-        code.length === EMAIL_CODE_LENGTH || t('emailCode.incomplete'),
-    },
-  });
-  const submitForm = handleSubmit(({code}) => confirmCode.mutate(code));
-
-  function changeCode(text: string): void {
-    const code = normalizeEmailCode(text);
-    field.onChange(code);
-    if (code.length === EMAIL_CODE_LENGTH && code !== field.value) {
-      submitForm();
-    }
-  }
 
   function resendCode(): void {
-    reset();
+    resetForm();
     confirmCode.reset();
     requestCode.mutate(email, {
       onSuccess: () => showToast(t('emailCode.resent')),
     });
   }
 
-  function restartAt(name: 'SignIn' | 'SignUp'): void {
+  function resetNavigationTo(name: 'SignIn' | 'SignUp'): void {
     navigation.reset({
       index: 1,
       routes: [{name: 'Welcome'}, {name, params: {email}}],
@@ -77,9 +61,9 @@ export function EmailCodePage({
       <CodeField
         label={t('emailCode.label')}
         length={EMAIL_CODE_LENGTH}
-        value={field.value}
-        onChangeText={changeCode}
-        errorMessage={fieldState.error?.message}
+        value={code}
+        onChangeText={text => changeCode(normalizeEmailCode(text))}
+        errorMessage={errorMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -87,13 +71,13 @@ export function EmailCodePage({
       {hasStatus(confirmCode.error, 409) && (
         <TextButton
           label={t('emailCode.signInInstead')}
-          onPress={() => restartAt('SignIn')}
+          onPress={() => resetNavigationTo('SignIn')}
         />
       )}
       {hasStatus(confirmCode.error, 404) && (
         <TextButton
           label={t('emailCode.signUpInstead')}
-          onPress={() => restartAt('SignUp')}
+          onPress={() => resetNavigationTo('SignUp')}
         />
       )}
       <TextButton

@@ -11,10 +11,11 @@ import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {Text} from '@sotto/components/common/Text';
+import {findLengthError} from '@sotto/lib/forms/length';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useAccount, useUpdateAccount} from '@sotto/lib/queries/account';
 import {usePersonalLink} from '@sotto/lib/sharing/usePersonalLink';
-import {countCharacters, MAX_HEADLINE_LENGTH} from '@sotto/lib/text';
+import {MAX_HEADLINE_LENGTH} from '@sotto/lib/text';
 import {useToast} from '@sotto/lib/toasts/context';
 
 import {HeadlineCard} from './HeadlineCard';
@@ -31,8 +32,7 @@ export function HeadlinePage(): ReactNode {
     defaultValues: {headline: sendPageHeadline ?? ''},
   });
   const headline = useWatch({control, name: 'headline'}).trim();
-  const length = countCharacters(headline);
-  const excessLength = length - MAX_HEADLINE_LENGTH;
+  const lengthError = findLengthError(headline, MAX_HEADLINE_LENGTH);
 
   function saveHeadline(): void {
     updateAccount.mutate(
@@ -55,7 +55,7 @@ export function HeadlinePage(): ReactNode {
           <Button
             label={t('common.save')}
             onPress={saveHeadline}
-            isDisabled={!isOnline || excessLength > 0}
+            isDisabled={!isOnline || lengthError !== undefined}
             isLoading={updateAccount.isPending}
           />
         </>
@@ -67,13 +67,9 @@ export function HeadlinePage(): ReactNode {
         label={t('headline.label')}
         placeholder={t('headline.placeholder')}
         hint={t('headline.hint')}
-        errorMessage={
-          excessLength > 0
-            ? t('common.tooLong', {count: excessLength})
-            : undefined
-        }
+        errorMessage={lengthError}
         suffix={
-          <CharacterCounter length={length} maxLength={MAX_HEADLINE_LENGTH} />
+          <CharacterCounter text={headline} maxLength={MAX_HEADLINE_LENGTH} />
         }
         enterKeyHint="done"
         autoFocus

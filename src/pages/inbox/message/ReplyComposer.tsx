@@ -13,6 +13,7 @@ import {TextInput} from '@sotto/components/common/TextInput';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import type {Message} from '@sotto/lib/api/types';
+import {findLengthError} from '@sotto/lib/forms/length';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useSaveReply} from '@sotto/lib/queries/replies';
 import {useServices} from '@sotto/lib/services/context';
@@ -56,9 +57,9 @@ export function ReplyComposer({
   const submitForm = handleSubmit(({text}) => saveReply.mutate(text));
 
   const length = countCharacters(field.value);
-  const excessLength = length - MAX_MESSAGE_LENGTH;
+  const lengthError = findLengthError(field.value, MAX_MESSAGE_LENGTH);
   const canSend =
-    isOnline && length > 0 && excessLength <= 0 && !saveReply.isPending;
+    isOnline && length > 0 && !lengthError && !saveReply.isPending;
 
   function changeText(text: string): void {
     field.onChange(text);
@@ -66,8 +67,8 @@ export function ReplyComposer({
   }
 
   function renderStatus(): ReactNode {
-    if (excessLength > 0) {
-      return <ErrorText message={t('common.tooLong', {count: excessLength})} />;
+    if (lengthError) {
+      return <ErrorText message={lengthError} />;
     }
     if (!isOnline) {
       return <OfflineHint text={t('reply.offlineHint')} />;
@@ -102,7 +103,7 @@ export function ReplyComposer({
             styles.controls,
             length > LONG_REPLY_LENGTH && styles.stackedControls,
           ]}>
-          <CharacterCounter length={length} maxLength={MAX_MESSAGE_LENGTH} />
+          <CharacterCounter text={field.value} maxLength={MAX_MESSAGE_LENGTH} />
           <Touchable
             label={t('reply.send')}
             onPress={() => submitForm()}

@@ -7,12 +7,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@sotto/components/common/Button';
 import {FormTextField} from '@sotto/components/common/FormTextField';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
+import {findLengthError} from '@sotto/lib/forms/length';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {
   MAX_FILTER_TERM_LENGTH,
   useAddFilterTerm,
 } from '@sotto/lib/queries/filterTerms';
-import {countCharacters} from '@sotto/lib/text';
 import {spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
 
@@ -25,12 +25,10 @@ export function FilterTermForm(): ReactNode {
     defaultValues: {term: ''},
   });
 
-  function validateTerm(term: string): string | true {
-    const length = countCharacters(term);
-    if (length > MAX_FILTER_TERM_LENGTH) {
-      return t('common.tooLong', {count: length - MAX_FILTER_TERM_LENGTH});
-    }
-    return length > 0 || t('filteredWords.required');
+  function validateTerm(term: string): string | undefined {
+    return term.trim() === ''
+      ? t('filteredWords.required')
+      : findLengthError(term, MAX_FILTER_TERM_LENGTH);
   }
 
   const submitTerm = handleSubmit(({term}) => {

@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from './common/Button';
 import {EmptyState} from './common/EmptyState';
+import {RetryButton} from './common/RetryButton';
 import {Screen} from './common/Screen';
 
 export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactNode {
@@ -16,11 +16,7 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactNode {
         icon="alert-outline"
         title={t('crash.title')}
         description={t('crash.description')}>
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          onPress={resetErrorBoundary}
-        />
+        <RetryButton onPress={resetErrorBoundary} />
       </EmptyState>
     </Screen>
   );

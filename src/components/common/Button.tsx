@@ -1,10 +1,5 @@
 import type {ReactNode} from 'react';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {
   radii,
@@ -15,6 +10,7 @@ import {
 } from '@sotto/lib/themes';
 
 import {Icon, type IconName} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -59,9 +55,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       style={[styles.button, {backgroundColor: colors[background]}, style]}>
-      {isLoading && (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
-      )}
+      {isLoading && <Spinner color={foreground} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
       <Text
         variant="bodyStrong"

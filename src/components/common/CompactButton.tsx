@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   radii,
@@ -10,6 +10,7 @@ import {
 } from '@sotto/lib/themes';
 
 import {Icon, type IconName} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -47,7 +48,7 @@ export function CompactButton({
           styles.button,
           {backgroundColor: backgroundColor ?? colors.surfaceRaised},
         ]}>
-        {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+        {isLoading && <Spinner color={color} />}
         {icon && !isLoading && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}

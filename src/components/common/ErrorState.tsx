@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 
-import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {RetryButton} from './RetryButton';
 
 interface ErrorStateProps {
   error: unknown;
@@ -20,7 +20,7 @@ export function ErrorState({error, onRetry}: ErrorStateProps): ReactNode {
       icon="cloud-alert-outline"
       title={t('errors.loadFailed')}
       description={getErrorMessage(error)}>
-      <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </EmptyState>
   );
 }

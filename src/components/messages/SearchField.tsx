@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
+import {FieldButton} from '@sotto/components/common/FieldButton';
 import {Icon} from '@sotto/components/common/Icon';
-import {IconButton} from '@sotto/components/common/IconButton';
 import {TextField} from '@sotto/components/common/TextField';
 import {sizes, spacing} from '@sotto/lib/themes';
 
@@ -36,14 +36,11 @@ export function SearchField({
         prefix={<Icon name="magnify" size={20} color="textMuted" />}
         suffix={
           value !== '' && (
-            <View style={styles.clearButton}>
-              <IconButton
-                label={t('search.clear')}
-                icon="close"
-                color="textMuted"
-                onPress={() => onChangeText('')}
-              />
-            </View>
+            <FieldButton
+              label={t('search.clear')}
+              icon="close"
+              onPress={() => onChangeText('')}
+            />
           )
         }
         style={styles.input}
@@ -59,5 +56,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.xs,
   },
-  clearButton: {marginRight: -spacing.md},
 });

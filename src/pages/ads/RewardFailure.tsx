@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@sotto/components/common/Button';
 import {EmptyState} from '@sotto/components/common/EmptyState';
 import type {IconName} from '@sotto/components/common/Icon';
+import {RetryButton} from '@sotto/components/common/RetryButton';
 import {Screen} from '@sotto/components/common/Screen';
 
 interface RewardFailureProps {
@@ -25,7 +26,7 @@ export function RewardFailure({
   return (
     <Screen>
       <EmptyState {...content}>
-        <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+        <RetryButton onPress={onRetry} />
         <Button
           label={t('rewardVideo.close')}
           variant="secondary"

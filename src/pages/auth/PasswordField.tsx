@@ -1,17 +1,15 @@
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FieldButton} from '@sotto/components/common/FieldButton';
 import {FormTextField} from '@sotto/components/common/FormTextField';
-import {IconButton} from '@sotto/components/common/IconButton';
 import {
   type Credentials,
   hasValidPasswordLength,
   PASSWORD_LIMITS,
 } from '@sotto/lib/auth/credentials';
-import {spacing} from '@sotto/lib/themes';
 
 interface PasswordFieldProps {
   label: string;
@@ -56,23 +54,14 @@ export function PasswordField({
       enterKeyHint={onSubmit ? 'go' : 'done'}
       onSubmitEditing={() => onSubmit?.()}
       suffix={
-        <View style={styles.toggle}>
-          <IconButton
-            label={t(
-              isVisible
-                ? 'credentials.hidePassword'
-                : 'credentials.showPassword',
-            )}
-            icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-            color="textMuted"
-            onPress={() => setIsVisible(!isVisible)}
-          />
-        </View>
+        <FieldButton
+          label={t(
+            isVisible ? 'credentials.hidePassword' : 'credentials.showPassword',
+          )}
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          onPress={() => setIsVisible(!isVisible)}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: {marginRight: -spacing.md},
-});

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Icon, type IconName} from '@sotto/components/common/Icon';
+import {Spinner} from '@sotto/components/common/Spinner';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
-import {useTheme} from '@sotto/lib/themes';
 
 import {type RowContent, RowLayout} from './RowLayout';
 
@@ -25,8 +25,6 @@ export function ActionRow({
   isLoading = false,
   ...content
 }: ActionRowProps): ReactNode {
-  const {colors} = useTheme();
-
   return (
     <Touchable
       label={value === undefined ? content.label : `${content.label}, ${value}`}
@@ -40,9 +38,7 @@ export function ActionRow({
             {value}
           </Text>
         )}
-        {isLoading && (
-          <ActivityIndicator aria-hidden color={colors.textMuted} />
-        )}
+        {isLoading && <Spinner color="textMuted" />}
         {trailingIcon && !isLoading && (
           <Icon name={trailingIcon} size={20} color="textMuted" />
         )}

@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +9,7 @@ import {ErrorText} from '@sotto/components/common/ErrorText';
 import {Hint} from '@sotto/components/common/Hint';
 import {Icon} from '@sotto/components/common/Icon';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
+import {Spinner} from '@sotto/components/common/Spinner';
 import {TextInput} from '@sotto/components/common/TextInput';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
@@ -19,12 +20,7 @@ import {useSaveReply} from '@sotto/lib/queries/replies';
 import {useServices} from '@sotto/lib/services/context';
 import {loadReplyDraft, saveReplyDraft} from '@sotto/lib/storage/replyDrafts';
 import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
-import {
-  brandColors,
-  createThemedStyles,
-  radii,
-  spacing,
-} from '@sotto/lib/themes';
+import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
 
 /** Above this length the counter moves over the Send button, which widens the input. */
@@ -111,7 +107,7 @@ export function ReplyComposer({
             aria-busy={saveReply.isPending}
             style={styles.sendButton}>
             {saveReply.isPending ? (
-              <ActivityIndicator aria-hidden color={brandColors.onBrand} />
+              <Spinner color="onAccent" />
             ) : (
               <Icon name="arrow-up" color="onAccent" />
             )}

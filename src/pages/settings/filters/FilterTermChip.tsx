@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
 import {Icon} from '@sotto/components/common/Icon';
+import {Spinner} from '@sotto/components/common/Spinner';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-import {createThemedStyles, sizes, spacing, useTheme} from '@sotto/lib/themes';
+import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
 
 interface FilterTermChipProps {
   term: string;
@@ -22,7 +23,6 @@ export function FilterTermChip({
 }: FilterTermChipProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {colors} = useTheme();
   const isOnline = useIsOnline();
 
   return (
@@ -37,7 +37,7 @@ export function FilterTermChip({
         aria-busy={isRemoving}
         style={styles.removeButton}>
         {isRemoving ? (
-          <ActivityIndicator aria-hidden color={colors.textMuted} />
+          <Spinner color="textMuted" />
         ) : (
           <Icon name="close" size={20} color="textMuted" />
         )}

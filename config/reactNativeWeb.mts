@@ -5,7 +5,7 @@ import react from '@vitejs/plugin-react';
 import type {ConfigEnv, UserConfig} from 'vite';
 import svgr from 'vite-plugin-svgr';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+import {SOURCE_DIRECTORY} from './paths.mts';
 
 const SOURCE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
 const EXTENSIONS = [
@@ -46,7 +46,7 @@ export function createReactNativeWebConfig({mode}: ConfigEnv): UserConfig {
     resolve: {
       extensions: EXTENSIONS,
       alias: {
-        '@sotto': path.join(ROOT_DIRECTORY, 'src'),
+        '@sotto': SOURCE_DIRECTORY,
         'react-native': 'react-native-web',
       },
     },

@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import {defineConfig, mergeConfig, type UserConfig} from 'vite';
 
-import {createReactNativeWebConfig, ROOT_DIRECTORY} from './reactNativeWeb.mts';
+import {ROOT_DIRECTORY} from './paths.mts';
+import {createReactNativeWebConfig} from './reactNativeWeb.mts';
 
 const SERVER_URL = process.env.PREVIEW_SERVER_URL ?? 'http://127.0.0.1:8000';
 

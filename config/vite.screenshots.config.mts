@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import {defineConfig, mergeConfig, type UserConfig} from 'vite';
 
-import {ROOT_DIRECTORY} from './reactNativeWeb.mts';
+import {ROOT_DIRECTORY} from './paths.mts';
 import createPreviewConfig from './vite.preview.config.mts';
 
 const screenshotsConfig: UserConfig = {

@@ -6,7 +6,8 @@ import {compression} from 'vite-plugin-compression2';
 
 import type * as ColorsModule from '@sotto/lib/themes/colors';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+import {ROOT_DIRECTORY, SOURCE_DIRECTORY} from './paths.mts';
+
 const COLORS_MODULE_ID = 'virtual:colors.css';
 const TEMPLATE_IMAGE_PATHS = [
   'assets/images/logo.svg',
@@ -23,7 +24,7 @@ function formatCssVariables(colors: Record<string, string>): string {
 
 async function createColorsStylesheet(): Promise<string> {
   const {module} = await runnerImport<typeof ColorsModule>(
-    path.join(ROOT_DIRECTORY, 'src/lib/themes/colors.ts'),
+    path.join(SOURCE_DIRECTORY, 'lib/themes/colors.ts'),
   );
   const darkVariables = formatCssVariables(module.themeColors.dark);
   return `
@@ -62,7 +63,7 @@ export default defineConfig({
   root: ROOT_DIRECTORY,
   base: '/static/site/',
   publicDir: false,
-  resolve: {alias: {'@sotto': path.join(ROOT_DIRECTORY, 'src')}},
+  resolve: {alias: {'@sotto': SOURCE_DIRECTORY}},
   plugins: [provideColorVariables(), emitTemplateImages(), compression()],
   build: {
     outDir: 'server/sotto/static/site',

@@ -1,7 +1,8 @@
 import {defineConfig, mergeConfig, type UserConfig} from 'vite';
 import {compression} from 'vite-plugin-compression2';
 
-import {createReactNativeWebConfig, ROOT_DIRECTORY} from './reactNativeWeb.mts';
+import {ROOT_DIRECTORY} from './paths.mts';
+import {createReactNativeWebConfig} from './reactNativeWeb.mts';
 
 const viewerConfig: UserConfig = {
   root: ROOT_DIRECTORY,

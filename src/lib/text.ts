@@ -6,6 +6,10 @@ export function countCharacters(text: string): number {
   return Array.from(text.replace(/\r\n/g, '\n').trim()).length;
 }
 
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 /** Formats a URL for display by removing its scheme. */
 export function formatLink(url: string): string {
   return url.replace(/^https?:\/\//, '');

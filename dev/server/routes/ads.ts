@@ -1,13 +1,14 @@
 import {nanoid} from 'nanoid/non-secure';
 
 import type {Schemas} from '@sotto/lib/api/types';
+import {MAX_FREEZE_COUNT} from '@sotto/lib/streak';
 
 import type {Ads} from '../Database';
 import {refuseRequest} from '../errors';
 import type {OwnerContext, OwnerRoutes} from '../routeTypes';
 import {updateAccount} from './account';
 
-const MAX_FREEZE_COUNT = 2;
+
 
 function findAd({database, owner}: OwnerContext, kind: keyof Ads): Schemas['Ad'] | null {
   return owner.account.adsRemoved ? null : database.ads[kind];

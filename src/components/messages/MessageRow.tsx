@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import {CheckMark} from '@sotto/components/common/CheckMark';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
+import {collapseWhitespace} from '@sotto/lib/text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 
 import {MessageAvatar} from './MessageAvatar';
@@ -62,7 +63,7 @@ export const MessageRow = memo(function MessageRowContent({
         <MessageAvatar isRead={isRead} />
         <View style={styles.texts}>
           <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={2}>
-            {text.replace(/\s+/g, ' ')}
+            {collapseWhitespace(text)}
           </Text>
           <View style={styles.details}>
             <Text variant="caption" color="textMuted">

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {ErrorState} from '@sotto/components/common/ErrorState';
-import {usePromptsQuery} from '@sotto/lib/prompts/prompts';
+import {usePromptsQuery} from '@sotto/lib/queries/prompts';
 
 import {type RouletteCallbacks, RouletteContent} from './RouletteContent';
 import {RouletteSkeleton} from './RouletteSkeleton';

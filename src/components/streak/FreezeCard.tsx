@@ -6,9 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@sotto/components/common/Card';
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
+import {MAX_FREEZE_COUNT} from '@sotto/lib/streak';
 import {brandColors, createThemedStyles} from '@sotto/lib/themes';
-
-export const MAX_FREEZE_COUNT = 2;
 
 interface FreezeCardProps {
   freezeCount: number;

@@ -9,8 +9,9 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {useAccount} from '@sotto/lib/queries/account';
 import {usePhoneServices} from '@sotto/lib/services/context';
+import {MAX_FREEZE_COUNT} from '@sotto/lib/streak';
 
-import {FreezeCard, MAX_FREEZE_COUNT} from './FreezeCard';
+import {FreezeCard} from './FreezeCard';
 
 interface FreezeSectionProps {
   onClose: () => void;

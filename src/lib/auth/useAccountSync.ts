@@ -1,8 +1,8 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {accountKey} from '@sotto/lib/queries/account';
+import {useInvalidateQueries} from '@sotto/lib/queries/useInvalidateQueries';
 import {useToast} from '@sotto/lib/toasts/context';
 
 import {useSession} from './SessionProvider';
@@ -11,13 +11,10 @@ import {useSessionEnd} from './useSessionEnd';
 /** Follows changes to the account on the server, including the end of its session. */
 export function useAccountSync(): void {
   const {t} = useTranslation();
-  const queryClient = useQueryClient();
   const showToast = useToast();
   const {endSession} = useSession();
 
-  useLiveEvent('account:changed', () =>
-    queryClient.invalidateQueries({queryKey: accountKey}),
-  );
+  useLiveEvent('account:changed', useInvalidateQueries(accountKey));
 
   useSessionEnd(reason => {
     endSession();

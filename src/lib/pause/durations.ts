@@ -1,8 +1,8 @@
 import {addHours} from 'date-fns/addHours';
 
-import type {Account} from '@sotto/lib/api/types';
+import type {Schemas} from '@sotto/lib/api/types';
 
-export type PauseDuration = NonNullable<Account['pauseDuration']>;
+export type PauseDuration = Schemas['PauseDuration'];
 
 export const PAUSE_DURATIONS: PauseDuration[] = [
   '1h',
@@ -11,7 +11,7 @@ export const PAUSE_DURATIONS: PauseDuration[] = [
   'indefinite',
 ];
 
-const HOUR_COUNTS = {'1h': 1, '6h': 6, '24h': 24};
+const DURATION_HOURS = {'1h': 1, '6h': 6, '24h': 24};
 
 export function getPauseEndTime(
   duration: PauseDuration,
@@ -19,5 +19,5 @@ export function getPauseEndTime(
 ): Date | null {
   return duration === 'indefinite'
     ? null
-    : addHours(startTime, HOUR_COUNTS[duration]);
+    : addHours(startTime, DURATION_HOURS[duration]);
 }

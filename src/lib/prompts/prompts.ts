@@ -1,5 +1,3 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-
 export const PROMPT_CATEGORIES = [
   'deep',
   'funny',
@@ -22,18 +20,4 @@ export interface Prompt {
   id: number;
   category: PromptCategory;
   text: string;
-}
-
-/** The import is dynamic so that the 9,000 rows are not evaluated at launch. */
-async function loadPrompts(): Promise<Prompt[]> {
-  const {default: prompts} = await import('../../../assets/data/prompts.json');
-  return prompts as Prompt[];
-}
-
-export function usePromptsQuery(): UseQueryResult<Prompt[]> {
-  return useQuery({
-    queryKey: ['prompts'],
-    queryFn: loadPrompts,
-    staleTime: 'static',
-  });
 }

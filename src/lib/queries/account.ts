@@ -8,14 +8,10 @@ import {
 } from '@tanstack/react-query';
 
 import type {ApiClient} from '@sotto/lib/api/client';
-import type {Account} from '@sotto/lib/api/types';
+import type {Account, Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
 
 export const accountKey = ['account'];
-
-type AccountChanges = Partial<
-  Pick<Account, 'sendPageHeadline' | 'safetyFilterOn' | 'notifyOn' | 'timeZone'>
->;
 
 function getAccountQueryOptions(api: ApiClient): UseQueryOptions<Account> {
   return {
@@ -56,7 +52,7 @@ export function useCacheAccount(): (account: Account) => Promise<void> {
 export function useUpdateAccount(): UseMutationResult<
   Account,
   Error,
-  AccountChanges
+  Schemas['AccountUpdate']
 > {
   const {api} = useServices();
   return useMutation({

@@ -1,28 +1,23 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 
 import {useServices} from '@sotto/lib/services/context';
 
 import {accountKey} from './account';
+import {useInvalidateQueries} from './useInvalidateQueries';
 
 export function useBlockSender(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: messageId =>
       api.post('/messages/{id}/block', {path: {id: messageId}}),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: accountKey}),
+    onSuccess: useInvalidateQueries(accountKey),
   });
 }
 
 export function useUnblockAllSenders(): UseMutationResult<void, Error, void> {
   const {api} = useServices();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => api.delete('/blocks'),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: accountKey}),
+    onSuccess: useInvalidateQueries(accountKey),
   });
 }

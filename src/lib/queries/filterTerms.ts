@@ -2,12 +2,13 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
+
+import {useInvalidateQueries} from './useInvalidateQueries';
 
 export type FilterTerm = Schemas['FilterTerm'];
 
@@ -26,11 +27,6 @@ export function useFilterTermsQuery(): UseQueryResult<FilterTerm[]> {
   });
 }
 
-function useRefetchFilterTerms(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({queryKey: filterTermsKey});
-}
-
 export function useAddFilterTerm(): UseMutationResult<
   FilterTerm,
   Error,
@@ -39,7 +35,7 @@ export function useAddFilterTerm(): UseMutationResult<
   const {api} = useServices();
   return useMutation({
     mutationFn: term => api.post('/filter-terms', {body: {term}}),
-    onSuccess: useRefetchFilterTerms(),
+    onSuccess: useInvalidateQueries(filterTermsKey),
     meta: {hasInlineError: true},
   });
 }
@@ -48,6 +44,6 @@ export function useDeleteFilterTerm(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
   return useMutation({
     mutationFn: id => api.delete('/filter-terms/{id}', {path: {id}}),
-    onSettled: useRefetchFilterTerms(),
+    onSettled: useInvalidateQueries(filterTermsKey),
   });
 }

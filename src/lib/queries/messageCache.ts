@@ -2,7 +2,7 @@ import type {InfiniteData, QueryClient, QueryKey} from '@tanstack/react-query';
 
 import type {Message, Schemas} from '@sotto/lib/api/types';
 
-export type MessageFilter = 'all' | 'unanswered';
+export type MessageFilter = Schemas['InboxFilter'];
 export type MessagePage = Schemas['MessagePage'];
 export type MessagePages = InfiniteData<MessagePage>;
 

@@ -3,7 +3,7 @@ export interface Gallery {
   saveImage(uri: string): Promise<'saved' | 'denied'>;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;

@@ -1,4 +1,4 @@
-import {countCharacters} from '@sotto/lib/text';
+import {countCharacters, collapseWhitespace} from '@sotto/lib/text';
 
 import type {Frame} from './canvas';
 import type {StickerDesign} from './designs';
@@ -119,5 +119,5 @@ export function getUnbreakableWords(content: StickerContent): string[] {
 }
 
 export function formatText(text: string, layout: TextLayout): string {
-  return layout.hasLineBreaks ? text : text.replace(/\s+/g, ' ');
+  return layout.hasLineBreaks ? text : collapseWhitespace(text);
 }

@@ -11,6 +11,7 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {Text} from '@sotto/components/common/Text';
 import {Sheet} from '@sotto/components/sheets/Sheet';
 import type {LicenseNotice} from '@sotto/lib/queries/licenses';
+import {collapseWhitespace} from '@sotto/lib/text';
 import {spacing} from '@sotto/lib/themes';
 
 interface LicenseListProps {
@@ -21,7 +22,7 @@ interface LicenseListProps {
 function unwrapParagraphs(text: string): string {
   return text
     .split(/\n\s*\n/)
-    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .map(paragraph => collapseWhitespace(paragraph.trim()))
     .join('\n\n');
 }
 

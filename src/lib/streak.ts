@@ -1,0 +1,1 @@
+export const MAX_FREEZE_COUNT = 2;

@@ -3,7 +3,7 @@ import type {Unsubscribe} from '@sotto/lib/services/network';
 import {INITIAL_RECORDS, type RecordEntries, type Records} from './records';
 import {DEFAULT_SWITCHES, type Switches} from './switches';
 
-/** The state that all fakes share: switches that steer them, and records of their use. */
+/** The state that all fakes share: switches that configure them, and records of their use. */
 export class FakeDevice {
   switches: Switches;
   records = INITIAL_RECORDS;

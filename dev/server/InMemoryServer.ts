@@ -22,7 +22,7 @@ function createAd(manifest: typeof bannerManifest | typeof videoManifest, mediaB
   return {id: kind, durationSeconds: null, mediaUrl: `${mediaBaseUrl}/${file}`, ...details};
 }
 
-/** A stand-in for the Flask server. The contract suite keeps the two in agreement. */
+/** A fake of the Flask server. The contract suite keeps the two in agreement. */
 export class InMemoryServer {
   readonly database: Database;
   readonly sockets: SocketServer;

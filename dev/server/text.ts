@@ -2,7 +2,7 @@ import {countCharacters, MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 
 import {refuseRequest} from './errors';
 
-export function cleanText(text: string): string {
+export function validateMessageText(text: string): string {
   const characterCount = countCharacters(text);
   if (characterCount === 0) {
     refuseRequest('empty_text');

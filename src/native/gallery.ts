@@ -28,8 +28,13 @@ async function requestSavePermission(): Promise<boolean> {
  * That rejection has React Native's default `domain`. A failed save has the domain of its NSError.
  */
 function isReadBackError(error: unknown): boolean {
-  const {code, domain} = error as {code?: string; domain?: string};
-  return code === 'E_UNABLE_TO_SAVE' && domain === 'RCTErrorDomain';
+  return (
+    error instanceof Object &&
+    'code' in error &&
+    error.code === 'E_UNABLE_TO_SAVE' &&
+    'domain' in error &&
+    error.domain === 'RCTErrorDomain'
+  );
 }
 
 export const gallery: Gallery = {

@@ -4,7 +4,7 @@ import logoUrl from '../../../assets/images/logo.svg?url';
 import {i18n} from '../../../i18n/i18n';
 import {device} from '../device';
 
-/** Stands in for the system's banner. A CSS animation hides it after a few seconds. */
+/** Simulates the system's banner. A CSS animation hides it after a few seconds. */
 export function NotificationBanner(): ReactNode {
   const notifications = useSyncExternalStore(
     device.subscribe,

@@ -15,7 +15,7 @@ interface ShareDialogProps {
   onClose: () => void;
 }
 
-/** Stands in for the system's share sheet. */
+/** Simulates the system's share sheet. */
 export function ShareDialog({
   item: {uri, mimeType},
   onClose,

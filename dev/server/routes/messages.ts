@@ -3,7 +3,7 @@ import type {Message} from '@sotto/lib/api/types';
 import type {StoredMessage} from '../models';
 import type {OwnerContext, OwnerRoutes} from '../routeTypes';
 import {serializeMessage} from '../serializers';
-import {cleanText} from '../text';
+import {validateMessageText} from '../text';
 import {getTimestamp} from '../time';
 import {getMessage, listVisibleMessages} from './inbox';
 
@@ -40,7 +40,7 @@ export const messageRoutes: OwnerRoutes = {
 
   'POST /messages/{id}/reply': request => {
     const {account} = request.owner;
-    const text = cleanText(request.body.text);
+    const text = validateMessageText(request.body.text);
     const {reply} = getRequestedMessage(request);
     if (reply === null && !account.hasRepliedToday) {
       account.streakDays += 1;

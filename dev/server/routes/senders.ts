@@ -8,7 +8,7 @@ import type {Owner, StoredMessage} from '../models';
 import {isPaused} from '../pausing';
 import type {PublicRoutes, ServerContext} from '../routeTypes';
 import {addMessage} from '../seeding';
-import {cleanText, containsTerm} from '../text';
+import {validateMessageText, containsTerm} from '../text';
 
 const MAX_SENDS_PER_HOUR = 10;
 
@@ -44,7 +44,7 @@ export const senderRoutes: PublicRoutes = {
   }),
 
   'POST /s/{handle}/messages': request => {
-    const text = cleanText(request.body.text);
+    const text = validateMessageText(request.body.text);
     const owner = getRecipient(request.database, request.path.handle);
     if (isPaused(owner.account)) {
       refuseRequest('link_paused');

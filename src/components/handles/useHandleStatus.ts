@@ -17,10 +17,10 @@ interface HandleStatus {
 export function useHandleStatus(handle: string): HandleStatus {
   const {t} = useTranslation();
   const isCurrentHandle = handle === useAccount().handle;
-  const handleError = findHandleError(handle);
+  const validationError = findHandleError(handle);
   const [debouncedHandle] = useDebounce(handle, DEBOUNCE_DELAY_MS);
   const shouldCheck =
-    handle === debouncedHandle && !handleError && !isCurrentHandle;
+    handle === debouncedHandle && !validationError && !isCurrentHandle;
   const {data: availability, error} = useHandleAvailabilityQuery(
     shouldCheck ? handle : null,
   );
@@ -28,10 +28,10 @@ export function useHandleStatus(handle: string): HandleStatus {
   if (isCurrentHandle) {
     return {kind: 'hint', text: t('handle.current')};
   }
-  if (handleError) {
+  if (validationError) {
     return {
-      kind: handleError === 'tooShort' ? 'hint' : 'error',
-      text: t(`handle.${handleError}`),
+      kind: validationError === 'tooShort' ? 'hint' : 'error',
+      text: t(`handle.${validationError}`),
     };
   }
   if (error) {

@@ -49,7 +49,7 @@ export function MessageList({
   const newMessageCount = useNewMessageCount(messages);
   const autoScrollProps = useAutoScroll(messages?.[0]?.id);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  // The id of the last row when the reader reached it.
+  // The id of the last row when `onEndReached` last fired.
   const [reachedMessageId, setReachedMessageId] = useState<string>();
   const isAtEnd =
     messages?.length === 0 || reachedMessageId === messages?.at(-1)?.id;

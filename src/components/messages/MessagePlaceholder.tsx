@@ -16,7 +16,7 @@ interface MessagePlaceholderProps {
   onRetry: () => void;
 }
 
-/** Stands in for a message that is loading, is gone or failed to load. */
+/** Shown while a message is loading, was removed or failed to load. */
 export function MessagePlaceholder({
   error,
   onRetry,

@@ -12,7 +12,7 @@ import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 
 import {MessageAvatar} from './MessageAvatar';
 import {RepliedBadge} from './RepliedBadge';
-import {useArrivalAnimation} from './useArrivalAnimation';
+import {useSlideInAnimation} from './useSlideInAnimation';
 
 // The props are primitives and stable callbacks, so a refetch renders only the rows that changed.
 interface MessageRowProps {
@@ -43,7 +43,7 @@ export const MessageRow = memo(function MessageRowContent({
 }: MessageRowProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const arrivalStyle = useArrivalAnimation(id, isNew);
+  const slideInStyle = useSlideInAnimation(id, isNew);
   const labelParts = [
     !isRead && t('message.unread'),
     text,
@@ -52,7 +52,7 @@ export const MessageRow = memo(function MessageRowContent({
   ];
 
   return (
-    <Animated.View style={arrivalStyle}>
+    <Animated.View style={slideInStyle}>
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelectable ? isSelected : undefined}

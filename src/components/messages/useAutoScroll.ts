@@ -5,14 +5,14 @@ import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
 import type {Message} from '@sotto/lib/api/types';
 
 const TOP_THRESHOLD = 80;
-const ANCHORING_OPTIONS = {autoscrollToTopThreshold: TOP_THRESHOLD};
+const SCROLL_ANCHOR_OPTIONS = {autoscrollToTopThreshold: TOP_THRESHOLD};
 
 type AutoScrollProps = Pick<
   FlashListProps<Message>,
   'onScroll' | 'maintainVisibleContentPosition'
 > & {ref: Ref<FlashListRef<Message>>};
 
-/** Near the top, the list scrolls to each new message. Further down it keeps the reader's position. */
+/** Near the top, the list scrolls to each new message. Further down it keeps its scroll position. */
 export function useAutoScroll(newestId: string | undefined): AutoScrollProps {
   const listRef = useRef<FlashListRef<Message>>(null);
   const isNearTopRef = useRef(true);
@@ -26,7 +26,7 @@ export function useAutoScroll(newestId: string | undefined): AutoScrollProps {
 
   return {
     ref: listRef,
-    maintainVisibleContentPosition: ANCHORING_OPTIONS,
+    maintainVisibleContentPosition: SCROLL_ANCHOR_OPTIONS,
     onScroll({nativeEvent}) {
       isNearTopRef.current = nativeEvent.contentOffset.y < TOP_THRESHOLD;
     },

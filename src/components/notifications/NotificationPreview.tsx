@@ -8,7 +8,7 @@ import {Logo} from '@sotto/components/common/Logo';
 import {Text} from '@sotto/components/common/Text';
 import {brandColors, radii, spacing} from '@sotto/lib/themes';
 
-/** Shows how little a notification reveals. */
+/** A sample notification, which shows that it holds no message text. */
 export function NotificationPreview(): ReactNode {
   const {t} = useTranslation();
 

@@ -9,7 +9,7 @@ import type {Prompt} from '@sotto/lib/prompts/prompts';
 import {sizes, spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
-const MAX_DISPLAY_SIZE_LENGTH = 64;
+const LONG_PROMPT_LENGTH = 64;
 
 interface PromptCardContentProps {
   prompt: Prompt;
@@ -22,7 +22,7 @@ export function PromptCardContent({
 }: PromptCardContentProps): ReactNode {
   const {t} = useTranslation();
   const isCompact = useIsCompactWindow();
-  const isLong = prompt.text.length > MAX_DISPLAY_SIZE_LENGTH;
+  const isLong = prompt.text.length > LONG_PROMPT_LENGTH;
 
   return (
     <View style={[styles.content, isCompact && styles.compactContent]}>

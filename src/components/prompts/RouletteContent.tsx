@@ -15,7 +15,7 @@ import {PromptDeck} from './PromptDeck';
 
 export interface RouletteCallbacks {
   onMakeSticker: (text: string) => void;
-  /** Renders a control at the foot of the top card. */
+  /** Renders a control at the bottom of the top card. */
   renderCardAction?: (text: string) => ReactNode;
 }
 

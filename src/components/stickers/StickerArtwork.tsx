@@ -22,6 +22,6 @@ export const StickerArtwork = memo(
 );
 
 const styles = StyleSheet.create({
-  // The bleed covers the row and column that a capture gains when it rounds a fractional size up.
+  // The negative inset covers the row and column that a capture gains when it rounds a fractional size up.
   artwork: {position: 'absolute', inset: -1},
 });

@@ -78,7 +78,7 @@ export function Studio({
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={hasTwoColumns ? styles.columns : styles.column}>
-        <View style={[styles.fill, !isEditing && styles.browsingPreview]}>
+        <View style={[styles.fill, !isEditing && styles.regularPreview]}>
           <StickerPreview
             content={content}
             link={sticker.link}
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   column: {flexGrow: 1},
   columns: {flex: 1, flexDirection: 'row', paddingBottom: spacing.lg},
-  // With large text the page scrolls. While editing, the preview yields to the keyboard instead.
-  browsingPreview: {minHeight: 160},
+  // With large text the page scrolls. While editing, the preview shrinks above the keyboard instead.
+  regularPreview: {minHeight: 160},
   sidePanel: {width: 560},
 });

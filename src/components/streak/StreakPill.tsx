@@ -7,7 +7,7 @@ import {Text} from '@sotto/components/common/Text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 
 import {StreakFlame} from './StreakFlame';
-import {usePopAnimation} from './usePopAnimation';
+import {useScaleAnimation} from './useScaleAnimation';
 
 interface StreakPillProps {
   dayCount: number;
@@ -17,13 +17,13 @@ interface StreakPillProps {
 export function StreakPill({dayCount}: StreakPillProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const popStyle = usePopAnimation(dayCount);
+  const scaleStyle = useScaleAnimation(dayCount);
 
   return (
     <Animated.View
       role="img"
       aria-label={t('streak.title', {count: dayCount})}
-      style={[styles.pill, popStyle]}>
+      style={[styles.pill, scaleStyle]}>
       <StreakFlame dayCount={dayCount} size={20} />
       <Text variant="bodyStrong">{dayCount}</Text>
     </Animated.View>

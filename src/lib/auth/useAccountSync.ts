@@ -8,7 +8,7 @@ import {useToast} from '@sotto/lib/toasts/context';
 import {useSession} from './SessionProvider';
 import {useSessionEnd} from './useSessionEnd';
 
-/** Follows changes to the account on the server, including the end of its session. */
+/** Subscribes to changes to the account on the server, including the end of its session. */
 export function useAccountSync(): void {
   const {t} = useTranslation();
   const showToast = useToast();

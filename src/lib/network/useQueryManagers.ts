@@ -7,7 +7,7 @@ import type {Services} from '@sotto/lib/services/services';
 
 import {monitorConnectivity} from './connectivity';
 
-/** Tells React Query when the app is online and when it is in the foreground. */
+/** Connects React Query's `onlineManager` to connectivity and its `focusManager` to `AppState`. */
 export function useQueryManagers(services: Services): void {
   useEffect(() => {
     onlineManager.setEventListener(setOnline =>

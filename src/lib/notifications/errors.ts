@@ -2,15 +2,15 @@ import {ApiError} from '@sotto/lib/api/ApiError';
 import type {CrashReporter} from '@sotto/lib/services/crashReporter';
 
 /**
- * Settles notification work that no screen waits for, so it never rejects.
+ * Awaits a `promise` that no screen handles, and reports its error instead of rejecting.
  * A failed request is not reported, since the next connection or fetch repeats it.
  */
 export async function catchErrors(
-  work: Promise<unknown>,
+  promise: Promise<unknown>,
   crashReporter: CrashReporter,
 ): Promise<void> {
   try {
-    await work;
+    await promise;
   } catch (error) {
     if (!(error instanceof ApiError)) {
       crashReporter.recordError(error);

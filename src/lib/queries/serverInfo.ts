@@ -12,7 +12,7 @@ export function useServerInfoQuery(): UseQueryResult<Schemas['ServerInfo']> {
   });
 }
 
-/** Returns the website's origin. The API serves the same pages, so it stands in until that loads. */
+/** Returns the website's origin. The API serves the same pages, so `api.baseUrl` is the fallback. */
 export function useWebsiteUrl(): string {
   const {api} = useServices();
   return useServerInfoQuery().data?.publicUrl ?? api.baseUrl;

@@ -16,7 +16,7 @@ import {fetchMessagePage} from './messages';
 /** A popular link can deliver many messages a second. */
 const REFRESH_INTERVAL_MS = 1000;
 
-/** Adds arriving messages to the cached lists, and catches up after a reconnection. */
+/** Adds arriving messages to the cached lists, and refetches all queries after a reconnection. */
 export function useLiveInbox(): void {
   const {api} = useServices();
   const queryClient = useQueryClient();

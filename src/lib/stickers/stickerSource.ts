@@ -1,4 +1,4 @@
-/** What the studio was opened with. */
+/** The content that the studio opens with. */
 export type StickerSource =
   | {kind: 'message'; text: string; replyText: string | null}
   | {kind: 'prompt'; text: string}

@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
 
+const DEFAULT_INTERVAL_MS = 30_000;
+
 /** Returns the current time, and renders again every `intervalMs`. */
-export function useNow(intervalMs: number = 30_000): Date {
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {

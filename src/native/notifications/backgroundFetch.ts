@@ -6,7 +6,7 @@ import type {BackgroundTask} from '@sotto/lib/services/notifications';
 
 type FetchHandler = () => Promise<void>;
 
-const CONFIG: BackgroundFetchConfig = {
+const FETCH_CONFIG: BackgroundFetchConfig = {
   // In minutes. Neither platform allows less.
   minimumFetchInterval: 15,
   requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
@@ -39,7 +39,7 @@ export function createBackgroundFetch(onFetch: FetchHandler): BackgroundTask {
         (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE
       ) {
         await BackgroundFetch.configure(
-          CONFIG,
+          FETCH_CONFIG,
           taskId => runTask(taskId, onFetch),
           taskId => BackgroundFetch.finish(taskId),
         );

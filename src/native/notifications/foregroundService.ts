@@ -53,7 +53,7 @@ export function createForegroundService(
     }
   }
 
-  // A stop that overtook an earlier start would leave the service running.
+  // A stop that completed before an earlier start would leave the service running.
   function enqueueTransition(transition: () => Promise<void>): Promise<void> {
     lastTransition = lastTransition.then(transition, transition);
     return lastTransition;

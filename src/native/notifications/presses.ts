@@ -34,8 +34,8 @@ export async function trackPresses(): Promise<Notifier['subscribeToPresses']> {
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
-  const launch = await notifee.getInitialNotification();
-  handlePress(launch?.notification);
+  const initialNotification = await notifee.getInitialNotification();
+  handlePress(initialNotification?.notification);
 
   return listener => {
     currentListener = listener;

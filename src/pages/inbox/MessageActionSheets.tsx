@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {BlockSenderSheet} from '@sotto/components/sheets/BlockSenderSheet';
 import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
-import {ReportSheet} from '@sotto/components/sheets/ReportSheet';
+import {ReportMessageSheet} from '@sotto/components/sheets/ReportMessageSheet';
 
 import type {MessageAction} from './messageActions';
 
@@ -23,7 +23,7 @@ export function MessageActionSheets({
 }: MessageActionSheetsProps): ReactNode {
   return (
     <>
-      <ReportSheet
+      <ReportMessageSheet
         messageId={messageId}
         isOpen={action === 'report'}
         onClose={onClose}

@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {RemoveAdsRow} from '@sotto/components/ads/RemoveAdsRow';
 import {ActionRow} from '@sotto/components/common/rows/ActionRow';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {Screen} from '@sotto/components/common/Screen';
@@ -18,6 +17,7 @@ import {useTheme} from '@sotto/lib/themes';
 import {ExportDataRow} from './ExportDataRow';
 import {WebPairingRow} from './pairing/WebPairingRow';
 import {PauseRow} from './pause/PauseRow';
+import {RemoveAdsRow} from './removeAds/RemoveAdsRow';
 import {SignOutRow} from './SignOutRow';
 
 export function SettingsPage(): ReactNode {

@@ -35,7 +35,7 @@ export function initializeSendPage(): void {
     errorMessage.textContent = '';
   }
 
-  async function fillInIdea() {
+  async function insertRandomIdea() {
     const response = await fetchWithTimeout('/prompts/random');
     if (!response.ok) {
       errorMessage.textContent = IDEA_FAILURE_MESSAGE;
@@ -100,7 +100,7 @@ export function initializeSendPage(): void {
   );
   ideaButton.addEventListener(
     'click',
-    createRequestHandler(ideaButton, fillInIdea, IDEA_FAILURE_MESSAGE),
+    createRequestHandler(ideaButton, insertRandomIdea, IDEA_FAILURE_MESSAGE),
   );
   textArea.addEventListener('input', updateCounter);
   textArea.addEventListener('input', clearError);

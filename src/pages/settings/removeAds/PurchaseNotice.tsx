@@ -8,7 +8,7 @@ import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import {radii, spacing, type ThemeColors, useTheme} from '@sotto/lib/themes';
 
-const APPEARANCES = {
+const STATUS_ICONS = {
   pending: {icon: 'timer-sand', color: 'warning'},
   canceled: {icon: 'close-circle-outline', color: 'textMuted'},
   refused: {icon: 'credit-card-off-outline', color: 'danger'},
@@ -20,7 +20,7 @@ const APPEARANCES = {
   rejected: {icon: 'alert-circle-outline', color: 'danger'},
 } satisfies Record<string, {icon: IconName; color: keyof ThemeColors}>;
 
-export type PurchaseStatus = keyof typeof APPEARANCES;
+export type PurchaseStatus = keyof typeof STATUS_ICONS;
 
 interface PurchaseNoticeProps {
   status: PurchaseStatus;
@@ -34,7 +34,7 @@ export function PurchaseNotice({
 }: PurchaseNoticeProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {icon, color} = APPEARANCES[status];
+  const {icon, color} = STATUS_ICONS[status];
 
   return (
     <View

@@ -14,7 +14,7 @@ import {durationsMs} from '@sotto/lib/themes';
 const SLIDE_DISTANCE = 24;
 
 /** Slides a new row in. FlashList recycles rows, so an `entering` animation would not run. */
-export function useArrivalAnimation(
+export function useSlideInAnimation(
   messageId: string,
   isNew: boolean,
 ): AnimatedStyle<ViewStyle> {

@@ -14,7 +14,7 @@ import {durationsMs} from '@sotto/lib/themes';
 const PEAK_SCALE = 1.25;
 
 /** Scales a view up and back each time that `count` increases. */
-export function usePopAnimation(count: number): AnimatedStyle<ViewStyle> {
+export function useScaleAnimation(count: number): AnimatedStyle<ViewStyle> {
   const scale = useSharedValue(1);
   const previousCountRef = useRef(count);
 

@@ -19,19 +19,19 @@ import {useToast} from '@sotto/lib/toasts/context';
 
 import {Sheet} from './Sheet';
 
-interface ReportSheetProps {
+interface ReportMessageSheetProps {
   messageId: string;
   isOpen: boolean;
   onClose: () => void;
   onReported?: () => void;
 }
 
-export function ReportSheet({
+export function ReportMessageSheet({
   messageId,
   isOpen,
   onClose,
   onReported,
-}: ReportSheetProps): ReactNode {
+}: ReportMessageSheetProps): ReactNode {
   const {t} = useTranslation();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -47,16 +47,18 @@ export function ReportSheet({
     onReported?.();
   }
 
-  function sendReport(reason: ReportReason): void {
+  function reportAndHideMessage(reason: ReportReason): void {
     reportMessage.mutate(reason, {onSuccess: handleReported});
   }
 
   function submitReport(reason: ReportReason): void {
     if (shouldBlock) {
       // The block goes first: if it fails, the message is still visible for a retry.
-      blockSender.mutate(messageId, {onSuccess: () => sendReport(reason)});
+      blockSender.mutate(messageId, {
+        onSuccess: () => reportAndHideMessage(reason),
+      });
     } else {
-      sendReport(reason);
+      reportAndHideMessage(reason);
     }
   }
 

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import babel, {defineRolldownBabelPreset} from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import type {ConfigEnv, UserConfig} from 'vite';

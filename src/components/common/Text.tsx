@@ -22,7 +22,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: keyof ThemeColors;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({

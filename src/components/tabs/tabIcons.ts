@@ -9,3 +9,7 @@ export const TAB_ICONS = {
 } satisfies Record<string, IconName>;
 
 export type TabName = keyof typeof TAB_ICONS;
+
+export function isTabName(name: string): name is TabName {
+  return name in TAB_ICONS;
+}

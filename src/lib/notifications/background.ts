@@ -1,6 +1,7 @@
 import {hasStatus} from '@sotto/lib/api/ApiError';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
+import {combineSubscriptions} from '@sotto/lib/services/subscriptions';
 
 import {showMissedNotifications, subscribeToNotifications} from './delivery';
 import {catchErrors} from './errors';
@@ -48,10 +49,9 @@ export function subscribeInBackground(services: PhoneServices): Unsubscribe {
   const {liveUpdates, crashReporter} = services;
   const handleSessionEnd = (): Promise<void> =>
     catchErrors(endSessionInBackground(services), crashReporter);
-  const subscriptions = [
+  return combineSubscriptions(
     subscribeToNotifications(services),
     liveUpdates.subscribe('session:ended', handleSessionEnd),
     liveUpdates.subscribe('unauthorized', handleSessionEnd),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  );
 }

@@ -1,5 +1,6 @@
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
+import {combineSubscriptions} from '@sotto/lib/services/subscriptions';
 
 import {catchErrors} from './errors';
 import {addToHistory, isOlderThanHistory} from './history';
@@ -35,13 +36,12 @@ export async function showMissedNotifications(
 
 export function subscribeToNotifications(services: PhoneServices): Unsubscribe {
   const {liveUpdates, crashReporter} = services;
-  const subscriptions = [
+  return combineSubscriptions(
     liveUpdates.subscribe('notification', ({messageId}) =>
       catchErrors(notifyOnce(services, messageId), crashReporter),
     ),
     liveUpdates.subscribe('connect', () =>
       catchErrors(showMissedNotifications(services), crashReporter),
     ),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  );
 }

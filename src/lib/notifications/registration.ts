@@ -4,6 +4,7 @@ import {nanoid} from 'nanoid';
 import type {Unsubscribe} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+import {combineSubscriptions} from '@sotto/lib/services/subscriptions';
 
 import {showMissedNotifications} from './delivery';
 import {catchErrors} from './errors';
@@ -42,13 +43,8 @@ export function keepDeviceRegistered(services: PhoneServices): Unsubscribe {
   }
 
   registerIfFocused();
-  const unsubscribeFromFocus = focusManager.subscribe(registerIfFocused);
-  const unsubscribeFromConnect = services.liveUpdates.subscribe(
-    'connect',
-    registerIfFocused,
+  return combineSubscriptions(
+    focusManager.subscribe(registerIfFocused),
+    services.liveUpdates.subscribe('connect', registerIfFocused),
   );
-  return () => {
-    unsubscribeFromFocus();
-    unsubscribeFromConnect();
-  };
 }

@@ -1,8 +1,10 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
 
 import type {Account} from '@sotto/lib/api/types';
 import type {PauseDuration} from '@sotto/lib/pause/durations';
 import {useServices} from '@sotto/lib/services/context';
+import {useToast} from '@sotto/lib/toasts/context';
 
 import {useCacheAccount} from './account';
 
@@ -19,9 +21,15 @@ export function usePauseLink(): UseMutationResult<
 }
 
 export function useResumeLink(): UseMutationResult<Account, Error, void> {
+  const {t} = useTranslation();
   const {api} = useServices();
+  const cacheAccount = useCacheAccount();
+  const showToast = useToast();
   return useMutation({
     mutationFn: () => api.delete('/account/pause'),
-    onSuccess: useCacheAccount(),
+    async onSuccess(account) {
+      await cacheAccount(account);
+      showToast(t('pause.resumed'));
+    },
   });
 }

@@ -11,12 +11,10 @@ import {useActivePause} from '@sotto/lib/pause/useActivePause';
 import {useResumeLink} from '@sotto/lib/queries/pause';
 import {spacing, useTheme} from '@sotto/lib/themes';
 import {useNow} from '@sotto/lib/time/useNow';
-import {useToast} from '@sotto/lib/toasts/context';
 
 export function PausedBanner(): ReactNode {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const now = useNow();
   const pause = useActivePause();
@@ -35,11 +33,7 @@ export function PausedBanner(): ReactNode {
           label={t('pause.resume')}
           color="warning"
           backgroundColor={colors.surface}
-          onPress={() =>
-            resumeLink.mutate(undefined, {
-              onSuccess: () => showToast(t('pause.resumed')),
-            })
-          }
+          onPress={resumeLink.mutate}
           isDisabled={!isOnline}
           isLoading={resumeLink.isPending}
         />

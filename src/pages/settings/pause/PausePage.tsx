@@ -39,12 +39,6 @@ export function PausePage(): ReactNode {
     pauseLink.mutate(duration, {onSuccess: () => showToast(t('pause.paused'))});
   }
 
-  function endPause(): void {
-    resumeLink.mutate(undefined, {
-      onSuccess: () => showToast(t('pause.resumed')),
-    });
-  }
-
   function describeOption(duration: PauseDuration): string {
     const endTime =
       duration === pause?.duration
@@ -63,7 +57,7 @@ export function PausePage(): ReactNode {
             <Button
               label={t('pause.resumeNow')}
               icon="play"
-              onPress={endPause}
+              onPress={resumeLink.mutate}
               isDisabled={isDisabled}
               isLoading={resumeLink.isPending}
             />

@@ -7,7 +7,7 @@ import {InMemoryServer} from '../../dev/server/InMemoryServer';
 import {EMAIL_CODE} from '../../dev/server/routes/auth';
 import type {DevelopmentServer} from '../support/DevelopmentServer';
 
-export interface Client {
+interface Client {
   api: ApiClient;
   liveUpdates: LiveUpdates;
 }

@@ -11,6 +11,23 @@ test('a new message arrives without a reload', async ({
   await expect(getMessageRow(viewer, 'Unread, Best trip?')).toBeVisible();
 });
 
+test('a new message is in view at the top of a long list', async ({
+  page,
+  owner,
+  server,
+}) => {
+  await server.sendMessages(
+    owner.handle,
+    Array.from({length: 12}, (_, index) => `Question ${index + 1}`),
+  );
+  await pairBrowser(page, owner);
+  await getMessageRow(page, 'Question 12').waitFor();
+
+  await server.sendMessages(owner.handle, ['Best trip?']);
+
+  await expect(getMessageRow(page, 'Best trip?')).toBeInViewport({ratio: 1});
+});
+
 test('an open message has no write controls and stays unread', async ({
   viewer,
   owner,

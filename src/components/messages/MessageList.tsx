@@ -1,9 +1,10 @@
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+import {FlatList, RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
 
 import {ErrorState} from '@sotto/components/common/ErrorState';
+import type {Message} from '@sotto/lib/api/types';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
 import {spacing, useTheme} from '@sotto/lib/themes';
 import {formatRelativeTime} from '@sotto/lib/time/format';
@@ -20,6 +21,8 @@ interface MessageListProps {
   emptyState: ReactElement;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** Recycled rows are mounted out of order, which breaks a browser's Tab order. */
+  isRecycled?: boolean;
   /** Shows the rows as checkboxes. */
   isSelectable?: boolean;
   selectedIds?: string[];
@@ -32,6 +35,7 @@ export function MessageList({
   query,
   emptyState,
   header,
+  isRecycled = true,
   isSelectable = false,
   selectedIds = [],
   onPressMessage,
@@ -99,33 +103,36 @@ export function MessageList({
     );
   }
 
-  return (
-    <FlashList
-      {...autoScrollProps}
-      data={messages}
-      keyExtractor={message => message.id}
-      renderItem={({item: message, index}) => (
-        <MessageRow
-          id={message.id}
-          text={message.text}
-          timeLabel={formatRelativeTime(message.createdAt, now)}
-          isRead={message.read}
-          hasReply={message.reply !== null}
-          isNew={index < newMessageCount && !message.read}
-          isSelectable={isSelectable}
-          isSelected={selectedIds.includes(message.id)}
-          onPress={onPressMessage}
-          onLongPress={onLongPressMessage}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={<MessageListFooter query={query} />}
-      onEndReached={() => setReachedMessageId(messages.at(-1)?.id)}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+  const listProps = {
+    data: messages,
+    keyExtractor: message => message.id,
+    renderItem: ({item: message, index}: {item: Message; index: number}) => (
+      <MessageRow
+        id={message.id}
+        text={message.text}
+        timeLabel={formatRelativeTime(message.createdAt, now)}
+        isRead={message.read}
+        hasReply={message.reply !== null}
+        isNew={index < newMessageCount && !message.read}
+        isSelectable={isSelectable}
+        isSelected={selectedIds.includes(message.id)}
+        onPress={onPressMessage}
+        onLongPress={onLongPressMessage}
+      />
+    ),
+    ListHeaderComponent: header,
+    ListFooterComponent: <MessageListFooter query={query} />,
+    onEndReached: () => setReachedMessageId(messages.at(-1)?.id),
+    onEndReachedThreshold: 1,
+    refreshControl: refreshControl,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.content,
+  } satisfies FlashListProps<Message>;
+
+  return isRecycled ? (
+    <FlashList {...listProps} {...autoScrollProps} />
+  ) : (
+    <FlatList {...listProps} />
   );
 }
 

@@ -3,12 +3,13 @@ import {View} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
-import {TAB_ICONS, type TabName} from './tabIcons';
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {formatCappedCount} from '@sotto/lib/text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
+
+import {TAB_ICONS, type TabName} from './tabIcons';
 
 interface BottomTabProps {
   name: TabName;
@@ -33,26 +34,16 @@ export function BottomTab({
   return (
     <Touchable
       role="tab"
-      label={label}
-      accessibilityHint={
-        badgeText && t('tabs.unreadHint', {unreadCount: badgeText})
+      label={
+        badgeText
+          ? `${label}, ${t('tabs.unreadHint', {unreadCount: badgeText})}`
+          : label
       }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={TAB_ICONS[name]} color={color} />
-        {badgeText !== undefined && (
-          <View style={styles.badge}>
-            <Text
-              variant="captionStrong"
-              color="onAccent"
-              allowFontScaling={false}
-              style={styles.smallText}>
-              {badgeText}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant="captionStrong"
@@ -61,6 +52,17 @@ export function BottomTab({
         style={styles.smallText}>
         {label}
       </Text>
+      {badgeText !== undefined && (
+        <View style={styles.badge}>
+          <Text
+            variant="captionStrong"
+            color="onAccent"
+            allowFontScaling={false}
+            style={styles.smallText}>
+            {badgeText}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -84,8 +86,9 @@ const useStyles = createThemedStyles(colors => ({
   selectedIndicator: {backgroundColor: colors.accentContainer},
   badge: {
     position: 'absolute',
-    top: -2,
-    left: 32,
+    top: 6,
+    left: '50%',
+    marginLeft: spacing.xs,
     minWidth: 16,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

@@ -21,6 +21,7 @@ export function ReadOnlyMessageList({
   return (
     <MessageList
       query={query}
+      isRecycled={false}
       emptyState={emptyState}
       selectedIds={messageId ? [messageId] : []}
       onPressMessage={openMessage}

@@ -1,11 +1,8 @@
 import i18next from 'i18next';
 
 import en from './strings/en.json';
-import viewer from './strings/viewer.json';
 
-const englishResources = {
-  translation: {...en, ...viewer},
-};
+const englishResources = {translation: en};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

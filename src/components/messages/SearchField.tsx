@@ -8,8 +8,6 @@ import {Icon} from '@sotto/components/common/Icon';
 import {TextField} from '@sotto/components/common/TextField';
 import {sizes, spacing} from '@sotto/lib/themes';
 
-export const SEARCH_DEBOUNCE_DELAY_MS = 250;
-
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;

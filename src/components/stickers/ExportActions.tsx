@@ -49,7 +49,7 @@ export function ExportActions({sticker}: ExportActionsProps): ReactNode {
     variables: lastDestination,
   } = useMutation({
     mutationFn: exportSticker,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
     onMutate: () => setIsDeniedSheetOpen(false),
     onError: () => showToast(t('studio.export.failed'), 'error'),
     onSettled: () => setOffscreenProps(null),

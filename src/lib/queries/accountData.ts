@@ -19,7 +19,7 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
       });
       await shareSheet.shareFile({uri, mimeType: 'application/json'});
     },
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 

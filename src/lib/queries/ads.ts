@@ -45,6 +45,6 @@ export function useRedeemReward(
       retryCount < MAX_REDEEM_RETRY_COUNT &&
       error instanceof ApiError &&
       error.code === 'video_unfinished',
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }

@@ -15,7 +15,7 @@ export function useRequestEmailCode(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
   return useMutation({
     mutationFn: email => api.post('/auth/code', {body: {email}}),
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 
@@ -34,7 +34,7 @@ export function useConfirmEmailCode(
           })
         : api.post('/auth/password-reset', {body: {...credentials, code}}),
     onSuccess: startSession,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 
@@ -44,7 +44,7 @@ export function useSignIn(): AuthenticationMutation<Credentials> {
   return useMutation({
     mutationFn: credentials => api.post('/auth/signin', {body: credentials}),
     onSuccess: startSession,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 
@@ -55,6 +55,6 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.post('/auth/signout'),
     onSettled: endSession,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }

@@ -36,7 +36,7 @@ export function useAddFilterTerm(): UseMutationResult<
   return useMutation({
     mutationFn: term => api.post('/filter-terms', {body: {term}}),
     onSuccess: useInvalidateQueries(filterTermsKey),
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 

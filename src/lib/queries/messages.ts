@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -63,12 +64,21 @@ export function useMessageCountsQuery(): UseQueryResult<
   });
 }
 
+export function getMessageQueryOptions(
+  api: ApiClient,
+  id: string,
+): UseQueryOptions<Message> {
+  return {
+    queryKey: messageKeys.detail(id),
+    queryFn: () => api.get('/messages/{id}', {path: {id}}),
+  };
+}
+
 export function useMessageQuery(id: string): UseQueryResult<Message> {
   const {api} = useServices();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: messageKeys.detail(id),
-    queryFn: () => api.get('/messages/{id}', {path: {id}}),
+    ...getMessageQueryOptions(api, id),
     initialData: () => findListedMessage(queryClient, id),
     gcTime: 0,
   });
@@ -85,7 +95,7 @@ export function useMarkMessageRead(): UseMutationResult<
     mutationFn: id =>
       api.patch('/messages/{id}', {path: {id}, body: {read: true}}),
     onSuccess: message => cacheMessage(queryClient, message),
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 

@@ -2,7 +2,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {isAfter} from 'date-fns/isAfter';
@@ -12,21 +11,18 @@ import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 import {useNow} from '@sotto/lib/time/useNow';
 
+import {useInvalidateQueries} from './useInvalidateQueries';
+
 export type PairingCode = Schemas['PairingCode'];
 export type WebSession = Schemas['WebSession'];
 
 const webSessionsKey = ['webSessions'];
 
-function useRefetchWebSessions(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({queryKey: webSessionsKey});
-}
-
-/** Lists the paired browsers, and follows them as they are paired, revoked or expire. */
+/** Lists the paired browsers, and updates as they are paired, revoked or expire. */
 export function useWebSessionsQuery(): UseQueryResult<WebSession[]> {
   const {api} = useServices();
   const now = useNow();
-  useLiveEvent('pairing:changed', useRefetchWebSessions());
+  useLiveEvent('pairing:changed', useInvalidateQueries(webSessionsKey));
 
   return useQuery({
     queryKey: webSessionsKey,
@@ -44,7 +40,7 @@ export function useCreatePairingCode(): UseMutationResult<
   const {api} = useServices();
   return useMutation({
     mutationFn: () => api.post('/pair/code'),
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 
@@ -52,6 +48,6 @@ export function useRevokeWebSession(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
   return useMutation({
     mutationFn: id => api.delete('/pair/sessions/{id}', {path: {id}}),
-    onSettled: useRefetchWebSessions(),
+    onSettled: useInvalidateQueries(webSessionsKey),
   });
 }

@@ -83,7 +83,7 @@ export function useRemoveAds(): UseMutationResult<
     onSettled: () =>
       queryClient.invalidateQueries({queryKey: ownedPurchaseKey}),
     scope: PURCHASE_SCOPE,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 
@@ -100,7 +100,7 @@ export function usePurchaseCompletion(): void {
       }
     },
     scope: PURCHASE_SCOPE,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 
   useForegroundEffect(() => {

@@ -11,8 +11,8 @@ declare module '@tanstack/react-query' {
       isPersisted?: boolean;
     };
     mutationMeta: {
-      /** The screen shows the error itself. Otherwise a toast does. */
-      hasInlineError?: boolean;
+      /** For a background mutation, or one whose screen shows the error itself. */
+      isErrorToastDisabled?: boolean;
     };
   }
 }
@@ -39,7 +39,7 @@ export function createQueryClient(
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
         recordUnexpectedError(error);
-        if (!mutation.meta?.hasInlineError) {
+        if (!mutation.meta?.isErrorToastDisabled) {
           showToast(getErrorMessage(error), 'error');
         }
       },

@@ -30,7 +30,7 @@ export function useSaveReply(
       // A reply can extend the streak.
       queryClient.invalidateQueries({queryKey: accountKey});
     },
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }
 

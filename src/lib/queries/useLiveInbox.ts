@@ -37,7 +37,7 @@ export function useLiveInbox(): void {
     },
     // Mutations in one scope run in order, so an older page never replaces a newer one.
     scope: {id: 'loadNewMessages'},
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 
   useLiveEvent(

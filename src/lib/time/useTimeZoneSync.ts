@@ -11,7 +11,7 @@ export function useTimeZoneSync(): void {
   const reportTimeZone = useMutation({
     mutationFn: (timeZone: string) => api.patch('/account', {body: {timeZone}}),
     onSuccess: useCacheAccount(),
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 
   // Reacting to `account.timeZone` would make two phones in different zones overwrite each other forever.

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@sotto/components/common/Button';
 import {EmptyState} from '@sotto/components/common/EmptyState';
+import {RetryButton} from '@sotto/components/common/RetryButton';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 
 /** Retry reloads the document, because a failed dynamic import is cached until then. */
@@ -16,9 +16,7 @@ export function PageLoadError(): ReactNode {
       icon="cloud-alert-outline"
       title={t('errors.loadFailed')}
       description={t(isOnline ? 'errors.unexpected' : 'viewer.offlinePage')}>
-      <Button
-        label={t('common.retry')}
-        icon="refresh"
+      <RetryButton
         onPress={() => window.location.reload()}
         isDisabled={!isOnline}
       />

@@ -33,6 +33,6 @@ export function useRedeemPairingCode(
   return useMutation({
     mutationFn: code => api.post('/pair/redeem', {body: {code}}),
     onSuccess,
-    meta: {hasInlineError: true},
+    meta: {isErrorToastDisabled: true},
   });
 }

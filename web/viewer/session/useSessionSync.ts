@@ -5,6 +5,7 @@ import {isPast} from 'date-fns/isPast';
 
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useSessionEnd} from '@sotto/lib/auth/useSessionEnd';
+import {useInvalidateQueries} from '@sotto/lib/queries/useInvalidateQueries';
 import {useLiveInbox} from '@sotto/lib/queries/useLiveInbox';
 
 import {profileKey} from './queries';
@@ -12,7 +13,7 @@ import type {PairingEndReason} from './useViewerSession';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 
-/** Follows new messages and changes made on the phone, until the session ends. */
+/** Subscribes to new messages and changes made on the phone, until the session ends. */
 export function useSessionSync(
   expiresAt: string,
   onEnd: (reason: PairingEndReason) => void,
@@ -27,9 +28,7 @@ export function useSessionSync(
   useLiveInbox();
   // A reply also changes the streak, so this includes the profile.
   useLiveEvent('messages:changed', () => queryClient.invalidateQueries());
-  useLiveEvent('account:changed', () =>
-    queryClient.invalidateQueries({queryKey: profileKey}),
-  );
+  useLiveEvent('account:changed', useInvalidateQueries(profileKey));
   useSessionEnd(reason =>
     onEnd(reason ?? (isPast(expiresAt) ? 'expired' : 'unknown')),
   );

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@sotto/components/common/Button';
@@ -9,6 +8,7 @@ import {CodeField} from '@sotto/components/common/CodeField';
 import {Hint} from '@sotto/components/common/Hint';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {getErrorMessage, hasStatus} from '@sotto/lib/api/ApiError';
+import {useCodeForm} from '@sotto/lib/forms/useCodeForm';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {
   normalizePairingCode,
@@ -29,38 +29,24 @@ export function PairForm({onPaired}: PairFormProps): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const redeemCode = useRedeemPairingCode(onPaired);
-  const {control, handleSubmit} = useForm({
-    defaultValues: {code: ''},
-    reValidateMode: 'onSubmit',
-  });
-  const {field, fieldState} = useController({
-    control,
-    name: 'code',
-    rules: {
-      validate: code =>
-        code.length === PAIRING_CODE_LENGTH || t('viewer.pair.incomplete'),
+  const {code, errorMessage, changeCode, submitForm} = useCodeForm({
+    length: PAIRING_CODE_LENGTH,
+    incompleteMessage: t('viewer.pair.incomplete'),
+    onSubmit(completeCode) {
+      if (isOnline && !redeemCode.isPending) {
+        redeemCode.mutate(completeCode);
+      }
     },
-  });
-  const submitForm = handleSubmit(({code}) => {
-    if (isOnline && !redeemCode.isPending) {
-      redeemCode.mutate(code);
-    }
   });
   const requestErrorMessage = redeemCode.error
     ? getErrorMessage(redeemCode.error)
     : undefined;
 
-  function changeCode(text: string): void {
+  function handleChangeText(text: string): void {
     // The field is full after a refusal, so typing or pasting then starts a new code.
     const isRefused =
-      hasStatus(redeemCode.error, 422) && redeemCode.variables === field.value;
-    const code = normalizePairingCode(
-      isRefused ? text.replace(field.value, '') : text,
-    );
-    field.onChange(code);
-    if (code.length === PAIRING_CODE_LENGTH && code !== field.value) {
-      submitForm();
-    }
+      hasStatus(redeemCode.error, 422) && redeemCode.variables === code;
+    changeCode(normalizePairingCode(isRefused ? text.replace(code, '') : text));
   }
 
   return (
@@ -68,10 +54,10 @@ export function PairForm({onPaired}: PairFormProps): ReactNode {
       <CodeField
         label={t('viewer.pair.codeLabel')}
         length={PAIRING_CODE_LENGTH}
-        value={field.value}
-        onChangeText={changeCode}
+        value={code}
+        onChangeText={handleChangeText}
         onSubmitEditing={() => submitForm()}
-        errorMessage={fieldState.error?.message ?? requestErrorMessage}
+        errorMessage={errorMessage ?? requestErrorMessage}
         submitBehavior="submit"
         autoCapitalize="characters"
         autoComplete="off"

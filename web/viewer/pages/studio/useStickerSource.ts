@@ -4,7 +4,8 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useSearchParams} from 'wouter';
 
 import {hasStatus} from '@sotto/lib/api/ApiError';
-import {findListedMessage, messageKeys} from '@sotto/lib/queries/messageCache';
+import {findListedMessage} from '@sotto/lib/queries/messageCache';
+import {getMessageQueryOptions} from '@sotto/lib/queries/messages';
 import {useServices} from '@sotto/lib/services/context';
 import type {StickerSource} from '@sotto/lib/stickers/stickerSource';
 
@@ -27,8 +28,7 @@ export function useStickerSource(): StickerSourceResult {
     error,
     refetch,
   } = useQuery({
-    queryKey: messageKeys.detail(messageId),
-    queryFn: () => api.get('/messages/{id}', {path: {id: messageId}}),
+    ...getMessageQueryOptions(api, messageId),
     placeholderData: () => findListedMessage(queryClient, messageId),
     enabled: messageId !== '',
   });

@@ -17,7 +17,7 @@ export function useAutoScroll(newestId: string | undefined): AutoScrollProps {
   const listRef = useRef<FlashListRef<Message>>(null);
   const isNearTopRef = useRef(true);
 
-  // `autoscrollToTopThreshold` has no effect in the web viewer.
+  // `autoscrollToTopThreshold` has no effect in a browser.
   useLayoutEffect(() => {
     if (isNearTopRef.current) {
       listRef.current?.scrollToIndex({index: 0, viewPosition: 1});

@@ -46,14 +46,15 @@ export function mergeNewestPage(
   const listedIds = firstPage?.items.map(message => message.id) ?? [];
   const newestIds = newestPage.items.map(message => message.id);
   const lastSharedId = newestIds.filter(id => listedIds.includes(id)).at(-1);
+  const isWholeList = newestPage.nextCursor === null;
 
   // Without an overlap, messages could be missing between the two, so the list starts again.
-  if (!list || !firstPage || lastSharedId === undefined) {
+  if (isWholeList || !list || !firstPage || lastSharedId === undefined) {
     return {pages: [newestPage], pageParams: [null]};
   }
   const items = [
-    ...newestPage.items.slice(0, newestIds.indexOf(lastSharedId)),
-    ...firstPage.items.slice(listedIds.indexOf(lastSharedId)),
+    ...newestPage.items.slice(0, newestIds.indexOf(lastSharedId) + 1),
+    ...firstPage.items.slice(listedIds.indexOf(lastSharedId) + 1),
   ];
   return {...list, pages: [{...firstPage, items}, ...olderPages]};
 }

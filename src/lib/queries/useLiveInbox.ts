@@ -16,7 +16,7 @@ import {fetchMessagePage} from './messages';
 /** A popular link can deliver many messages a second. */
 const REFRESH_INTERVAL_MS = 1000;
 
-/** Adds arriving messages to the cached lists, and refetches all queries after a reconnection. */
+/** Refreshes each list's newest page when messages change, and all queries after a reconnection. */
 export function useLiveInbox(): void {
   const {api} = useServices();
   const queryClient = useQueryClient();
@@ -28,7 +28,7 @@ export function useLiveInbox(): void {
     );
   }
 
-  const {mutate: loadNewMessages} = useMutation({
+  const {mutate: refreshLists} = useMutation({
     mutationFn: () =>
       Promise.all([loadNewestPage('all'), loadNewestPage('unanswered')]),
     onSuccess() {
@@ -36,13 +36,15 @@ export function useLiveInbox(): void {
       queryClient.invalidateQueries({queryKey: messageKeys.counts});
     },
     // Mutations in one scope run in order, so an older page never replaces a newer one.
-    scope: {id: 'loadNewMessages'},
+    scope: {id: 'refreshLists'},
     meta: {isErrorToastDisabled: true},
   });
-
-  useLiveEvent(
-    'message:created',
-    useThrottledCallback(() => loadNewMessages(), REFRESH_INTERVAL_MS),
+  const scheduleRefresh = useThrottledCallback(
+    () => refreshLists(),
+    REFRESH_INTERVAL_MS,
   );
+
+  useLiveEvent('message:created', scheduleRefresh);
+  useLiveEvent('messages:changed', scheduleRefresh);
   useLiveEvent('connect', () => queryClient.invalidateQueries());
 }

@@ -3,7 +3,6 @@ import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 import {openSetting, openTab} from '../support/navigation';
 import {PreviewDevice} from '../support/PreviewDevice';
-import {recordRequestUrls} from '../support/requests';
 
 // The comma excludes the banner's own Remove ads button.
 const REMOVE_ADS_ROW = 'Remove ads, ';
@@ -91,18 +90,4 @@ test('a purchase serves one account at a time', async ({
   await expect(
     otherApp.getByText('This purchase belongs to another Sotto account.'),
   ).toBeVisible();
-});
-
-test('the web viewer requests no ad', async ({openBrowser, owner, server}) => {
-  const {code} = await owner.api.post('/pair/code');
-  await server.sendMessage(owner.handle, 'Fav movie?');
-  const page = await openBrowser();
-  const requestUrls = recordRequestUrls(page);
-
-  await page.goto(`${server.url}/pair`);
-  await page.getByRole('textbox').fill(code);
-  await page.getByText('Fav movie?').waitFor();
-
-  expect(requestUrls).toContainEqual(expect.stringContaining('/messages'));
-  expect(requestUrls).not.toContainEqual(expect.stringContaining('/ads/'));
 });

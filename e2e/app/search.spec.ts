@@ -1,10 +1,8 @@
 import {expect, test} from '../support/fixtures';
-import {searchMessages} from '../support/inbox';
+import {SEARCH_URL, searchMessages} from '../support/inbox';
 import {getButton, getMessageRow} from '../support/locators';
 import {replyToNewestMessage} from '../support/ownerApi';
 import {failRequests, hangRequests} from '../support/requests';
-
-const SEARCH_URL = /\/messages\?.*query=/;
 
 test.beforeEach(({owner, server}) =>
   server.sendMessages(owner.handle, [

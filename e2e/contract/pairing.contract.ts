@@ -1,3 +1,4 @@
+import {revokeBrowser} from '../support/ownerApi';
 import {expectRefusal} from './expectRefusal';
 import {expect, test} from './fixtures';
 
@@ -43,10 +44,8 @@ test('a web session cannot export', async ({viewer}) => {
   await expectRefusal(viewer.api.get('/account/export'), 'read_only_session');
 });
 
-test('a revoked web session is refused', async ({owner: {api}, viewer}) => {
-  const {items} = await api.get('/pair/sessions');
-
-  await api.delete('/pair/sessions/{id}', {path: {id: items[0]!.id}});
+test('a revoked web session is refused', async ({owner, viewer}) => {
+  await revokeBrowser(owner);
 
   await expectRefusal(viewer.api.get('/messages'), 'session_ended');
 });

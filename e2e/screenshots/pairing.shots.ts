@@ -1,33 +1,30 @@
-import {openSetting} from '../account/actions';
+import type {Page} from '@playwright/test';
+
+import {getButton} from '../support/locators';
+import {openSetting, openTab} from '../support/navigation';
 import {defineAppShots} from './harness/appShots';
 
-const owner = {
+const OWNER = {
   webSessions: [
     {browserName: 'Firefox', systemName: 'Windows'},
     {browserName: 'Samsung Internet', systemName: 'Android'},
   ],
 };
 
-function openPairing({page}) {
+function openPairing(page: Page) {
   return openSetting(page, 'Web pairing');
 }
 
-async function redeemCode() {
-  const {
-    server,
-    owner: {pairingCode},
-  } = window.inMemoryBackend;
-  await server
-    .createApiClient()
-    .post('/pair/redeem', {body: {code: pairingCode.code}});
-}
-
 defineAppShots({
-  code: {owner, steps: openPairing, expected: 'works once'},
-  'no browsers': {steps: openPairing, expected: 'works once'},
+  code: {
+    owner: OWNER,
+    steps: ({page}) => openPairing(page),
+    expected: 'works once',
+  },
+  'no browsers': {steps: ({page}) => openPairing(page), expected: 'works once'},
   loading: {
     faults: {'POST /pair/code': 'hang', 'GET /pair/sessions': 'hang'},
-    steps: openPairing,
+    steps: ({page}) => openPairing(page),
     expected: 'Paired browsers',
   },
   error: {
@@ -35,42 +32,42 @@ defineAppShots({
       'POST /pair/code': {status: 429},
       'GET /pair/sessions': {status: 429},
     },
-    steps: openPairing,
+    steps: ({page}) => openPairing(page),
     expected: 'We couldn’t get a code',
   },
   expired: {
-    owner,
+    owner: OWNER,
     async steps({page}) {
-      await openPairing({page});
+      await openPairing(page);
       await page.getByText('works once').waitFor();
       await page.clock.fastForward('05:01');
     },
     expected: 'That code has expired',
   },
   used: {
-    owner,
-    async steps({page}) {
-      await openPairing({page});
+    owner: OWNER,
+    async steps({page, server}) {
+      await openPairing(page);
       await page.getByText('works once').waitFor();
-      await page.evaluate(redeemCode);
+      await server.redeemPairingCode();
     },
     expected: 'Your code was used',
   },
   offline: {
-    owner,
+    owner: OWNER,
     async steps({page, device}) {
-      await page.getByRole('tab', {name: 'Settings'}).click();
+      await openTab(page, 'Settings');
       await page.getByText('2 browsers').waitFor();
       await device.setSwitches({network: 'offline'});
-      await openPairing({page});
+      await openPairing(page);
     },
     expected: 'You can pair a browser when',
   },
   revoke: {
-    owner,
+    owner: OWNER,
     async steps({page}) {
-      await openPairing({page});
-      await page.getByRole('button', {name: 'Revoke Firefox'}).click();
+      await openPairing(page);
+      await getButton(page, /^Revoke Firefox/).click();
     },
     expected: 'Revoke this browser?',
   },

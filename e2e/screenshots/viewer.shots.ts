@@ -1,4 +1,4 @@
-import {openTab} from '../account/actions';
+import {openTab} from '../support/navigation';
 import {expect, test} from '../viewer/fixtures';
 import {openViewerState, VIEWER_STATES} from '../viewer/viewerStates';
 import {captureWebPage} from './harness/webShots';

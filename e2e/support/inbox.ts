@@ -4,6 +4,8 @@ import {getButton, getField, getMessageRow} from './locators';
 
 const LONG_PRESS_MS = 700;
 
+export const SEARCH_URL = /\/messages\?.*query=/;
+
 export async function longPressMessageRow(
   app: Page,
   text: string,

@@ -47,3 +47,8 @@ export function addFilterTerm(
 ): Promise<Schemas['FilterTerm']> {
   return owner.api.post('/filter-terms', {body: {term}});
 }
+
+export async function revokeBrowser(owner: Owner): Promise<void> {
+  const {items} = await owner.api.get('/pair/sessions');
+  await owner.api.delete('/pair/sessions/{id}', {path: {id: items[0]!.id}});
+}

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 
-import {expect, PHONE_VIEWPORT, test} from './fixtures';
+import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test} from './fixtures';
 import {openViewerState, VIEWER_STATES} from './viewerStates';
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
@@ -14,11 +14,16 @@ async function listSeriousViolations(page: Page) {
 }
 
 for (const [stateName, state] of Object.entries(VIEWER_STATES)) {
-  test(`${stateName} is accessible in both layouts`, async ({page, owner}) => {
-    await openViewerState(page, owner, state);
-    expect(await listSeriousViolations(page)).toEqual([]);
+  for (const viewport of [DESKTOP_VIEWPORT, PHONE_VIEWPORT]) {
+    test(`${stateName} is accessible at ${viewport.width} px`, async ({
+      owner,
+      page,
+    }) => {
+      await openViewerState(page, owner, state);
 
-    await page.setViewportSize(PHONE_VIEWPORT);
-    expect(await listSeriousViolations(page)).toEqual([]);
-  });
+      await page.setViewportSize(viewport);
+
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+  }
 }

@@ -1,7 +1,8 @@
 import type {Locator} from '@playwright/test';
 
-import {getButton, getMessageRow} from '../support/appSteps';
-import {expect, getCodeField, test} from './fixtures';
+import {getButton, getMessageRow} from '../support/locators';
+import {getCodeField} from '../support/pairPage';
+import {expect, test} from './fixtures';
 
 async function pressTabUntilFocused(target: Locator): Promise<void> {
   await target.waitFor();
@@ -33,9 +34,9 @@ test('a focused row has an outline', async ({viewer}) => {
 });
 
 test('Tab follows the order of the rows after a message arrives', async ({
-  viewer,
-  server,
   owner,
+  server,
+  viewer,
 }) => {
   await server.sendMessage(owner.handle, 'Best trip?');
   await pressTabUntilFocused(getMessageRow(viewer, 'Best trip?'));

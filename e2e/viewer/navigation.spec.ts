@@ -1,6 +1,9 @@
-import {openTab} from '../account/actions';
-import {getButton, getMessageRow} from '../support/appSteps';
-import {expect, pairBrowser, PHONE_VIEWPORT, test} from './fixtures';
+import {searchMessages} from '../support/inbox';
+import {getButton, getField, getMessageRow} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {pairBrowser} from '../support/pairPage';
+import {createNumberedTexts} from '../support/sampleMessages';
+import {expect, PHONE_VIEWPORT, test} from './fixtures';
 
 test('a desktop window shows the list beside the message', async ({viewer}) => {
   await getMessageRow(viewer, 'Fav movie?').click();
@@ -22,14 +25,11 @@ test('on a phone the message replaces the list until Back', async ({
 });
 
 test('Back returns to the same position in the list', async ({
-  page,
   owner,
+  page,
   server,
 }) => {
-  await server.sendMessages(
-    owner.handle,
-    Array.from({length: 12}, (_, index) => `Question ${index + 1}`),
-  );
+  await server.sendMessages(owner.handle, createNumberedTexts('Question', 12));
   await page.setViewportSize(PHONE_VIEWPORT);
   await pairBrowser(page, owner);
   await getMessageRow(page, 'Question 12').hover();
@@ -59,8 +59,7 @@ test('a reload keeps the session, the tab and the open message', async ({
 });
 
 test('a reload keeps the search', async ({viewer}) => {
-  await getButton(viewer, 'Search').click();
-  await viewer.getByRole('searchbox').fill('movie');
+  await searchMessages(viewer, 'movie');
 
   await viewer.reload();
 
@@ -87,7 +86,7 @@ test('the studio keeps its design and typed text while another tab is open', asy
   await openTab(viewer, 'Studio');
   await viewer.getByRole('radio', {name: 'Surf'}).click();
   await getButton(viewer, 'Type your own text').click();
-  await viewer.getByRole('textbox', {name: 'Sticker text'}).fill('Ask away');
+  await getField(viewer, 'Sticker text').fill('Ask away');
 
   await openTab(viewer, 'Inbox');
   await getMessageRow(viewer, 'Fav movie?').click();

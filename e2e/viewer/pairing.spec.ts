@@ -1,10 +1,12 @@
 import type {Page} from '@playwright/test';
 
-import {openSetting} from '../account/actions';
-import {getButton, getMessageRow} from '../support/appSteps';
-import {enterPairingCode, expect, getCodeField, test} from './fixtures';
+import {getButton, getMessageRow} from '../support/locators';
+import {openSetting} from '../support/navigation';
+import {enterPairingCode, getCodeField} from '../support/pairPage';
+import {expect, test} from './fixtures';
 
-const REFUSAL = 'That code is wrong or has expired. Get a new one in the app.';
+const CODE_REFUSAL =
+  'That code is wrong or has expired. Get a new one in the app.';
 
 async function readPairingCode(app: Page): Promise<string> {
   await openSetting(app, 'Web pairing');
@@ -13,8 +15,8 @@ async function readPairingCode(app: Page): Promise<string> {
 
 test('acceptance 9: a paired browser shows the inbox, and its reply is refused', async ({
   app,
-  page,
   messageId,
+  page,
 }) => {
   await enterPairingCode(page, await readPairingCode(app));
   await expect(getMessageRow(page, 'Fav movie?')).toBeVisible();
@@ -37,15 +39,13 @@ test('the phone lists a browser as soon as it redeems the code', async ({
 }) => {
   await enterPairingCode(page, await readPairingCode(app));
 
-  await expect(
-    app.getByRole('button', {name: /^Revoke .*Chrome/}),
-  ).toBeVisible();
+  await expect(getButton(app, /^Revoke .*Chrome/)).toBeVisible();
   await expect(app.getByText('Your code was used')).toBeVisible();
 });
 
 test('a pasted code is accepted in lower case and with a dash', async ({
-  page,
   owner,
+  page,
 }) => {
   const {code} = await owner.api.post('/pair/code');
   await page.goto('/pair');
@@ -68,12 +68,12 @@ test('an incomplete code asks for all its characters', async ({page}) => {
 });
 
 test('typing after a refusal replaces the wrong code', async ({
-  page,
   owner,
+  page,
 }) => {
   const {code} = await owner.api.post('/pair/code');
   await enterPairingCode(page, '000000');
-  await expect(page.getByRole('alert')).toHaveText(REFUSAL);
+  await expect(page.getByRole('alert')).toHaveText(CODE_REFUSAL);
 
   await page.keyboard.type(code);
 
@@ -81,9 +81,9 @@ test('typing after a refusal replaces the wrong code', async ({
 });
 
 test('an offline browser keeps the code until it can be submitted', async ({
-  page,
   context,
   owner,
+  page,
 }) => {
   const {code} = await owner.api.post('/pair/code');
   await enterPairingCode(page, '');

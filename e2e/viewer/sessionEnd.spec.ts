@@ -1,8 +1,11 @@
 import type {Page} from '@playwright/test';
 
-import {openSetting} from '../account/actions';
-import {getButton, getMessageRow} from '../support/appSteps';
-import {expect, pairBrowser, revokeBrowser, test} from './fixtures';
+import {searchMessages} from '../support/inbox';
+import {getButton, getMessageRow} from '../support/locators';
+import {openSetting} from '../support/navigation';
+import {revokeBrowser} from '../support/ownerApi';
+import {pairBrowser} from '../support/pairPage';
+import {expect, test} from './fixtures';
 
 const SESSION_LIFETIME_SECONDS = 12 * 3600;
 
@@ -20,25 +23,25 @@ function readWebStorage(viewer: Page): Promise<string> {
   );
 }
 
-test('revoking on the phone clears the screen', async ({viewer, app}) => {
+test('revoking on the phone clears the screen', async ({app, viewer}) => {
   await openSetting(app, 'Web pairing');
 
-  await app.getByRole('button', {name: 'Revoke'}).click();
+  await getButton(app, /^Revoke /).click();
   await getButton(app, 'Revoke access').click();
 
   await expectClearedScreen(viewer, 'Access was revoked');
 });
 
-test('deleting the account clears the screen', async ({viewer, owner}) => {
+test('deleting the account clears the screen', async ({owner, viewer}) => {
   await owner.api.delete('/account');
 
   await expectClearedScreen(viewer, 'This account was deleted');
 });
 
 test('expiry clears the screen, also while offline', async ({
-  page,
   context,
   owner,
+  page,
   server,
 }) => {
   await server.sendMessage(owner.handle, 'Fav movie?');
@@ -53,8 +56,8 @@ test('expiry clears the screen, also while offline', async ({
 });
 
 test('expiry clears the screen when the browser’s clock is behind', async ({
-  viewer,
   server,
+  viewer,
 }) => {
   await server.advanceClock(SESSION_LIFETIME_SECONDS);
 
@@ -62,8 +65,8 @@ test('expiry clears the screen when the browser’s clock is behind', async ({
 });
 
 test('revocation clears the screen when WebSockets are blocked', async ({
-  viewer,
   owner,
+  viewer,
 }) => {
   await viewer.routeWebSocket(/socket\.io/, () => {});
   await viewer.reload();
@@ -75,8 +78,8 @@ test('revocation clears the screen when WebSockets are blocked', async ({
 });
 
 test('a session that was revoked while the page was closed does not resume', async ({
-  viewer,
   owner,
+  viewer,
 }) => {
   await viewer.goto('/rules');
   await revokeBrowser(owner);
@@ -87,8 +90,7 @@ test('a session that was revoked while the page was closed does not resume', asy
 });
 
 test('Unpair leaves nothing in the browser’s storage', async ({viewer}) => {
-  await getButton(viewer, 'Search').click();
-  await viewer.getByRole('searchbox').fill('movie');
+  await searchMessages(viewer, 'movie');
 
   await getButton(viewer, 'Unpair').click();
 

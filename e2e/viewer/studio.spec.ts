@@ -1,6 +1,7 @@
 import prompts from '../../assets/data/prompts.json';
-import {openTab} from '../account/actions';
-import {getButton, getMessageRow} from '../support/appSteps';
+import {getButton, getMessageRow} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {setHeadline} from '../support/ownerApi';
 import {getPngSize, saveStickerFile} from '../support/stickers';
 import {expect, test} from './fixtures';
 
@@ -47,7 +48,9 @@ test('the first export is drawn with the design’s font file', async ({
   expect(png.equals(substitutedFontPng)).toBe(false);
 });
 
-test('a spun prompt goes on a sticker', async ({viewer}) => {
+test('Make sticker opens the studio with a bundled prompt', async ({
+  viewer,
+}) => {
   await openTab(viewer, 'Prompts');
   await getButton(viewer, 'Spin').click();
 
@@ -60,14 +63,12 @@ test('a spun prompt goes on a sticker', async ({viewer}) => {
 });
 
 test('the link sticker follows a question that is changed on the phone', async ({
-  viewer,
   owner,
+  viewer,
 }) => {
   await openTab(viewer, 'Studio');
 
-  await owner.api.patch('/account', {
-    body: {sendPageHeadline: 'Roast my playlist'},
-  });
+  await setHeadline(owner, 'Roast my playlist');
 
   await expect(
     viewer.getByRole('img', {name: 'Aurora: Roast my playlist'}),

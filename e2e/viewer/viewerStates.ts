@@ -1,15 +1,13 @@
 import type {Page} from '@playwright/test';
 
-import {openTab} from '../account/actions';
-import {SAMPLE_MESSAGES} from '../screenshots/sampleMessages';
-import {getButton, getMessageRow} from '../support/appSteps';
 import type {Owner} from '../support/DevelopmentServer';
-import {
-  enterPairingCode,
-  pairBrowser,
-  replyFromPhone,
-  revokeBrowser,
-} from './fixtures';
+import {searchMessages} from '../support/inbox';
+import {getButton, getMessageRow} from '../support/locators';
+import {openTab} from '../support/navigation';
+import {replyToNewestMessage, revokeBrowser} from '../support/ownerApi';
+import {enterPairingCode, pairBrowser} from '../support/pairPage';
+import {failRequests, hangRequests} from '../support/requests';
+import {SAMPLE_MESSAGES} from '../support/sampleMessages';
 
 interface ViewerState {
   open: (page: Page, owner: Owner) => Promise<unknown>;
@@ -30,8 +28,7 @@ async function openInbox(
       body: {text},
     });
     if (reply) {
-      const {items} = await owner.api.get('/messages');
-      await replyFromPhone(owner, items[0].id, reply);
+      await replyToNewestMessage(owner, reply);
     }
   }
   await pairBrowser(page, owner);
@@ -44,8 +41,7 @@ async function openSearch(
   text: string,
 ): Promise<void> {
   await openInbox(page, owner);
-  await getButton(page, 'Search').click();
-  await page.getByRole('searchbox').fill(text);
+  await searchMessages(page, text);
 }
 
 export async function openViewerState(
@@ -87,7 +83,7 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
   },
   'studio loading': {
     async open(page, owner) {
-      await page.route('/pair/profile', () => {});
+      await hangRequests(page, '/pair/profile');
       await pairBrowser(page, owner);
       await openTab(page, 'Studio');
     },
@@ -95,14 +91,14 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
   },
   'inbox loading': {
     async open(page, owner) {
-      await page.route(MESSAGE_LIST_URL, () => {});
+      await hangRequests(page, MESSAGE_LIST_URL);
       await pairBrowser(page, owner);
     },
     expected: 'Unanswered',
   },
   'inbox error': {
     async open(page, owner) {
-      await page.route(MESSAGE_LIST_URL, route => route.fulfill({status: 429}));
+      await failRequests(page, MESSAGE_LIST_URL, 429);
       await pairBrowser(page, owner);
     },
     expected: 'Try again later',
@@ -132,7 +128,7 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
     },
     expected: 'Edit your reply',
   },
-  'message gone': {
+  'message not found': {
     async open(page, owner) {
       await openInbox(page, owner);
       await page.goto('/pair?messageId=deleted');

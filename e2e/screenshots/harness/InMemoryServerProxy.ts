@@ -1,7 +1,5 @@
 import type {Page} from '@playwright/test';
 
-import type {SessionEndReason} from '@sotto/lib/services/network';
-
 import type {Faults} from '../../../dev/server/FaultInjector';
 
 /** Controls the InMemoryServer that runs in `page`, for the scenario's owner. */
@@ -15,17 +13,11 @@ export class InMemoryServerProxy {
     );
   }
 
-  async deliverMessage(text: string): Promise<void> {
-    await this.page.evaluate(messageText => {
+  async redeemPairingCode(): Promise<void> {
+    await this.page.evaluate(async () => {
       const {server, owner} = window.inMemoryBackend;
-      server.deliverMessage(owner, messageText);
-    }, text);
-  }
-
-  async endSessions(reason: SessionEndReason): Promise<void> {
-    await this.page.evaluate(endReason => {
-      const {server, owner} = window.inMemoryBackend;
-      server.endSessions(owner, endReason);
-    }, reason);
+      const body = {code: owner.pairingCode!.code};
+      await server.createApiClient().post('/pair/redeem', {body});
+    });
   }
 }

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import type {Scenario} from '../../../../dev/scenario';
+import {pressButton} from '../../../../test/presses';
 import {getButton} from '../../../../test/queries';
 import {
   renderSetting,
@@ -13,7 +14,7 @@ const SESSION_LIFETIME_MS = 12 * 3_600_000;
 const FIREFOX = {browserName: 'Firefox', systemName: 'Windows'};
 const PAIRED_SCENARIO = {owner: {webSessions: [FIREFOX]}};
 
-function renderPairing(scenario?: Scenario) {
+function renderWebPairingPage(scenario?: Scenario) {
   return renderSetting(/^Web pairing/, scenario);
 }
 
@@ -28,10 +29,9 @@ async function redeemCode({server, owner}) {
   await flushUpdates();
 }
 
-async function revokeBrowser(user) {
-  await user.press(getButton(/^Revoke /));
-  await user.press(getButton('Revoke access'));
-  await flushUpdates();
+async function revokeBrowser() {
+  await pressButton(/^Revoke /);
+  await pressButton('Revoke access');
 }
 
 it.each([
@@ -45,14 +45,14 @@ it.each([
 });
 
 it('shows the code and the address to enter it at', async () => {
-  const {owner} = await renderPairing();
+  const {owner} = await renderWebPairingPage();
 
   expect(queryCode()).toHaveTextContent(owner.pairingCode.code);
   expect(screen.getByText('sotto.example/pair')).toBeOnTheScreen();
 });
 
 it('counts down to the expiry', async () => {
-  await renderPairing();
+  await renderWebPairingPage();
 
   await advanceTime(53_000);
 
@@ -60,26 +60,26 @@ it('counts down to the expiry', async () => {
 });
 
 it('hides the code after 5 minutes', async () => {
-  await renderPairing();
+  await renderWebPairingPage();
 
   await advanceTime(CODE_LIFETIME_MS);
 
   expect(screen.getByText('That code has expired')).toBeOnTheScreen();
-  expect(queryCode()).toBeNull();
+  expect(queryCode()).not.toBeOnTheScreen();
 });
 
 it('replaces an expired code and restarts the countdown', async () => {
-  const {owner, user} = await renderPairing();
+  const {owner} = await renderWebPairingPage();
   await advanceTime(CODE_LIFETIME_MS);
 
-  await user.press(getButton('New code'));
+  await pressButton('New code');
 
   expect(await screen.findByText('5:00')).toBeOnTheScreen();
   expect(queryCode()).toHaveTextContent(owner.pairingCode.code);
 });
 
 it('lists a browser when it redeems the code', async () => {
-  const app = await renderPairing();
+  const app = await renderWebPairingPage();
 
   await redeemCode(app);
 
@@ -88,37 +88,36 @@ it('lists a browser when it redeems the code', async () => {
 });
 
 it('keeps a used code hidden after its browser is revoked', async () => {
-  const app = await renderPairing();
+  const app = await renderWebPairingPage();
   await redeemCode(app);
 
-  await revokeBrowser(app.user);
+  await revokeBrowser();
 
-  expect(queryCode()).toBeNull();
+  expect(queryCode()).not.toBeOnTheScreen();
 });
 
 it('offers a code for a second browser', async () => {
-  const app = await renderPairing();
+  const app = await renderWebPairingPage();
   await redeemCode(app);
 
-  await app.user.press(getButton('New code'));
-  await flushUpdates();
+  await pressButton('New code');
 
   expect(queryCode()).toHaveTextContent(app.owner.pairingCode.code);
 });
 
 it('revokes a browser after confirmation', async () => {
-  const {user} = await renderPairing(PAIRED_SCENARIO);
+  await renderWebPairingPage(PAIRED_SCENARIO);
 
-  await revokeBrowser(user);
+  await revokeBrowser();
 
   expect(screen.getByText('No browsers are paired')).toBeOnTheScreen();
 });
 
 it('keeps a browser listed when revoking it fails', async () => {
-  const {server, user} = await renderPairing(PAIRED_SCENARIO);
+  const {server} = await renderWebPairingPage(PAIRED_SCENARIO);
   server.setFaults({'DELETE /pair/sessions/{id}': {status: 429}});
 
-  await revokeBrowser(user);
+  await revokeBrowser();
 
   expect(screen.getByText('Try again later')).toBeOnTheScreen();
   expect(
@@ -127,7 +126,7 @@ it('keeps a browser listed when revoking it fails', async () => {
 });
 
 it('removes a browser from the list when its session expires', async () => {
-  await renderPairing(PAIRED_SCENARIO);
+  await renderWebPairingPage(PAIRED_SCENARIO);
 
   jest.setSystemTime(Date.now() + SESSION_LIFETIME_MS);
   await advanceTime(30_000);
@@ -136,7 +135,7 @@ it('removes a browser from the list when its session expires', async () => {
 });
 
 it('disables Revoke while offline', async () => {
-  const {device} = await renderPairing(PAIRED_SCENARIO);
+  const {device} = await renderWebPairingPage(PAIRED_SCENARIO);
 
   await act(() => device.setSwitches({network: 'offline'}));
 
@@ -144,25 +143,24 @@ it('disables Revoke while offline', async () => {
 });
 
 it('requests the code again after a failure', async () => {
-  const {server, user} = await renderPairing({
+  const {server} = await renderWebPairingPage({
     faults: {'POST /pair/code': {status: 429}},
   });
   server.setFaults({});
 
-  await user.press(getButton('New code'));
-  await flushUpdates();
+  await pressButton('New code');
 
   expect(queryCode()).toBeOnTheScreen();
 });
 
 it('loads the list again after a failure', async () => {
-  const {server, user} = await renderPairing({
+  const {server} = await renderWebPairingPage({
     ...PAIRED_SCENARIO,
     faults: {'GET /pair/sessions': {status: 429}},
   });
   server.setFaults({});
 
-  await user.press(getButton('Retry'));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Firefox on Windows')).toBeOnTheScreen();
 });

@@ -1,1 +1,0 @@
-export {openSetting, openTab} from '../support/navigation';

@@ -1,1 +1,0 @@
-export {SAMPLE_MESSAGES} from '../support/sampleMessages';

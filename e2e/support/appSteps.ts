@@ -1,1 +1,0 @@
-export {getButton, getMessageRow} from './locators';

@@ -2,7 +2,6 @@
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 from moto.server import ThreadedMotoServer
 from sqlalchemy import NullPool, create_engine
 
@@ -11,7 +10,13 @@ from dev.deployment.processes import LOOPBACK_HOST, find_free_port, wait_until
 from dev.deployment.release import create_redis_server, create_s3_environment, install_release
 from dev.settings import DevelopmentSettings
 from production_tests.clients import Client, create_owner_client
-from production_tests.services import MailSink, create_database_proxy, create_tls_proxy
+from production_tests.services import (
+    SMTP_LOGIN,
+    MailSink,
+    create_database_proxy,
+    create_smtp_server,
+    create_tls_proxy,
+)
 from tests.factories import Session, create_owner
 
 
@@ -46,10 +51,27 @@ def mail_sink():
 
 
 @pytest.fixture(scope="session")
-def smtp_environment(mail_sink):
-    controller = Controller(mail_sink, LOOPBACK_HOST, find_free_port(), server_hostname="localhost")
+def authority_path(directory):
+    return str(directory / "authority.pem")
+
+
+@pytest.fixture(scope="session")
+def certificate(authority_path):
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(authority_path)
+    return authority.issue_cert(LOOPBACK_HOST)
+
+
+@pytest.fixture(scope="session")
+def smtp_environment(mail_sink, certificate, authority_path):
+    controller = create_smtp_server(mail_sink, certificate)
     controller.start()
-    yield {"SMTP_PORT": str(controller.port), "SMTP_SECURITY": "none"}
+    yield {
+        "SMTP_PORT": str(controller.port),
+        "SMTP_USERNAME": SMTP_LOGIN.login.decode(),
+        "SMTP_PASSWORD": SMTP_LOGIN.password.decode(),
+        "SSL_CERT_FILE": authority_path,
+    }
     controller.stop()
 
 
@@ -103,10 +125,7 @@ def new_web_server(release):
 
 
 @pytest.fixture(scope="session")
-def tls_proxy(directory, web_server):
-    authority = trustme.CA()
-    authority.cert_pem.write_to_path(directory / "authority.pem")
-    certificate = authority.issue_cert(LOOPBACK_HOST)
+def tls_proxy(directory, web_server, certificate):
     with create_tls_proxy(directory, web_server.port, certificate) as process:
         yield process
 
@@ -122,9 +141,9 @@ def client(web_server):
 
 
 @pytest.fixture
-def tls_client(directory, tls_proxy):
+def tls_client(tls_proxy, authority_path):
     client = Client(f"https://{LOOPBACK_HOST}:{tls_proxy.port}")
-    client.verify = str(directory / "authority.pem")
+    client.verify = authority_path
     return client
 
 

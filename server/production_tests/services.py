@@ -1,12 +1,17 @@
 """The services around the server. Each listens on a free loopback port."""
 
 import re
+import ssl
 from email import message_from_bytes, policy
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult, LoginPassword
 
 from dev.deployment.processes import LOOPBACK_HOST, ServerProcess, find_free_port, wait_until
 from sotto.config import REPOSITORY_DIRECTORY
 
 REFUSED_RECIPIENT = "refused@example.com"
+SMTP_LOGIN = LoginPassword(b"sotto", b"smtp-password")
 
 NGINX_MAIN_CONFIG = """
 daemon off;
@@ -44,6 +49,24 @@ class MailSink:
     def wait_for_code(self, recipient):
         mail = wait_until(lambda: self._mail_by_recipient.get(recipient))
         return re.search(r"\d{6}", mail.get_body().get_content())[0]
+
+
+def create_smtp_server(mail_sink, certificate):
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    certificate.configure_cert(tls_context)
+    return Controller(
+        mail_sink,
+        LOOPBACK_HOST,
+        find_free_port(),
+        tls_context=tls_context,
+        require_starttls=True,
+        auth_required=True,
+        authenticator=_authenticate_login,
+    )
+
+
+def _authenticate_login(_server, _session, _envelope, _mechanism, login):
+    return AuthResult(success=login == SMTP_LOGIN, handled=False)
 
 
 def create_database_proxy(directory, engine):

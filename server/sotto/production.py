@@ -83,9 +83,8 @@ class ProductionSettings(Settings):
 def create_production_app() -> Flask:
     configure_logging()
     settings = ProductionSettings()
-    mail = Mail()
     gateways = Gateways(
-        mailer=SmtpMailer(mail),
+        mailer=SmtpMailer(),
         events=SocketEventPublisher(socketio, EVENT_THREAD_COUNT),
         attempts=_create_attempt_counter(settings),
         passwords=ThreadedPasswordHasher(PasswordHasher()),
@@ -93,7 +92,7 @@ def create_production_app() -> Flask:
         play=_create_play_client(settings),
     )
     app = create_app(settings, gateways)
-    mail.init_app(app)
+    Mail(app)
     return app
 
 

@@ -4,7 +4,6 @@ from functools import wraps
 from typing import ParamSpec
 
 from celery import Celery
-from celery.exceptions import SoftTimeLimitExceeded
 from flask import Flask, current_app
 
 from sotto.gateways import get_gateways
@@ -12,8 +11,6 @@ from sotto.services.purchases import reconcile_purchases
 from sotto.services.retention import PURGE_INTERVAL, purge_expired_rows
 
 RECONCILIATION_INTERVAL = timedelta(hours=1)
-# Flask-Mail sets no socket timeout.
-MAIL_TIMEOUT_SECONDS = 30
 
 Parameters = ParamSpec("Parameters")
 
@@ -27,8 +24,7 @@ def register_celery(app: Flask) -> None:
     register_mail_task = celery.task(
         name="send_mail",
         shared=False,
-        soft_time_limit=MAIL_TIMEOUT_SECONDS,
-        autoretry_for=(OSError, SoftTimeLimitExceeded),
+        autoretry_for=(OSError,),
         retry_backoff=5,
         max_retries=5,
     )

@@ -1,5 +1,6 @@
 """gunicorn loads this file from its working directory. WEB_CONCURRENCY sets the worker count."""
 
+import gc
 import logging
 
 from sotto.logs import PrivateFormatter
@@ -27,3 +28,9 @@ def post_fork(_arbiter: object, _worker: object) -> None:
     logger.setLevel(logging.ERROR)
     for handler in logger.handlers:
         handler.setFormatter(PrivateFormatter())
+
+
+def post_worker_init(_worker: object) -> None:
+    """Keeps the garbage collector from pausing requests to scan the loaded modules."""
+    gc.collect()
+    gc.freeze()

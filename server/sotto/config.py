@@ -55,8 +55,8 @@ class Settings(BaseSettings):
         return make_url(self.database_url).set(drivername="postgresql+psycopg")
 
     def create_flask_config(self) -> dict[str, object]:
+        # Flask gets no SECRET_KEY, which turns off its unused cookie sessions.
         return {
-            "SECRET_KEY": self.secret_key.get_secret_value(),
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": self.sqlalchemy_url,
             "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS | {"pool_size": TRANSACTION_POOL_SIZE},

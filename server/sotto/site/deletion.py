@@ -1,8 +1,9 @@
 """Account deletion without the app. A signed form field, not a cookie, links the two steps."""
 
-from flask import Blueprint, Response, current_app, request
+from flask import Blueprint, Response, request
 from itsdangerous import BadData, URLSafeTimedSerializer
 
+from sotto.config import get_settings
 from sotto.errors import AppError
 from sotto.http.sign_in import verify_sign_in
 from sotto.models import User
@@ -60,7 +61,8 @@ def submit_confirmation_form() -> Response:
 
 
 def _create_serializer() -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt="account-deletion")
+    secret_key = get_settings().secret_key.get_secret_value()
+    return URLSafeTimedSerializer(secret_key, salt="account-deletion")
 
 
 def _find_token_owner(deletion_token: str) -> User | None:

@@ -124,7 +124,7 @@ export function MessageList({
     ListFooterComponent: <MessageListFooter query={query} />,
     onEndReached: () => setReachedMessageId(messages.at(-1)?.id),
     onEndReachedThreshold: 1,
-    refreshControl: refreshControl,
+    refreshControl,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   } satisfies FlashListProps<Message>;

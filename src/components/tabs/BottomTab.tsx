@@ -36,7 +36,7 @@ export function BottomTab({
       role="tab"
       label={
         badgeText
-          ? `${label}, ${t('tabs.unreadHint', {unreadCount: badgeText})}`
+          ? `${label}, ${t('tabs.unreadCount', {unreadCount: badgeText})}`
           : label
       }
       aria-selected={isSelected}

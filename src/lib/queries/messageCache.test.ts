@@ -38,3 +38,20 @@ it('discards the loaded pages when more than a page has arrived', () => {
     pageParams: [null],
   });
 });
+
+it('uses the newest version of the last shared message', () => {
+  const newestPage = {
+    items: [{id: '4'}, {id: '3', read: true}],
+    nextCursor: 'after-3',
+  };
+
+  const {pages} = mergeNewestPage(CACHED_LIST, newestPage);
+
+  expect(pages).toEqual([newestPage, createPage(['2', '1'])]);
+});
+
+it('discards the loaded pages when the newest page is the last', () => {
+  const newestPage = createPage(['4', '3']);
+
+  expect(mergeNewestPage(CACHED_LIST, newestPage).pages).toEqual([newestPage]);
+});

@@ -67,6 +67,17 @@ describe('rows', () => {
     expect(renderAvatar).toHaveBeenCalledTimes(1);
   });
 
+  it('removes a message that is deleted on another phone', async () => {
+    const {owner, server} = await renderApp({
+      owner: {messages: [{id: 'm1', text: 'Fav song?'}]},
+    });
+    const otherPhoneApi = server.createApiClient(server.startSession(owner));
+
+    await otherPhoneApi.delete('/messages/{id}', {path: {id: 'm1'}});
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
   it('refetches on pull to refresh', async () => {
     const {owner} = await renderApp({owner: {messages: MESSAGES}});
     owner.messages.length = 0;

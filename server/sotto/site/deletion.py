@@ -46,14 +46,14 @@ def submit_confirmation_form() -> Response:
         )
 
     confirmation = request.form.get("confirmation", "")
-    if confirmation.strip() != "DELETE":
+    if confirmation.strip().upper() != "DELETE":
         return render_page(
             "deletion/confirm.html",
             422,
             handle=owner.handle,
             deletion_token=deletion_token,
             confirmation=confirmation,
-            error_message="Type DELETE in capital letters to confirm.",
+            error_message="Type DELETE to confirm.",
         )
 
     delete_account(owner)

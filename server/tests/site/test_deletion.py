@@ -28,7 +28,7 @@ def deletion_token(client, owner):
     return get_input_value(sign_in(client, owner.email), "deletion_token")
 
 
-@pytest.mark.parametrize("confirmation", ["DELETE", "DELETE "])
+@pytest.mark.parametrize("confirmation", ["DELETE", "DELETE ", "Delete"])
 def test_confirmation_deletes_the_account(client, deletion_token, confirmation):
     response = confirm_deletion(client, deletion_token, confirmation)
 
@@ -36,11 +36,11 @@ def test_confirmation_deletes_the_account(client, deletion_token, confirmation):
     assert count_rows(User) == 0
 
 
-@pytest.mark.parametrize("confirmation", ["", "delete", "yes"])
+@pytest.mark.parametrize("confirmation", ["", "yes"])
 def test_other_confirmation_keeps_the_account(client, deletion_token, confirmation):
     response = confirm_deletion(client, deletion_token, confirmation)
 
-    assert get_text(response, "[role=alert]") == "Type DELETE in capital letters to confirm."
+    assert get_text(response, "[role=alert]") == "Type DELETE to confirm."
     assert count_rows(User) == 1
 
 

@@ -1,6 +1,7 @@
 """Authentication of owner routes. A web session is refused unless the view opts in."""
 
 from collections.abc import Callable
+from functools import cached_property
 from typing import TypeVar
 
 from flask import Flask, Request, current_app, request
@@ -9,7 +10,7 @@ from flask_login import LoginManager, UserMixin, current_user
 from sotto.api.blueprint import JsonBlueprint
 from sotto.errors import ForbiddenError, SessionEndedError
 from sotto.models import AuthSession, SessionKind, User
-from sotto.services.sessions import find_active_session
+from sotto.services.sessions import SessionIdentity, identify_session, load_session
 
 OWNER_TAG = "Owner"
 PUBLIC_TAG = "Public"
@@ -20,9 +21,14 @@ web_session_views: set[Callable[..., object]] = set()
 
 
 class Principal(UserMixin):
-    def __init__(self, session: AuthSession) -> None:
-        self.id = session.owner_id
-        self.session = session
+    def __init__(self, identity: SessionIdentity) -> None:
+        self.id = identity.owner_id
+        self.identity = identity
+
+    @cached_property
+    def session(self) -> AuthSession:
+        """Loaded on first use, because inbox pages and counts need only `identity`."""
+        return load_session(self.identity.session_id)
 
 
 def register_login_manager(app: Flask) -> None:
@@ -34,8 +40,8 @@ def _load_principal(incoming_request: Request) -> Principal | None:
     authorization = incoming_request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
-    session = find_active_session(authorization.token)
-    return Principal(session) if session else None
+    identity = identify_session(authorization.token)
+    return Principal(identity) if identity else None
 
 
 def create_public_blueprint(name: str) -> JsonBlueprint:
@@ -55,17 +61,25 @@ def allow_web_session(view: View) -> View:
 
 
 def get_session() -> AuthSession:
-    principal: object = current_user
-    if not isinstance(principal, Principal):
-        raise SessionEndedError
-    return principal.session
+    return _get_principal().session
+
+
+def get_owner_id() -> str:
+    return _get_principal().id
 
 
 def get_owner() -> User:
     return get_session().owner
 
 
+def _get_principal() -> Principal:
+    principal: object = current_user
+    if not isinstance(principal, Principal):
+        raise SessionEndedError
+    return principal
+
+
 def _authorize_request() -> None:
     view = current_app.view_functions[str(request.endpoint)]
-    if get_session().kind is SessionKind.WEB and view not in web_session_views:
+    if _get_principal().identity.kind is SessionKind.WEB and view not in web_session_views:
         raise ForbiddenError("read_only_session", "This browser can only read. Use the app.")

@@ -3,7 +3,7 @@ from datetime import datetime
 from pydantic import Field, StrictBool
 
 from sotto import models
-from sotto.api.access import allow_web_session, create_owner_blueprint, get_owner
+from sotto.api.access import allow_web_session, create_owner_blueprint, get_owner, get_owner_id
 from sotto.api.schemas.base import InputText, Schema
 from sotto.services import blocks, inbox, messages, reports
 from sotto.services.text import MAX_MESSAGE_LENGTH
@@ -63,7 +63,7 @@ class ReportRequest(Schema):
 @blueprint.respond_with(MessagePage)
 def list_messages(parameters: MessageQuery) -> inbox.InboxPage:
     return inbox.list_messages(
-        get_owner(),
+        get_owner_id(),
         limit=parameters.limit,
         cursor=parameters.cursor,
         inbox_filter=parameters.filter,
@@ -75,7 +75,7 @@ def list_messages(parameters: MessageQuery) -> inbox.InboxPage:
 @blueprint.get("/messages/counts")
 @blueprint.respond_with(MessageCounts)
 def count_messages() -> inbox.InboxCounts:
-    return inbox.count_messages(get_owner())
+    return inbox.count_messages(get_owner_id())
 
 
 @blueprint.post("/messages/bulk-delete")

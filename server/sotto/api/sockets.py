@@ -4,7 +4,7 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from sotto.services.sessions import find_active_session
+from sotto.services.sessions import identify_session
 
 SERVER_OPTIONS = {
     "transports": ["websocket"],
@@ -27,7 +27,7 @@ def register_sockets(app: Flask) -> None:
 @socketio.on("connect")
 def authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    session = find_active_session(token) if isinstance(token, str) and token.isascii() else None
-    if session is None:
+    identity = identify_session(token) if isinstance(token, str) and token.isascii() else None
+    if identity is None:
         raise SocketRefusedError("unauthorized")
-    join_room(session.id)
+    join_room(identity.session_id)

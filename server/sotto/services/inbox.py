@@ -9,7 +9,16 @@ from typing import TypedDict
 from sqlalchemy import ColumnElement, ScalarSelect, Select, bindparam, func, select, tuple_
 
 from sotto.errors import InvalidInputError, NotFoundError
-from sotto.models import IS_UNANSWERED, IS_UNREAD, IS_VISIBLE, Message, Reply, User, db
+from sotto.models import (
+    IS_UNANSWERED,
+    IS_UNREAD,
+    IS_VISIBLE,
+    Message,
+    Reply,
+    User,
+    db,
+    execute_autocommit,
+)
 from sotto.services.text import normalize_text
 
 MAX_COUNTED_MESSAGES = 100
@@ -55,7 +64,7 @@ class InboxCounts:
 
 
 def list_messages(
-    owner: User,
+    owner_id: str,
     *,
     limit: int,
     cursor: str,
@@ -63,14 +72,10 @@ def list_messages(
     query: str = "",
 ) -> InboxPage:
     search_text = normalize_text(query)
-    parameters = {"owner_id": owner.id, "row_count": limit + 1, "search_text": search_text}
-    rows = (
-        db.session.connection()
-        .execute(
-            _select_page(inbox_filter, has_cursor=bool(cursor), has_query=bool(search_text)),
-            parameters | _decode_cursor(cursor) if cursor else parameters,
-        )
-        .all()
+    parameters = {"owner_id": owner_id, "row_count": limit + 1, "search_text": search_text}
+    statement = _select_page(inbox_filter, has_cursor=bool(cursor), has_query=bool(search_text))
+    rows = execute_autocommit(
+        statement, parameters | _decode_cursor(cursor) if cursor else parameters
     )
     items: list[InboxItem] = [
         {
@@ -88,19 +93,20 @@ def list_messages(
 
 
 def iterate_message_batches(owner: User) -> Iterator[Sequence[InboxItem]]:
+    # Returns the session's connection to the pool, since a slow client can read for minutes.
+    db.session.close()
     cursor: str | None = ""
     while cursor is not None:
-        page = list_messages(owner, limit=EXPORT_BATCH_SIZE, cursor=cursor)
-        # Returns the connection to the pool while a slow client reads the batch.
-        db.session.close()
+        page = list_messages(owner.id, limit=EXPORT_BATCH_SIZE, cursor=cursor)
         if page.items:
             yield page.items
         cursor = page.next_cursor
 
 
-def count_messages(owner: User) -> InboxCounts:
+def count_messages(owner_id: str) -> InboxCounts:
     """Each count stops at MAX_COUNTED_MESSAGES, so its cost doesn't grow with the inbox."""
-    return InboxCounts(*db.session.execute(_select_counts(), {"owner_id": owner.id}).one())
+    [counts] = execute_autocommit(_select_counts(), {"owner_id": owner_id})
+    return InboxCounts(*counts)
 
 
 def encode_cursor(created_at: datetime, message_id: str) -> str:

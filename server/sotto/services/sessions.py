@@ -1,20 +1,28 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum, auto
+from typing import NamedTuple
 
 import jwt
 from sqlalchemy import ColumnElement, bindparam, select, update
 
-from sotto.models import IS_ACTIVE_SESSION, AuthSession, SessionKind, db
+from sotto.errors import SessionEndedError
+from sotto.models import IS_ACTIVE_SESSION, AuthSession, SessionKind, db, execute_autocommit
 from sotto.services.events import LiveEvent, publish_event
 from sotto.services.hashing import compute_keyed_hash
 
 SESSION_LIFETIMES = {SessionKind.PHONE: timedelta(days=365), SessionKind.WEB: timedelta(hours=12)}
 JWT_ALGORITHM = "HS256"
 
-SELECT_ACTIVE_SESSION = select(AuthSession).where(
+SELECT_ACTIVE_SESSION = select(AuthSession.id, AuthSession.owner_id, AuthSession.kind).where(
     AuthSession.id == bindparam("session_id"), IS_ACTIVE_SESSION
 )
+
+
+class SessionIdentity(NamedTuple):
+    session_id: str
+    owner_id: str
+    kind: SessionKind
 
 
 class SessionEndReason(StrEnum):
@@ -37,12 +45,20 @@ def encode_token(session: AuthSession) -> str:
     return jwt.encode({"sid": session.id}, _get_signing_key(), JWT_ALGORITHM)
 
 
-def find_active_session(token: str) -> AuthSession | None:
+def identify_session(token: str) -> SessionIdentity | None:
     try:
         claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
-    return db.session.scalar(SELECT_ACTIVE_SESSION, {"session_id": claims["sid"]})
+    rows = execute_autocommit(SELECT_ACTIVE_SESSION, {"session_id": claims["sid"]})
+    return SessionIdentity(*rows[0]) if rows else None
+
+
+def load_session(session_id: str) -> AuthSession:
+    session = db.session.get(AuthSession, session_id)
+    if session is None:
+        raise SessionEndedError
+    return session
 
 
 def revoke_sessions(*conditions: ColumnElement[bool]) -> Sequence[str]:

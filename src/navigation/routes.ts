@@ -4,13 +4,13 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Credentials, EmailCodePurpose} from '@sotto/lib/auth/credentials';
 import type {Ad} from '@sotto/lib/services/ads';
-import type {StickerSource} from '@sotto/lib/stickers/stickerSource';
+import type {StudioParameters} from '@sotto/lib/stickers/useStickerSource';
 
 export type TabRoutes = {
   Inbox: undefined;
   Prompts: undefined;
   Share: undefined;
-  Studio: {source?: StickerSource} | undefined;
+  Studio: StudioParameters | undefined;
   Settings: undefined;
 };
 

@@ -1,4 +1,10 @@
-import {type ReactNode, useContext, useEffect, useRef} from 'react';
+import {
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {Keyboard} from 'react-native';
 
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
@@ -43,6 +49,16 @@ export function Sheet({
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);
+
+  // A modal that unmounts before its opening animation starts would stay on screen.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    return () => {
+      if (isPresentedRef.current) {
+        modal?.dismiss();
+      }
+    };
+  }, []);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {

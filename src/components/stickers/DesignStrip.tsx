@@ -32,11 +32,15 @@ export function DesignStrip({
     STRIP_PADDING + (selectedIndex + 0.5) * thumbnailWidth - stripWidth / 2;
 
   useEffect(() => {
+    // A hidden tab has no width.
+    if (stripWidth === 0) {
+      return;
+    }
     listRef.current?.scrollToOffset({
       offset: Math.max(0, centeredOffset),
       animated: !isMotionReduced,
     });
-  }, [centeredOffset, isMotionReduced]);
+  }, [centeredOffset, stripWidth, isMotionReduced]);
 
   return (
     <View

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
+import {Linking} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@sotto/components/common/Button';
+import {TextButton} from '@sotto/components/common/TextButton';
 import {Sheet} from '@sotto/components/sheets/Sheet';
 
 interface GalleryDeniedSheetProps {
@@ -30,8 +32,13 @@ export function GalleryDeniedSheet({
         onPress={onShare}
       />
       <Button
-        label={t('studio.denied.dismiss')}
+        label={t('studio.denied.openSettings')}
         variant="secondary"
+        onPress={() => Linking.openSettings()}
+      />
+      <TextButton
+        label={t('studio.denied.dismiss')}
+        color="textMuted"
         onPress={onClose}
       />
     </Sheet>

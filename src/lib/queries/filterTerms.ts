@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 
 import {useInvalidateQueries} from './useInvalidateQueries';
@@ -19,6 +20,7 @@ const filterTermsKey = ['filterTerms'];
 
 export function useFilterTermsQuery(): UseQueryResult<FilterTerm[]> {
   const {api} = useServices();
+  useLiveEvent('account:changed', useInvalidateQueries(filterTermsKey));
   return useQuery({
     queryKey: filterTermsKey,
     queryFn: () => api.get('/filter-terms'),

@@ -5,10 +5,10 @@ import {
   type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import {hasStatus} from '@sotto/lib/api/ApiError';
 import type {ApiClient} from '@sotto/lib/api/client';
 import type {Message, Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
@@ -64,22 +64,27 @@ export function useMessageCountsQuery(): UseQueryResult<
   });
 }
 
-export function getMessageQueryOptions(
-  api: ApiClient,
-  id: string,
-): UseQueryOptions<Message> {
-  return {
-    queryKey: messageKeys.detail(id),
-    queryFn: () => api.get('/messages/{id}', {path: {id}}),
-  };
-}
-
-export function useMessageQuery(id: string): UseQueryResult<Message> {
+/** Requests nothing when `id` is omitted. */
+export function useMessageQuery(id: string = ''): UseQueryResult<Message> {
   const {api} = useServices();
   const queryClient = useQueryClient();
+
+  async function fetchMessage(): Promise<Message> {
+    try {
+      return await api.get('/messages/{id}', {path: {id}});
+    } catch (error) {
+      if (hasStatus(error, 404)) {
+        removeListedMessages(queryClient, [id]);
+      }
+      throw error;
+    }
+  }
+
   return useQuery({
-    ...getMessageQueryOptions(api, id),
+    queryKey: messageKeys.detail(id),
+    queryFn: fetchMessage,
     initialData: () => findListedMessage(queryClient, id),
+    enabled: id !== '',
     gcTime: 0,
   });
 }
@@ -111,14 +116,24 @@ export function useMarkAllMessagesRead(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useDeleteMessages(): UseMutationResult<void, Error, string[]> {
-  const {api, accountStore} = useServices();
+/** Returns a function that removes deleted or reported messages, and their drafts, from this device. */
+export function useEvictMessages(): (ids: string[]) => void {
+  const {accountStore} = useServices();
   const queryClient = useQueryClient();
+  return ids => {
+    removeListedMessages(queryClient, ids);
+    for (const id of ids) {
+      deleteReplyDraft(accountStore, id);
+      queryClient.invalidateQueries({queryKey: messageKeys.detail(id)});
+    }
+  };
+}
+
+export function useDeleteMessages(): UseMutationResult<void, Error, string[]> {
+  const {api} = useServices();
+  const evictMessages = useEvictMessages();
   return useMutation({
     mutationFn: ids => api.post('/messages/bulk-delete', {body: {ids}}),
-    onSuccess(_response, ids) {
-      removeListedMessages(queryClient, ids);
-      ids.forEach(id => deleteReplyDraft(accountStore, id));
-    },
+    onSuccess: (_response, ids) => evictMessages(ids),
   });
 }

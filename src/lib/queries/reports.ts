@@ -1,14 +1,9 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
-import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
 
-import {removeListedMessages} from './messageCache';
+import {useEvictMessages} from './messages';
 
 export type ReportReason = Schemas['ReportReason'];
 
@@ -23,17 +18,14 @@ export const REPORT_REASONS: ReportReason[] = [
 export function useReportMessage(
   messageId: string,
 ): UseMutationResult<void, Error, ReportReason> {
-  const {api, accountStore} = useServices();
-  const queryClient = useQueryClient();
+  const {api} = useServices();
+  const evictMessages = useEvictMessages();
   return useMutation({
     mutationFn: reason =>
       api.post('/messages/{id}/report', {
         path: {id: messageId},
         body: {reason},
       }),
-    onSuccess() {
-      removeListedMessages(queryClient, [messageId]);
-      deleteReplyDraft(accountStore, messageId);
-    },
+    onSuccess: () => evictMessages([messageId]),
   });
 }

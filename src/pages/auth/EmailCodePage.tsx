@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {CodeField} from '@sotto/components/common/CodeField';
 import {TextButton} from '@sotto/components/common/TextButton';
-import {hasStatus} from '@sotto/lib/api/ApiError';
+import {getErrorMessage, hasStatus} from '@sotto/lib/api/ApiError';
 import {
   EMAIL_CODE_LENGTH,
   normalizeEmailCode,
@@ -34,6 +34,9 @@ export function EmailCodePage({
     incompleteMessage: t('emailCode.incomplete'),
     onSubmit: confirmCode.mutate,
   });
+  const refusalMessage = confirmCode.error
+    ? getErrorMessage(confirmCode.error)
+    : undefined;
 
   function resendCode(): void {
     resetForm();
@@ -57,13 +60,13 @@ export function EmailCodePage({
       submitLabel={t('emailCode.submit')}
       onSubmit={submitForm}
       isSubmitting={confirmCode.isPending}
-      error={confirmCode.error ?? requestCode.error}>
+      error={requestCode.error}>
       <CodeField
         label={t('emailCode.label')}
         length={EMAIL_CODE_LENGTH}
         value={code}
         onChangeText={text => changeCode(normalizeEmailCode(text))}
-        errorMessage={errorMessage}
+        errorMessage={errorMessage ?? refusalMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

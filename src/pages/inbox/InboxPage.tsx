@@ -33,6 +33,11 @@ export function InboxPage(): ReactNode {
     unanswered: useMessageListQuery({filter: 'unanswered'}),
   };
 
+  function changeFilter(newFilter: MessageFilter): void {
+    selection.clearSelection();
+    setFilter(newFilter);
+  }
+
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} />
   ) : (
@@ -53,7 +58,7 @@ export function InboxPage(): ReactNode {
       isScrollable={false}
       offlineDetail={queries[filter].data && t('inbox.offlineDetail')}>
       <View style={styles.toolbar}>
-        <MessageFilterTabs filter={filter} onChange={setFilter} />
+        <MessageFilterTabs filter={filter} onChange={changeFilter} />
         <MarkAllReadButton />
       </View>
       <PausedBanner />

@@ -41,3 +41,12 @@ it('ends the selection when its last message is deselected', async () => {
 
   expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
 });
+
+it('ends the selection when the filter changes', async () => {
+  const {user} = await renderMessageOptions();
+  await pressButton('Select');
+
+  await user.press(screen.getByRole('tab', {name: 'Unanswered 3'}));
+
+  expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+});

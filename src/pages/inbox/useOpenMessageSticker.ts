@@ -2,18 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 
 import type {Message} from '@sotto/lib/api/types';
 
-export function useOpenMessageSticker({text, reply}: Message): () => void {
+export function useOpenMessageSticker({id}: Message): () => void {
   const navigation = useNavigation();
 
   return () =>
     navigation.navigate(
       'Tabs',
-      {
-        screen: 'Studio',
-        params: {
-          source: {kind: 'message', text, replyText: reply?.text ?? null},
-        },
-      },
+      {screen: 'Studio', params: {messageId: id}},
       {pop: true},
     );
 }

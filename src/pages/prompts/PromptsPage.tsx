@@ -18,9 +18,7 @@ export function PromptsPage({navigation}: TabPageProps<'Prompts'>): ReactNode {
       offlineDetail={t('prompts.offlineDetail')}
       isScrollable={false}>
       <Roulette
-        onMakeSticker={text =>
-          navigation.navigate('Studio', {source: {kind: 'prompt', text}})
-        }
+        onMakeSticker={text => navigation.navigate('Studio', {prompt: text})}
         renderCardAction={text => <SetHeadlineButton text={text} />}
       />
     </Screen>

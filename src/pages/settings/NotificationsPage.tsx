@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@sotto/components/common/Button';
+import {Hint} from '@sotto/components/common/Hint';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
@@ -64,6 +65,7 @@ export function NotificationsPage(): ReactNode {
         <NotificationsSwitch />
         {isOn && deliveryRow}
       </RowGroup>
+      {isOn && <Hint icon="cellphone" text={t('notifications.deviceHint')} />}
     </Screen>
   );
 }

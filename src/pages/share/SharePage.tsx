@@ -55,10 +55,7 @@ export function SharePage(): ReactNode {
         icon="sticker-emoji"
         variant="secondary"
         onPress={() =>
-          navigation.navigate('Tabs', {
-            screen: 'Studio',
-            params: {source: {kind: 'link'}},
-          })
+          navigation.navigate('Tabs', {screen: 'Studio', params: {}})
         }
       />
       <StorySteps />

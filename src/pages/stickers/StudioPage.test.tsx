@@ -60,6 +60,18 @@ describe('text', () => {
     expect(getSticker()).toHaveTextContent(/^Fav movie\?Dune/);
   });
 
+  it('returns to the link when the message is deleted', async () => {
+    await renderMessageSticker();
+    await openTab('Inbox');
+    await pressButton(/Fav movie\?/);
+    await pressButton('Delete');
+    await pressButton('Delete message');
+
+    await openTab('Studio');
+
+    expect(getSticker()).toHaveTextContent(/^Send me an anonymous message/);
+  });
+
   it('can omit the reply', async () => {
     const {user} = await renderMessageSticker();
 

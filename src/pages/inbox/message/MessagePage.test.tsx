@@ -38,6 +38,19 @@ it('says when the message was deleted on another device', async () => {
   expect(screen.getByText('This message is gone')).toBeOnTheScreen();
 });
 
+it('removes a message that is gone from the inbox', async () => {
+  await renderMessagePage({
+    faults: {
+      'GET /messages/{id}': {status: 404},
+      'PATCH /messages/{id}': {status: 404},
+    },
+  });
+
+  await pressButton('Back');
+
+  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+});
+
 describe.each(['<script>alert(1)</script>', '{{7*7}}', '$t(common.back)'])(
   'the text %s',
   text => {

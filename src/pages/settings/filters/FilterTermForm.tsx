@@ -21,9 +21,10 @@ export function FilterTermForm(): ReactNode {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const addFilterTerm = useAddFilterTerm();
-  const {control, getValues, handleSubmit, reset, setError} = useForm({
-    defaultValues: {term: ''},
-  });
+  const {control, formState, getValues, handleSubmit, reset, setError} =
+    useForm({
+      defaultValues: {term: ''},
+    });
 
   function validateTerm(term: string): string | undefined {
     return term.trim() === ''
@@ -68,7 +69,7 @@ export function FilterTermForm(): ReactNode {
       <Button
         label={t('filteredWords.add')}
         onPress={submitTerm}
-        isDisabled={!isOnline}
+        isDisabled={!formState.isDirty || !isOnline}
         isLoading={addFilterTerm.isPending}
         style={styles.button}
       />

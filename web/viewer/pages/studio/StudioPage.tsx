@@ -1,23 +1,30 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+
+import {useSearchParams} from 'wouter';
 
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
 import {Studio} from '@sotto/components/stickers/Studio';
+import {useStickerSource} from '@sotto/lib/stickers/useStickerSource';
 import {spacing} from '@sotto/lib/themes';
 
 import {useProfileQuery} from '../../session/queries';
 import {FullHeightPage} from '../FullHeightPage';
 import {PageColumn} from '../PageColumn';
 import {PageSkeleton} from '../PageSkeleton';
-import {useStickerSource} from './useStickerSource';
 
 const MAX_STUDIO_WIDTH = 1200;
 
 export function StudioPage(): ReactNode {
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
-  const {source, error, refetch} = useStickerSource();
+  const [searchParams] = useSearchParams();
+  const parameters = useMemo(
+    () => Object.fromEntries(searchParams),
+    [searchParams],
+  );
+  const {source, error, refetch} = useStickerSource(parameters);
 
   if (profile === undefined) {
     return profileQuery.error ? (
@@ -26,7 +33,7 @@ export function StudioPage(): ReactNode {
       <PageSkeleton />
     );
   }
-  if (source === null) {
+  if (source === undefined) {
     return (
       <PageColumn>
         <View style={styles.placeholder}>

@@ -6,7 +6,7 @@
 {% endmacro %}
 
 <div class="conversation stack">
-  <h1 class="display">{{ "You got a reply" if conversation.reply else "Sent! Your reply will show up here." }}</h1>
+  <h1 class="display">{{ "You got a reply" if conversation.reply else "Sent! Their reply will show up here." }}</h1>
   <div class="bubble bubble-sent theme-dark">
     <p class="caption muted">Your message</p>
     {{ render_text(conversation.message) }}

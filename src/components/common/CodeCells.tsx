@@ -9,6 +9,7 @@ interface CodeCellsProps {
   code: string;
   length: number;
   focusedIndex?: number;
+  isInvalid?: boolean;
 }
 
 /** Draws a code with one character in each cell. Its parent gives the accessible name. */
@@ -16,6 +17,7 @@ export function CodeCells({
   code,
   length,
   focusedIndex,
+  isInvalid = false,
 }: CodeCellsProps): ReactNode {
   const styles = useStyles();
 
@@ -24,7 +26,11 @@ export function CodeCells({
       {Array.from({length}, (_, index) => (
         <View
           key={index}
-          style={[styles.cell, index === focusedIndex && styles.focusedCell]}>
+          style={[
+            styles.cell,
+            isInvalid && styles.invalidCell,
+            index === focusedIndex && styles.focusedCell,
+          ]}>
           <Text variant="code">{code[index]}</Text>
         </View>
       ))}
@@ -45,4 +51,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   focusedCell: {borderColor: colors.accentText},
+  invalidCell: {borderColor: colors.danger},
 }));

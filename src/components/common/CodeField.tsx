@@ -28,6 +28,7 @@ export function CodeField({
         <CodeCells
           code={props.value}
           length={length}
+          isInvalid={errorMessage !== undefined}
           focusedIndex={isFocused ? caretIndex : undefined}
         />
         <TextInput

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 300,
+    maxWidth: 288,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.md,
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   actions: {
     gap: spacing.sm,
     marginTop: spacing.xs,
-    marginHorizontal: spacing.xl,
+    marginHorizontal: spacing.lg,
   },
 });

@@ -61,7 +61,7 @@ export function ToastProvider({children}: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.overlay, {top: insets.top}]}>
+      <View style={[styles.overlay, {top: insets.top + sizes.header}]}>
         {toast && (
           <Animated.View
             key={toast.text}
@@ -87,22 +87,20 @@ export function ToastProvider({children}: PropsWithChildren): ReactNode {
 const useStyles = createThemedStyles(colors => ({
   overlay: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
-    maxWidth: 420,
-    minHeight: sizes.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.sheet,
     backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.25)',
   },

@@ -20,6 +20,7 @@ export function RulesField(): ReactNode {
     rules: {required: t('signUp.acceptRulesRequired')},
   });
   const isChecked = field.value;
+  const uncheckedColor = fieldState.invalid ? 'danger' : 'textMuted';
 
   return (
     <View>
@@ -31,7 +32,7 @@ export function RulesField(): ReactNode {
         style={styles.checkbox}>
         <Icon
           name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isChecked ? 'accentText' : 'textMuted'}
+          color={isChecked ? 'accentText' : uncheckedColor}
           size={26}
         />
         <Text style={styles.label}>{t('signUp.acceptRules')}</Text>
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  label: {flex: 1},
+  label: {flex: 1, fontSize: 15},
   details: {marginLeft: 34},
   links: {
     flexDirection: 'row',

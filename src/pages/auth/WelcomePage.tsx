@@ -42,7 +42,7 @@ export function WelcomePage(): ReactNode {
       <Text
         role="heading"
         variant="display"
-        style={!isCompact && styles.largeTitle}>
+        style={isCompact ? styles.compactTitle : styles.largeTitle}>
         {t('welcome.title')}
       </Text>
       <Text color="textMuted">{t('welcome.description')}</Text>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
+  compactTitle: {fontSize: 28, lineHeight: 31},
   largeTitle: {fontSize: 42, lineHeight: 45, letterSpacing: -1},
 });

@@ -4,7 +4,10 @@ import {StyleSheet} from 'react-native';
 import {GradientView} from '@sotto/components/common/GradientView';
 import {Logo} from '@sotto/components/common/Logo';
 import {Text} from '@sotto/components/common/Text';
+import {countCharacters} from '@sotto/lib/text';
 import {radii, spacing} from '@sotto/lib/themes';
+
+const LONG_HEADLINE_LENGTH = 60;
 
 interface HeadlineCardProps {
   handle: string;
@@ -17,6 +20,8 @@ export function HeadlineCard({
   headline,
   children,
 }: HeadlineCardProps): ReactNode {
+  const isLong = countCharacters(headline) > LONG_HEADLINE_LENGTH;
+
   return (
     <GradientView style={styles.card}>
       <Logo size={44} />
@@ -27,7 +32,11 @@ export function HeadlineCard({
         style={styles.text}>
         @{handle}
       </Text>
-      <Text variant="title" color="onAccent" align="center" style={styles.text}>
+      <Text
+        variant="title"
+        color="onAccent"
+        align="center"
+        style={[styles.text, isLong && styles.longHeadline]}>
         {headline}
       </Text>
       {children}
@@ -40,8 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
-    paddingBottom: spacing.lg,
     borderRadius: radii.sheet,
   },
   text: {alignSelf: 'stretch'},
+  longHeadline: {fontSize: 18, lineHeight: 22},
 });

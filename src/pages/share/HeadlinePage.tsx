@@ -71,6 +71,8 @@ export function HeadlinePage(): ReactNode {
         suffix={
           <CharacterCounter text={headline} maxLength={MAX_HEADLINE_LENGTH} />
         }
+        multiline
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         autoFocus
       />

@@ -51,18 +51,15 @@ export function PausePage(): ReactNode {
     <Screen
       header={<StackHeader title={t('pause.title')} />}
       footer={
-        <>
-          <OfflineHint />
-          {pause && (
-            <Button
-              label={t('pause.resumeNow')}
-              icon="play"
-              onPress={resumeLink.mutate}
-              isDisabled={isDisabled}
-              isLoading={resumeLink.isPending}
-            />
-          )}
-        </>
+        pause && (
+          <Button
+            label={t('pause.resumeNow')}
+            icon="play"
+            onPress={resumeLink.mutate}
+            isDisabled={isDisabled}
+            isLoading={resumeLink.isPending}
+          />
+        )
       }>
       {pause ? (
         <StatusCard
@@ -79,6 +76,7 @@ export function PausePage(): ReactNode {
           description={t('pause.openDescription')}
         />
       )}
+      <OfflineHint />
       <RowGroup role="radiogroup">
         {PAUSE_DURATIONS.map(duration => (
           <RadioRow

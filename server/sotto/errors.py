@@ -15,8 +15,8 @@ class AppError(Exception):
 class SessionEndedError(AppError):
     status_code = HTTPStatus.UNAUTHORIZED
 
-    def __init__(self) -> None:
-        super().__init__("session_ended", "Your session has ended. Sign in again.")
+    def __init__(self, code: str = "session_ended") -> None:
+        super().__init__(code, "Your session has ended. Sign in again.")
 
 
 class ForbiddenError(AppError):

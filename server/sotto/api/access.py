@@ -40,8 +40,7 @@ def _load_principal(incoming_request: Request) -> Principal | None:
     authorization = incoming_request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
-    identity = identify_session(authorization.token)
-    return Principal(identity) if identity else None
+    return Principal(identify_session(authorization.token))
 
 
 def create_public_blueprint(name: str) -> JsonBlueprint:

@@ -4,6 +4,7 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
+from sotto.errors import SessionEndedError
 from sotto.services.sessions import identify_session
 
 SERVER_OPTIONS = {
@@ -27,7 +28,9 @@ def register_sockets(app: Flask) -> None:
 @socketio.on("connect")
 def authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    identity = identify_session(token) if isinstance(token, str) and token.isascii() else None
-    if identity is None:
+    if not isinstance(token, str) or not token.isascii():
         raise SocketRefusedError("unauthorized")
-    join_room(identity.session_id)
+    try:
+        join_room(identify_session(token).session_id)
+    except SessionEndedError as error:
+        raise SocketRefusedError("unauthorized") from error

@@ -41,17 +41,22 @@ def add_session(owner_id: str, kind: SessionKind) -> AuthSession:
 
 
 def encode_token(session: AuthSession) -> str:
-    """The token only names the session row, which decides expiry and revocation."""
-    return jwt.encode({"sid": session.id}, _get_signing_key(), JWT_ALGORITHM)
+    """The session row decides revocation. `exp` identifies expiry after that row is purged."""
+    claims = {"sid": session.id, "exp": session.expires_at}
+    return jwt.encode(claims, _get_signing_key(), JWT_ALGORITHM)
 
 
-def identify_session(token: str) -> SessionIdentity | None:
+def identify_session(token: str) -> SessionIdentity:
     try:
         claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM])
-    except jwt.InvalidTokenError:
-        return None
+    except jwt.ExpiredSignatureError as error:
+        raise SessionEndedError("session_expired") from error
+    except jwt.InvalidTokenError as error:
+        raise SessionEndedError from error
     rows = execute_autocommit(SELECT_ACTIVE_SESSION, {"session_id": claims["sid"]})
-    return SessionIdentity(*rows[0]) if rows else None
+    if not rows:
+        raise SessionEndedError
+    return SessionIdentity(*rows[0])
 
 
 def load_session(session_id: str) -> AuthSession:

@@ -133,3 +133,9 @@ def test_opening_a_message_does_not_mark_it_read(message, phone_client, viewer_c
     viewer_client.get(f"/messages/{message.id}")
 
     assert list_inbox(phone_client)[0]["read"] is False
+
+
+def test_expired_web_session_is_refused_with_its_own_code(viewer_client, clock):
+    clock.shift(timedelta(hours=12))
+
+    assert get_error(viewer_client.get("/messages")) == (401, "session_expired")

@@ -1,25 +1,26 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {useQueryClient} from '@tanstack/react-query';
+
+import type {ApiError} from '@sotto/lib/api/ApiError';
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 import type {SessionEndReason} from '@sotto/lib/services/network';
 
-/** Calls `onEnd` when the server ends the session. `reason` is null when it only refuses the token. */
+/** Calls `onEnd` when the server ends the session. `reason` is null when the server gives none. */
 export function useSessionEnd(
   onEnd: (reason: SessionEndReason | null) => void,
 ): void {
   const {api} = useServices();
-  const handleUnauthorized = useEffectEvent(() => onEnd(null));
+  const queryClient = useQueryClient();
+  const handleError = useEffectEvent((error: ApiError) => {
+    if (error.status === 401) {
+      onEnd(error.code === 'session_expired' ? 'expired' : null);
+    }
+  });
 
   useLiveEvent('session:ended', ({reason}) => onEnd(reason));
-  useLiveEvent('unauthorized', () => onEnd(null));
-  useEffect(
-    () =>
-      api.subscribeToErrors(error => {
-        if (error.status === 401) {
-          handleUnauthorized();
-        }
-      }),
-    [api],
-  );
+  // A refused socket gets no error code, so a refetch obtains the 401.
+  useLiveEvent('unauthorized', () => queryClient.invalidateQueries());
+  useEffect(() => api.subscribeToErrors(error => handleError(error)), [api]);
 }

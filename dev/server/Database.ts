@@ -62,7 +62,9 @@ export class Database {
       session => !sessions.includes(session),
     );
     for (const session of sessions) {
- if (session.owner.pushDevice?.session === session) {session.owner.pushDevice = null;}
-}
+      if (session.owner.pushDevice?.session === session) {
+        session.owner.pushDevice = null;
+      }
+    }
   }
 }

@@ -3,7 +3,8 @@ import {AxiosError} from 'axios';
 import {HttpError} from './HttpError';
 import type {RouteName} from './routeTypes';
 
-type Fault = 'hang' | 'unreachable' | {status: number; code?: string; message?: string};
+type Fault =
+  'hang' | 'unreachable' | {status: number; code?: string; message?: string};
 
 /** The key "*" applies to each route that has no fault of its own. */
 export type Faults = Partial<Record<RouteName | '*', Fault>>;
@@ -37,7 +38,10 @@ export class FaultInjector {
 
   private waitForChange(timeoutMs?: number): Promise<void> {
     return new Promise((resolve, reject) => {
-      const error = new AxiosError(`timeout of ${timeoutMs}ms exceeded`, AxiosError.ECONNABORTED);
+      const error = new AxiosError(
+        `timeout of ${timeoutMs}ms exceeded`,
+        AxiosError.ECONNABORTED,
+      );
       this.changeListeners.push(resolve);
       setTimeout(() => reject(error), timeoutMs);
     });

@@ -32,7 +32,10 @@ it('applies the wildcard fault to any route', async () => {
 it("fails a hanging request at the client's timeout", async () => {
   const {api} = createServer({'GET /account': 'hang'});
 
-  const response = Promise.all([api.get('/account'), jest.advanceTimersByTimeAsync(15_000)]);
+  const response = Promise.all([
+    api.get('/account'),
+    jest.advanceTimersByTimeAsync(15_000),
+  ]);
 
   await expect(response).rejects.toMatchObject({status: null});
 });

@@ -17,9 +17,17 @@ import {type OwnerSeed, seedOwner} from './seeding';
 import {PUBLIC_URL} from './serializers';
 import {SocketServer} from './SocketServer';
 
-function createAd(manifest: typeof bannerManifest | typeof videoManifest, mediaBaseUrl: string): Schemas['Ad'] {
+function createAd(
+  manifest: typeof bannerManifest | typeof videoManifest,
+  mediaBaseUrl: string,
+): Schemas['Ad'] {
   const {kind, file, ...details} = manifest;
-  return {id: kind, durationSeconds: null, mediaUrl: `${mediaBaseUrl}/${file}`, ...details};
+  return {
+    id: kind,
+    durationSeconds: null,
+    mediaUrl: `${mediaBaseUrl}/${file}`,
+    ...details,
+  };
 }
 
 /** A fake of the Flask server. The contract suite keeps the two in agreement. */

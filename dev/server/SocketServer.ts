@@ -30,7 +30,11 @@ export class SocketServer {
         const subscription: Subscription = {eventName, token, listener};
         if (socketSubscriptions.size === 0) {
           const isAuthorized = this.database.findSession(token) !== undefined;
-          this.deliverEvent(socketSubscriptions, token, isAuthorized ? 'connect' : 'unauthorized');
+          this.deliverEvent(
+            socketSubscriptions,
+            token,
+            isAuthorized ? 'connect' : 'unauthorized',
+          );
         }
         socketSubscriptions.add(subscription);
         this.subscriptions.add(subscription);

@@ -1,9 +1,17 @@
-import {type AxiosAdapter, AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
+import {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import {HttpError} from './HttpError';
 import {matchRoute, type ServerRequest} from './router';
 
-type RequestHandler = (request: ServerRequest, timeoutMs?: number) => Promise<unknown>;
+type RequestHandler = (
+  request: ServerRequest,
+  timeoutMs?: number,
+) => Promise<unknown>;
 
 function parseRequest(config: InternalAxiosRequestConfig): ServerRequest {
   const {method = 'get', url = '', headers, params, data} = config;
@@ -15,7 +23,11 @@ function parseRequest(config: InternalAxiosRequestConfig): ServerRequest {
   };
 }
 
-function createResponse(config: InternalAxiosRequestConfig, status: number, body: unknown): AxiosResponse {
+function createResponse(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  body: unknown,
+): AxiosResponse {
   // Axios parses the JSON again, so the app never shares an object with the server.
   const data = body === undefined ? '' : JSON.stringify(body);
   return {config, status, statusText: '', headers: {}, data};

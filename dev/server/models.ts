@@ -27,4 +27,4 @@ export type Session = Schemas['WebSession'] & {
   kind: 'phone' | 'web';
   token: string;
   owner: Owner;
-}
+};

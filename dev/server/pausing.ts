@@ -3,11 +3,14 @@ import {isFuture} from 'date-fns';
 import type {Account} from '@sotto/lib/api/types';
 import {getPauseEndTime} from '@sotto/lib/pause/durations';
 
+type PauseFields = Pick<
+  Account,
+  'pauseDuration' | 'pausedIndefinite' | 'pausedUntil'
+>;
 
-
-type PauseFields = Pick<Account, 'pauseDuration' | 'pausedIndefinite' | 'pausedUntil'>;
-
-export function getPauseFields(duration: Account['pauseDuration']): PauseFields {
+export function getPauseFields(
+  duration: Account['pauseDuration'],
+): PauseFields {
   const endTime = duration && getPauseEndTime(duration, new Date());
   return {
     pauseDuration: duration,
@@ -16,6 +19,9 @@ export function getPauseFields(duration: Account['pauseDuration']): PauseFields 
   };
 }
 
-export function isPaused({pausedIndefinite, pausedUntil}: PauseFields): boolean {
+export function isPaused({
+  pausedIndefinite,
+  pausedUntil,
+}: PauseFields): boolean {
   return pausedIndefinite || (pausedUntil !== null && isFuture(pausedUntil));
 }

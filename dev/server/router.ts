@@ -7,14 +7,23 @@ import {filterTermRoutes} from './routes/filterTerms';
 import {handleRoutes} from './routes/handles';
 import {inboxRoutes} from './routes/inbox';
 import {messageRoutes} from './routes/messages';
-import {pairingRoutes, publicPairingRoutes, viewerProfileRoutes} from './routes/pairing';
+import {
+  pairingRoutes,
+  publicPairingRoutes,
+  viewerProfileRoutes,
+} from './routes/pairing';
 import {purchaseRoutes} from './routes/purchases';
 import {pushRoutes} from './routes/push';
 import {senderRoutes} from './routes/senders';
 import {serverInfoRoutes} from './routes/serverInfo';
 import type {RouteName, ServerContext} from './routeTypes';
 
-const publicRoutes = {...publicAuthRoutes, ...publicPairingRoutes, ...senderRoutes, ...serverInfoRoutes};
+const publicRoutes = {
+  ...publicAuthRoutes,
+  ...publicPairingRoutes,
+  ...senderRoutes,
+  ...serverInfoRoutes,
+};
 const webSessionRoutes = {...inboxRoutes, ...viewerProfileRoutes};
 const routes = {
   ...publicRoutes,
@@ -55,14 +64,18 @@ export function matchRoute(method: string, url: string): RouteMatch {
 }
 
 /** Returns the response body, or throws an HttpError. */
-export function dispatchRequest({database, sockets}: ServerContext, request: ServerRequest): unknown {
+export function dispatchRequest(
+  {database, sockets}: ServerContext,
+  request: ServerRequest,
+): unknown {
   // The API client has the same generated types as the handlers, so input isn't validated again.
   const handleRequest = routes[request.route] as (input: object) => unknown;
   if (request.route in publicRoutes) {
     return handleRequest({...request, database, sockets});
   }
 
-  const session = database.findSession(request.token) ?? refuseRequest('session_ended');
+  const session =
+    database.findSession(request.token) ?? refuseRequest('session_ended');
   if (session.kind === 'web' && !(request.route in webSessionRoutes)) {
     refuseRequest('read_only_session');
   }

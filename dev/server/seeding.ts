@@ -25,13 +25,17 @@ export interface OwnerSeed extends Partial<Owner['account']> {
   webSessions?: Partial<Schemas['WebSession']>[];
 }
 
-export function addMessage(database: Database, owner: Owner, {
-  text,
-  id = nanoid(),
-  ageMinutes = 0,
-  reply,
-  read = reply !== undefined,
-}: MessageSeed): StoredMessage {
+export function addMessage(
+  database: Database,
+  owner: Owner,
+  {
+    text,
+    id = nanoid(),
+    ageMinutes = 0,
+    reply,
+    read = reply !== undefined,
+  }: MessageSeed,
+): StoredMessage {
   const createdAt = getTimestamp(-ageMinutes);
   const message = {
     id,

@@ -20,7 +20,10 @@ export const accountRoutes: OwnerRoutes = {
   'GET /account': ({owner}) => serializeAccount(owner),
 
   'PATCH /account': request => {
-    const {body, owner: {account}} = request;
+    const {
+      body,
+      owner: {account},
+    } = request;
     const {sendPageHeadline = account.sendPageHeadline} = body;
     return updateAccount(request, {
       sendPageHeadline: sendPageHeadline?.trim() || null,
@@ -38,7 +41,8 @@ export const accountRoutes: OwnerRoutes = {
   'PUT /account/pause': request =>
     updateAccount(request, getPauseFields(request.body.duration)),
 
-  'DELETE /account/pause': request => updateAccount(request, getPauseFields(null)),
+  'DELETE /account/pause': request =>
+    updateAccount(request, getPauseFields(null)),
 
   'GET /account/export': ({owner}) => ({
     exportedAt: getTimestamp(),

@@ -8,9 +8,10 @@ import {refuseRequest} from '../errors';
 import type {OwnerContext, OwnerRoutes} from '../routeTypes';
 import {updateAccount} from './account';
 
-
-
-function findAd({database, owner}: OwnerContext, kind: keyof Ads): Schemas['Ad'] | null {
+function findAd(
+  {database, owner}: OwnerContext,
+  kind: keyof Ads,
+): Schemas['Ad'] | null {
   return owner.account.adsRemoved ? null : database.ads[kind];
 }
 
@@ -38,6 +39,8 @@ export const adRoutes: OwnerRoutes = {
       refuseRequest('invalid_reward');
     }
     owner.rewardToken = null;
-    return updateAccount(request, {streakFreezes: owner.account.streakFreezes + 1});
+    return updateAccount(request, {
+      streakFreezes: owner.account.streakFreezes + 1,
+    });
   },
 };

@@ -17,7 +17,10 @@ function verifyCode(code: string): void {
   }
 }
 
-function startSession(database: Database, owner: Owner): Schemas['Authentication'] {
+function startSession(
+  database: Database,
+  owner: Owner,
+): Schemas['Authentication'] {
   const {token} = database.addSession(owner, 'phone');
   return {token, account: serializeAccount(owner)};
 }
@@ -44,7 +47,9 @@ export const publicAuthRoutes: PublicRoutes = {
 
   'POST /auth/password-reset': ({database, sockets, body}) => {
     verifyCode(body.code);
-    const owner = database.findOwnerByEmail(body.email) ?? refuseRequest('account_not_found');
+    const owner =
+      database.findOwnerByEmail(body.email) ??
+      refuseRequest('account_not_found');
     owner.password = body.password;
     sockets.endSessions(database.listSessions(owner), 'password_reset');
     return startSession(database, owner);
@@ -52,5 +57,6 @@ export const publicAuthRoutes: PublicRoutes = {
 };
 
 export const authRoutes: OwnerRoutes = {
-  'POST /auth/signout': ({sockets, session}) => sockets.endSessions([session], 'signed_out'),
+  'POST /auth/signout': ({sockets, session}) =>
+    sockets.endSessions([session], 'signed_out'),
 };

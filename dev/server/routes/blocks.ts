@@ -8,7 +8,9 @@ export const blockRoutes: OwnerRoutes = {
     const message = getMessage(messages, request.path.id);
     if (!message.isSenderBlocked) {
       message.isSenderBlocked = true;
-      updateAccount(request, {blockedSenderCount: account.blockedSenderCount + 1});
+      updateAccount(request, {
+        blockedSenderCount: account.blockedSenderCount + 1,
+      });
     }
   },
 

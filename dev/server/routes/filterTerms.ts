@@ -11,7 +11,9 @@ export const filterTermRoutes: OwnerRoutes = {
 
   'POST /filter-terms': ({owner, sockets, body}) => {
     const normalizedTerm = normalizeText(body.term);
-    const existingTerms = owner.filterTerms.map(({term}) => normalizeText(term));
+    const existingTerms = owner.filterTerms.map(({term}) =>
+      normalizeText(term),
+    );
     if (normalizedTerm === '') {
       refuseRequest('empty_term');
     }

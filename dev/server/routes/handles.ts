@@ -8,7 +8,10 @@ import {updateAccount} from './account';
 
 const RESERVED_HANDLES = ['admin', 'sotto', 'support'];
 
-function getAvailability({database, owner}: OwnerContext, text: string): Schemas['HandleAvailability'] {
+function getAvailability(
+  {database, owner}: OwnerContext,
+  text: string,
+): Schemas['HandleAvailability'] {
   const handle = normalizeHandle(text);
   if (findHandleError(handle) !== null) {
     refuseRequest('invalid_handle');
@@ -19,7 +22,8 @@ function getAvailability({database, owner}: OwnerContext, text: string): Schemas
 }
 
 export const handleRoutes: OwnerRoutes = {
-  'GET /handles/{handle}': request => getAvailability(request, request.path.handle),
+  'GET /handles/{handle}': request =>
+    getAvailability(request, request.path.handle),
 
   'POST /handles': request => {
     const {handle, available} = getAvailability(request, request.body.handle);

@@ -11,12 +11,20 @@ export function listVisibleMessages(owner: Owner): StoredMessage[] {
   return owner.messages.filter(message => message.reportReason === null);
 }
 
-export function getMessage(messages: StoredMessage[], id: string): StoredMessage {
-  return messages.find(message => message.id === id) ?? refuseRequest('message_not_found');
+export function getMessage(
+  messages: StoredMessage[],
+  id: string,
+): StoredMessage {
+  return (
+    messages.find(message => message.id === id) ??
+    refuseRequest('message_not_found')
+  );
 }
 
 function matchesQuery({text, reply}: StoredMessage, query: string): boolean {
-  return normalizeText(`${text}\n${reply?.text ?? ''}`).includes(normalizeText(query));
+  return normalizeText(`${text}\n${reply?.text ?? ''}`).includes(
+    normalizeText(query),
+  );
 }
 
 export const inboxRoutes: OwnerRoutes = {

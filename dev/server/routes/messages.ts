@@ -13,7 +13,10 @@ function getRequestedMessage({owner, path}: MessageRequest): StoredMessage {
   return getMessage(listVisibleMessages(owner), path.id);
 }
 
-function updateMessage(request: MessageRequest, changes: Partial<StoredMessage>): Message {
+function updateMessage(
+  request: MessageRequest,
+  changes: Partial<StoredMessage>,
+): Message {
   const message = Object.assign(getRequestedMessage(request), changes);
   request.sockets.emitToOwner(request.owner, 'messages:changed');
   return serializeMessage(message);
@@ -27,9 +30,11 @@ function deleteMessages({owner, sockets}: OwnerContext, ids: string[]): void {
 export const messageRoutes: OwnerRoutes = {
   'PATCH /messages/{id}': request => updateMessage(request, request.body),
 
-  'DELETE /messages/{id}': request => deleteMessages(request, [getRequestedMessage(request).id]),
+  'DELETE /messages/{id}': request =>
+    deleteMessages(request, [getRequestedMessage(request).id]),
 
-  'POST /messages/bulk-delete': request => deleteMessages(request, request.body.ids),
+  'POST /messages/bulk-delete': request =>
+    deleteMessages(request, request.body.ids),
 
   'POST /messages/mark-all-read': ({owner, sockets}) => {
     for (const message of owner.messages) {

@@ -24,15 +24,22 @@ function serializeSession(session: Session): Schemas['WebSession'] {
 
 export const pairingRoutes: OwnerRoutes = {
   'POST /pair/code': ({owner}) => {
-    owner.pairingCode = {code: generateCode(), expiresAt: getTimestamp(CODE_LIFETIME_MINUTES)};
+    owner.pairingCode = {
+      code: generateCode(),
+      expiresAt: getTimestamp(CODE_LIFETIME_MINUTES),
+    };
     return owner.pairingCode;
   },
 
-  'GET /pair/sessions': request => ({items: listWebSessions(request).map(serializeSession)}),
+  'GET /pair/sessions': request => ({
+    items: listWebSessions(request).map(serializeSession),
+  }),
 
   'DELETE /pair/sessions/{id}': request => {
     const {owner, sockets, path} = request;
-    const session = listWebSessions(request).find(({id}) => id === path.id) ?? refuseRequest('session_not_found');
+    const session =
+      listWebSessions(request).find(({id}) => id === path.id) ??
+      refuseRequest('session_not_found');
     sockets.endSessions([session], 'revoked');
     sockets.emitToOwner(owner, 'pairing:changed');
   },
@@ -41,10 +48,16 @@ export const pairingRoutes: OwnerRoutes = {
 export const publicPairingRoutes: PublicRoutes = {
   'POST /pair/redeem': ({database, sockets, body}) => {
     const owner = database.owners.find(
-      ({pairingCode}) => pairingCode?.code === body.code.toUpperCase() && !hasExpired(pairingCode),
+      ({pairingCode}) =>
+        pairingCode?.code === body.code.toUpperCase() &&
+        !hasExpired(pairingCode),
     );
     if (owner === undefined) {
-      throw new HttpError(422, 'invalid_code', 'That code is wrong or has expired. Get a new one in the app.');
+      throw new HttpError(
+        422,
+        'invalid_code',
+        'That code is wrong or has expired. Get a new one in the app.',
+      );
     }
     owner.pairingCode = null;
     const {token, expiresAt} = database.addSession(owner, 'web');

@@ -13,6 +13,9 @@ export const purchaseRoutes: OwnerRoutes = {
     if (!purchaseToken.startsWith('completed-')) {
       refuseRequest('purchase_refused');
     }
-    return {state: 'completed', account: updateAccount(request, {adsRemoved: true})};
+    return {
+      state: 'completed',
+      account: updateAccount(request, {adsRemoved: true}),
+    };
   },
 };

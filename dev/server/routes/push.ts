@@ -16,7 +16,8 @@ export const pushRoutes: OwnerRoutes = {
     if (body.ownerId !== owner.account.id) {
       refuseRequest('forbidden');
     }
-    const {session} = owner.pushDevice ?? refuseRequest('device_not_registered');
+    const {session} =
+      owner.pushDevice ?? refuseRequest('device_not_registered');
     sockets.emitToSession(session, 'notification', {messageId: null});
   },
 

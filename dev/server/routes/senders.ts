@@ -25,7 +25,11 @@ function consumeQuota({sendTimesMs}: Owner): void {
   sendTimesMs.push(Date.now());
 }
 
-export function deliverMessage({database, sockets}: ServerContext, owner: Owner, text: string): StoredMessage {
+export function deliverMessage(
+  {database, sockets}: ServerContext,
+  owner: Owner,
+  text: string,
+): StoredMessage {
   const {account, pushDevice} = owner;
   const message = addMessage(database, owner, {text});
   const payload = {messageId: message.id};
@@ -58,7 +62,9 @@ export const senderRoutes: PublicRoutes = {
 
   'GET /r/{token}': ({database, path}) => {
     const {text, reply} =
-      database.owners.flatMap(owner => owner.messages).find(message => message.replyToken === path.token) ??
+      database.owners
+        .flatMap(owner => owner.messages)
+        .find(message => message.replyToken === path.token) ??
       refuseRequest('conversation_not_found');
     return {message: text, reply: reply?.text ?? null};
   },

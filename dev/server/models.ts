@@ -6,7 +6,6 @@ export interface StoredMessage extends Message {
   replyToken: string;
   /** A reported message is hidden from its owner. */
   reportReason: Schemas['ReportReason'] | null;
-  isSenderBlocked: boolean;
 }
 
 export interface Owner {
@@ -15,6 +14,7 @@ export interface Owner {
   /** Newest first. */
   messages: StoredMessage[];
   filterTerms: Schemas['FilterTerm'][];
+  blockedMessageIds: string[];
   /** Every send counts as coming from one IP address. */
   sendTimesMs: number[];
   pairingCode: Schemas['PairingCode'] | null;

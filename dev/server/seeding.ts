@@ -22,6 +22,8 @@ export interface OwnerSeed extends Partial<Owner['account']> {
   /** Newest first. */
   messages?: MessageSeed[];
   filterTerms?: string[];
+  /** Also the default of `blockedSenderCount`. */
+  blockedMessageIds?: string[];
   webSessions?: Partial<Schemas['WebSession']>[];
 }
 
@@ -46,7 +48,6 @@ export function addMessage(
     sequenceNumber: database.nextSequenceNumber++,
     replyToken: nanoid(32),
     reportReason: null,
-    isSenderBlocked: false,
   };
   owner.messages.unshift(message);
   return message;
@@ -78,15 +79,20 @@ export function seedOwner(
     password = nanoid(12),
     messages = [],
     filterTerms = [],
+    blockedMessageIds = [],
     webSessions = [],
     ...accountSeed
   }: OwnerSeed,
 ): Owner {
   const owner: Owner = {
-    account: createAccount(accountSeed),
+    account: createAccount({
+      blockedSenderCount: blockedMessageIds.length,
+      ...accountSeed,
+    }),
     password,
     messages: [],
     filterTerms: filterTerms.map(term => ({id: nanoid(), term})),
+    blockedMessageIds: [...blockedMessageIds],
     sendTimesMs: [],
     pairingCode: null,
     pushDevice: null,

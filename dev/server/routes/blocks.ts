@@ -3,11 +3,15 @@ import {updateAccount} from './account';
 import {getMessage} from './inbox';
 
 export const blockRoutes: OwnerRoutes = {
+  'GET /blocks': ({owner}) => ({
+    items: owner.blockedMessageIds.map(messageId => ({messageId})),
+  }),
+
   'POST /messages/{id}/block': request => {
-    const {account, messages} = request.owner;
-    const message = getMessage(messages, request.path.id);
-    if (!message.isSenderBlocked) {
-      message.isSenderBlocked = true;
+    const {account, messages, blockedMessageIds} = request.owner;
+    const {id} = getMessage(messages, request.path.id);
+    if (!blockedMessageIds.includes(id)) {
+      blockedMessageIds.push(id);
       updateAccount(request, {
         blockedSenderCount: account.blockedSenderCount + 1,
       });
@@ -15,9 +19,7 @@ export const blockRoutes: OwnerRoutes = {
   },
 
   'DELETE /blocks': request => {
-    for (const message of request.owner.messages) {
-      message.isSenderBlocked = false;
-    }
+    request.owner.blockedMessageIds = [];
     updateAccount(request, {blockedSenderCount: 0});
   },
 };

@@ -6,7 +6,7 @@ from sotto.api.export import AccountExport, stream_export
 from sotto.api.schemas.account import Account
 from sotto.api.schemas.base import InputText, Schema
 from sotto.models import PauseDuration
-from sotto.services import accounts, blocks, pausing
+from sotto.services import accounts, pausing
 
 blueprint = create_owner_blueprint("account")
 
@@ -65,9 +65,3 @@ def export_account() -> Response:
         mimetype="application/json",
         headers={"Content-Disposition": "attachment; filename=sotto-export.json"},
     )
-
-
-@blueprint.delete("/blocks")
-@blueprint.respond_empty()
-def unblock_all_senders() -> None:
-    blocks.unblock_all_senders(get_owner())

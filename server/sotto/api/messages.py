@@ -5,7 +5,7 @@ from pydantic import Field, StrictBool
 from sotto import models
 from sotto.api.access import allow_web_session, create_owner_blueprint, get_owner, get_owner_id
 from sotto.api.schemas.base import InputText, Schema
-from sotto.services import blocks, inbox, messages, reports
+from sotto.services import inbox, messages, reports
 from sotto.services.text import MAX_MESSAGE_LENGTH
 
 blueprint = create_owner_blueprint("messages")
@@ -129,9 +129,3 @@ def delete_reply(id: str) -> None:
 @blueprint.respond_empty()
 def report_message(id: str, body: ReportRequest) -> None:
     reports.report_message(get_owner(), id, body.reason)
-
-
-@blueprint.post("/messages/<id>/block")
-@blueprint.respond_empty()
-def block_sender(id: str) -> None:
-    blocks.block_sender(get_owner(), id)

@@ -1,6 +1,7 @@
 """Blocks a sender's browser while storing nothing that links two of its messages."""
 
 import hmac
+from collections.abc import Sequence
 
 from sqlalchemy import bindparam, delete, func, select
 
@@ -22,6 +23,10 @@ def is_sender_blocked(owner_id: str, sender_secret: str) -> bool:
         hmac.compare_digest(sender_tag, compute_sender_tag(sender_secret, message_id))
         for message_id, sender_tag in blocks
     )
+
+
+def list_blocks(owner: User) -> Sequence[Block]:
+    return db.session.scalars(select(Block).filter_by(owner_id=owner.id)).all()
 
 
 def count_blocks(owner: User) -> int:

@@ -15,7 +15,7 @@ def resource_ids(client, owner, phone_client):
     send_message(client, "Confidential question")
     message_id = list_inbox(phone_client)[0]["id"]
     phone_client.post(f"/messages/{message_id}/reply", json={"text": "Confidential reply"})
-    phone_client.post(f"/messages/{reported_id}/block")
+    phone_client.post(f"/messages/{message_id}/block")
 
     ad = create_ad(AdKind.VIDEO)
     reward = phone_client.post("/ads/rewards", json={"adId": ad.id}).json

@@ -67,6 +67,16 @@ def test_sender_of_a_reported_message_can_be_blocked(client, phone_client, messa
     assert send_message(client).status_code == 422
 
 
+def test_list_omits_other_messages_of_a_blocked_sender(client, phone_client):
+    send_message(client)
+    send_message(client)
+    message_id = list_inbox(phone_client)[0]["id"]
+
+    phone_client.post(f"/messages/{message_id}/block")
+
+    assert phone_client.get("/blocks").json == {"items": [{"messageId": message_id}]}
+
+
 def test_repeated_block_counts_once(phone_client, message_path):
     phone_client.post(f"{message_path}/block")
 

@@ -21,6 +21,14 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Also removes the accents of Latin letters. */
+export function createSearchText(text: string): string {
+  return normalizeText(text)
+    .normalize('NFD')
+    .replace(/([a-z])\p{Mn}+/gu, '$1')
+    .normalize('NFC');
+}
+
 /** Puts a space around each word and symbol, so that a substring match respects word boundaries. */
 function separateTokens(text: string): string {
   const tokens = normalizeText(text).match(/[\p{L}\p{N}]+|\S/gu) ?? [];

@@ -43,6 +43,14 @@ test('a search ignores case', async ({owner, message, sendMessage}) => {
   expect(items).toMatchObject([{id: message.id}]);
 });
 
+test('a search ignores accents', async ({owner, sendMessage}) => {
+  await sendMessage('Fav café?');
+
+  const {items} = await owner.api.get('/messages', {query: {query: 'cafe'}});
+
+  expect(items).toMatchObject([{text: 'Fav café?'}]);
+});
+
 test('reading a message lowers the unread count', async ({
   owner: {api},
   message: {id},

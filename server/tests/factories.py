@@ -77,7 +77,7 @@ def build_message(owner, text, **columns):
     defaults = {
         "owner_id": owner.id,
         "text": text,
-        "search_text": normalize_text(text),
+        "search_text": create_search_text(text),
         "reply_token": secrets.token_hex(16),
         "sender_tag": secrets.token_bytes(32),
     }

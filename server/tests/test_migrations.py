@@ -1,9 +1,27 @@
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect
 
 from sotto.cli.database import apply_migrations, run_alembic
-from sotto.models import Base, db
+from sotto.models import Base, Message, db
+from tests.clients import list_inbox_texts
+from tests.factories import create_message, create_reply, list_values, update_row
+
+INITIAL_REVISION = "ed2eb136cc3e"
+
+
+@pytest.fixture
+def migrate(app):
+    """Runs an Alembic command, and restores the current schema after the test."""
+
+    def run_migration(command, revision):
+        with app.app_context():
+            run_alembic(command, revision)
+
+    yield run_migration
+    with app.app_context():
+        apply_migrations()
 
 
 def test_migrations_match_the_models(app):
@@ -13,10 +31,35 @@ def test_migrations_match_the_models(app):
         assert compare_metadata(context, Base.metadata) == []
 
 
-def test_migrations_are_reversible(app):
-    with app.app_context():
-        run_alembic("downgrade", "base")
-        table_names = inspect(db.engine).get_table_names()
-        apply_migrations()
+def test_migrations_are_reversible(app, migrate):
+    migrate("downgrade", "base")
 
-    assert table_names == ["alembic_version"]
+    with app.app_context():
+        assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+
+def test_existing_message_is_found_without_its_accents(migrate, owner, phone_client):
+    migrate("downgrade", INITIAL_REVISION)
+    create_message(owner, "Fav café?", search_text="fav café?")
+
+    migrate("upgrade", "head")
+
+    assert list_inbox_texts(phone_client, query="cafe") == ["Fav café?"]
+
+
+def test_existing_reply_is_found_without_its_accents(migrate, message, phone_client):
+    migrate("downgrade", INITIAL_REVISION)
+    create_reply(message, "Amélie")
+    update_row(message, search_text="fav movie?\namélie")
+
+    migrate("upgrade", "head")
+
+    assert list_inbox_texts(phone_client, query="amelie") == [message.text]
+
+
+def test_downgrade_restores_the_accents_of_the_search_text(migrate, owner):
+    create_reply(create_message(owner, "Fav café?"), "Le Dôme")
+
+    migrate("downgrade", INITIAL_REVISION)
+
+    assert list_values(Message.search_text) == ["fav café?\nle dôme"]

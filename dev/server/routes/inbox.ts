@@ -2,7 +2,7 @@ import {refuseRequest} from '../errors';
 import type {Owner, StoredMessage} from '../models';
 import type {OwnerRoutes} from '../routeTypes';
 import {serializeMessage} from '../serializers';
-import {normalizeText} from '../text';
+import {createSearchText} from '../text';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_COUNT = 100;
@@ -22,8 +22,8 @@ export function getMessage(
 }
 
 function matchesQuery({text, reply}: StoredMessage, query: string): boolean {
-  return normalizeText(`${text}\n${reply?.text ?? ''}`).includes(
-    normalizeText(query),
+  return createSearchText(`${text}\n${reply?.text ?? ''}`).includes(
+    createSearchText(query),
   );
 }
 

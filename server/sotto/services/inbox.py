@@ -19,7 +19,7 @@ from sotto.models import (
     db,
     execute_autocommit,
 )
-from sotto.services.text import normalize_text
+from sotto.services.text import create_search_text
 
 MAX_COUNTED_MESSAGES = 100
 EXPORT_BATCH_SIZE = 500
@@ -71,7 +71,7 @@ def list_messages(
     inbox_filter: InboxFilter = InboxFilter.ALL,
     query: str = "",
 ) -> InboxPage:
-    search_text = normalize_text(query)
+    search_text = create_search_text(query)
     parameters = {"owner_id": owner_id, "row_count": limit + 1, "search_text": search_text}
     statement = _select_page(inbox_filter, has_cursor=bool(cursor), has_query=bool(search_text))
     rows = execute_autocommit(

@@ -27,7 +27,7 @@ from sotto.services.hashing import compute_keyed_hash
 from sotto.services.links import LinkNotFoundError
 from sotto.services.pausing import is_paused
 from sotto.services.sender_limit import RECORD_SEND, create_quota_parameters
-from sotto.services.text import clean_text, normalize_text
+from sotto.services.text import clean_text, create_search_text, normalize_text
 
 REPLY_TOKEN_BYTES = 16
 
@@ -114,7 +114,7 @@ def _deliver_message(handle: str, text: str, sender: Sender, idempotency_hash: b
     message = {
         "id": message_id,
         "text": text,
-        "search_text": normalized_text,
+        "search_text": create_search_text(text),
         "created_at": datetime.now(UTC),
         "read": False,
         "answered": False,

@@ -15,6 +15,10 @@ IGNORABLE_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Mo
 APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u201b\u02bc]")
 # Case folding turns "İ" into "i" and a combining dot.
 DOTTED_I_PATTERN = regex.compile(r"i\u0307+")
+# In other scripts, a mark can be a vowel or make another letter, as in "कि", "が" and "й".
+ACCENT_PATTERN = regex.compile(r"(?<=[\p{Latin}\p{Greek}])\p{Nonspacing_Mark}+")
+# Letters that ACCENT_PATTERN leaves, but that people also type without their mark.
+BASE_LETTER_TABLE = str.maketrans("đħıłøё", "dhilo\N{CYRILLIC SMALL LETTER IE}")
 CODE_SEPARATOR_PATTERN = regex.compile(r"[\s\p{Dash}]")
 
 
@@ -45,7 +49,7 @@ def is_blank(text: str) -> bool:
 
 
 def normalize_text(text: str) -> str:
-    """Returns the form in which the filter and search compare text."""
+    """Returns the form in which the filter compares text."""
     folded_text = unicodedata.normalize("NFKC", IGNORABLE_PATTERN.sub("", text)).casefold()
     # Case folding can decompose a character, so NFKC runs again.
     composed_text = unicodedata.normalize("NFKC", DOTTED_I_PATTERN.sub("i", folded_text))
@@ -53,9 +57,17 @@ def normalize_text(text: str) -> str:
 
 
 def create_search_text(*texts: str) -> str:
-    """A normalized query has no line break, so it can't match across two of `texts`."""
-    return "\n".join(map(normalize_text, texts))
+    """Returns the form in which search compares text: normalized, and without accents.
+
+    The form of a query has no line break, so it can't match across two of `texts`.
+    """
+    return "\n".join(_remove_accents(normalize_text(text)) for text in texts)
 
 
 def normalize_code(code: str) -> str:
     return CODE_SEPARATOR_PATTERN.sub("", normalize_text(code)).upper()
+
+
+def _remove_accents(text: str) -> str:
+    unaccented_text = ACCENT_PATTERN.sub("", unicodedata.normalize("NFD", text))
+    return unicodedata.normalize("NFC", unaccented_text).translate(BASE_LETTER_TABLE)

@@ -39,13 +39,19 @@ test('acceptance 12: deleting on the web removes the account everywhere', async 
   );
 });
 
-test('deleting in the app removes the conversations', async ({app, sender}) => {
+test('deleting in the app shows a confirmation', async ({app}) => {
   await deleteAccountInApp(app);
 
   await expect(app.getByRole('alert')).toContainText(
     'Your account has been deleted.',
   );
+});
+
+test('deleting in the app removes the conversations', async ({app, sender}) => {
+  await deleteAccountInApp(app);
+
   await sender.reload();
+
   await expect(sender.getByRole('heading')).toHaveText(DELETED_NOTICE);
 });
 

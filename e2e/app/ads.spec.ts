@@ -54,6 +54,9 @@ test('acceptance 10: the purchase removes the banner, also after reinstalling', 
   await expect(reinstalledApp.getByText('You’re ad-free')).toBeVisible();
   await returnToInbox(reinstalledApp);
   await expect(getBanner(reinstalledApp)).toBeHidden();
+  // The banner is also hidden while an ad is loading.
+  const {adRequests} = await new PreviewDevice(reinstalledApp).getRecords();
+  expect(adRequests).toEqual([]);
 });
 
 test('acceptance 10: Restore moves a deleted account’s purchase to a new installation', async ({

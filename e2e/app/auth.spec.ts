@@ -3,16 +3,26 @@ import {expect, test} from '../support/fixtures';
 import {getButton, getField} from '../support/locators';
 import {openTab} from '../support/navigation';
 
+async function enterMailedCode(app, server, email) {
+  await expect(app.getByText('Check your email')).toBeVisible();
+  await getField(app, 'Code').fill(await server.readMailedCode(email));
+}
+
+async function resetPassword(app, server, email) {
+  await getButton(app, 'Sign in').click();
+  await getButton(app, 'Forgot your password?').click();
+  await fillCredentials(app, email, 'a brand new password');
+  await getButton(app, 'Send code').click();
+  await enterMailedCode(app, server, email);
+}
+
 test('acceptance 1: a new user claims a handle and gets an empty inbox and a link', async ({
   openApp,
   server,
 }) => {
   const app = await openApp();
   await submitSignUpForm(app, 'sam@example.com');
-  await expect(app.getByText('Check your email')).toBeVisible();
-  await getField(app, 'Code').fill(
-    await server.readMailedCode('sam@example.com'),
-  );
+  await enterMailedCode(app, server, 'sam@example.com');
 
   await getField(app, 'Handle').fill('sam_q');
   await getButton(app, 'Save').click();
@@ -33,25 +43,28 @@ test('sign-in ignores the case and padding of the address', async ({
   await expect(app.getByText('No messages yet')).toBeVisible();
 });
 
-test('a password reset signs this phone in and the other phones out', async ({
+test('a password reset signs this phone in', async ({
+  openApp,
+  owner,
+  server,
+}) => {
+  const app = await openApp();
+
+  await resetPassword(app, server, owner.email);
+
+  await expect(app.getByText('No messages yet')).toBeVisible();
+});
+
+test('a password reset signs the other phones out', async ({
   app,
   openApp,
   owner,
   server,
 }) => {
   await expect(app.getByText('No messages yet')).toBeVisible();
-  const secondApp = await openApp();
-  await getButton(secondApp, 'Sign in').click();
-  await getButton(secondApp, 'Forgot your password?').click();
-  await fillCredentials(secondApp, owner.email, 'a brand new password');
-  await getButton(secondApp, 'Send code').click();
-  await expect(secondApp.getByText('Check your email')).toBeVisible();
 
-  await getField(secondApp, 'Code').fill(
-    await server.readMailedCode(owner.email),
-  );
+  await resetPassword(await openApp(), server, owner.email);
 
-  await expect(secondApp.getByText('No messages yet')).toBeVisible();
   await expect(getButton(app, 'Get my link')).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {getButton} from '../support/locators';
+import {getButton, getField} from '../support/locators';
 import {openSetting, openTab} from '../support/navigation';
 import {addFilterTerm, listInboxTexts} from '../support/ownerApi';
 import {
@@ -10,14 +10,18 @@ import {
 
 const THREAT = 'I will kill you';
 
+async function submitTerm(app, term) {
+  await openSetting(app, 'Filtered words');
+  await getField(app, 'Word, phrase or emoji').fill(term);
+  await getButton(app, 'Add').click();
+}
+
 test('acceptance 3: a message with a filtered word is refused', async ({
   app,
   owner,
   sender,
 }) => {
-  await openSetting(app, 'Filtered words');
-  await app.getByRole('textbox').fill('idiot');
-  await getButton(app, 'Add').click();
+  await submitTerm(app, 'idiot');
   await expect(app.getByText('1 of 200')).toBeVisible();
 
   await submitMessage(sender, 'you idiot');
@@ -27,6 +31,15 @@ test('acceptance 3: a message with a filtered word is refused', async ({
   await getButton(app, 'Back').click();
   await openTab(app, 'Inbox');
   await expect(app.getByText('No messages yet')).toBeVisible();
+});
+
+test('Enter adds the typed term', async ({app}) => {
+  await openSetting(app, 'Filtered words');
+  await getField(app, 'Word, phrase or emoji').fill('idiot');
+
+  await app.keyboard.press('Enter');
+
+  await expect(getButton(app, 'Remove idiot')).toBeVisible();
 });
 
 test('a removed term no longer refuses messages', async ({
@@ -49,10 +62,8 @@ test('a term that differs only in case is a duplicate', async ({
   owner,
 }) => {
   await addFilterTerm(owner, 'idiot');
-  await openSetting(app, 'Filtered words');
 
-  await app.getByRole('textbox').fill('IDIOT');
-  await app.keyboard.press('Enter');
+  await submitTerm(app, 'IDIOT');
 
   await expect(app.getByRole('alert')).toHaveText(
     'That’s already on your list.',
@@ -60,10 +71,7 @@ test('a term that differs only in case is a duplicate', async ({
 });
 
 test('a term that normalizes to nothing is refused', async ({app}) => {
-  await openSetting(app, 'Filtered words');
-
-  await app.getByRole('textbox').fill('\u200b');
-  await getButton(app, 'Add').click();
+  await submitTerm(app, '\u200b');
 
   await expect(app.getByRole('alert')).toHaveText(
     'Enter a word, phrase or emoji.',

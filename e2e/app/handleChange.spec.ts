@@ -1,11 +1,11 @@
 import {expect, test} from '../support/fixtures';
-import {getButton} from '../support/locators';
+import {getButton, getField} from '../support/locators';
 import {openSetting} from '../support/navigation';
 import {getMessageField} from '../support/sendPage';
 
 test.beforeEach(async ({app, owner}) => {
   await openSetting(app, 'Handle');
-  await app.getByRole('textbox').fill(`${owner.handle}_new`);
+  await getField(app, 'Handle').fill(`${owner.handle}_new`);
   await getButton(app, 'Save').click();
   await getButton(app, 'Change handle').click();
   await expect(app.getByText('Handle changed')).toBeVisible();
@@ -31,7 +31,7 @@ test('another owner cannot claim the old handle', async ({
   const otherApp = await openApp(await server.createOwner());
   await openSetting(otherApp, 'Handle');
 
-  await otherApp.getByRole('textbox').fill(owner.handle);
+  await getField(otherApp, 'Handle').fill(owner.handle);
 
   await expect(otherApp.getByRole('alert')).toHaveText('That handle is taken.');
 });

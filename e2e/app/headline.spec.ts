@@ -8,6 +8,7 @@ import {failRequests, hangRequests} from '../support/requests';
 import {MARKUP_TEXT} from '../support/sampleMessages';
 
 const ACCOUNT_URL = '**/account';
+const DEFAULT_HEADLINE = 'Send me an anonymous message';
 const QUESTION = 'What should I watch next?';
 
 async function saveQuestion(app: Page, text: string): Promise<void> {
@@ -24,22 +25,16 @@ test.beforeEach(async ({app}) => {
 for (const [name, text, expectedHeadline] of [
   ['the saved question', QUESTION, QUESTION],
   ['markup as typed', MARKUP_TEXT, MARKUP_TEXT],
-  ['the default for an empty question', '', 'Send me an anonymous message'],
-  [
-    'the default for an invisible question',
-    '\u200b',
-    'Send me an anonymous message',
-  ],
+  ['the default for an empty question', '', DEFAULT_HEADLINE],
+  ['the default for an invisible question', '\u200b', DEFAULT_HEADLINE],
 ]) {
   test(`the send page shows ${name}`, async ({app, owner, page}) => {
     await saveQuestion(app, text);
-    await expect(getButton(app, 'Edit question')).toBeVisible();
+    await expect(app.getByText('Question saved')).toBeVisible();
 
     await page.goto(owner.link);
 
-    await expect(
-      page.getByRole('heading', {name: expectedHeadline}),
-    ).toBeVisible();
+    await expect(page.getByRole('heading')).toHaveText(expectedHeadline);
   });
 }
 
@@ -76,7 +71,5 @@ test('Save is disabled while offline', async ({app, device}) => {
   await device.setSwitches({network: 'offline'});
 
   await expect(getButton(app, 'Save')).toBeDisabled();
-  await expect(
-    app.getByText('You can change this when you’re back online.'),
-  ).toBeVisible();
+  await expect(app.getByText('when you’re back online.')).toBeVisible();
 });

@@ -33,7 +33,7 @@ test('a deletion and an arrival between two pages repeat or skip no row', async 
 });
 
 for (const messageCount of [1, 15]) {
-  test(`the top of the list shows the last of ${messageCount} new messages`, async ({
+  test(`the newest message is in view after a batch of ${messageCount}`, async ({
     app,
     owner,
     server,

@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {getButton, getMessageRow} from '../support/locators';
+import {getButton, getUnreadRows} from '../support/locators';
 import {
   failRequests,
   hangRequests,
@@ -11,18 +11,24 @@ const MARK_ALL_READ_URL = /\/messages\/mark-all-read$/;
 test.beforeEach(({owner, server}) =>
   server.sendMessages(owner.handle, ['First', 'Second', 'Third']),
 );
-test.beforeEach(({app}) =>
-  expect(getButton(app, 'Mark all as read')).toBeEnabled(),
-);
+test.beforeEach(async ({app}) => {
+  await expect(getUnreadRows(app)).toHaveCount(3);
+  await expect(getButton(app, 'Mark all as read')).toBeEnabled();
+});
 
-test('one request marks every message as read', async ({app, owner}) => {
+test('the button marks every message as read', async ({app, owner}) => {
+  await getButton(app, 'Mark all as read').click();
+
+  await expect(getUnreadRows(app)).toHaveCount(0);
+  expect(await owner.api.get('/messages/counts')).toMatchObject({unread: 0});
+});
+
+test('the button makes one request for all messages', async ({app}) => {
   const requestUrls = recordRequestUrls(app);
 
   await getButton(app, 'Mark all as read').click();
 
   await expect(getButton(app, 'Mark all as read')).toBeHidden();
-  await expect(getButton(app, /^Unread, /)).toHaveCount(0);
-  expect(await owner.api.get('/messages/counts')).toMatchObject({unread: 0});
   expect(requestUrls.filter(url => MARK_ALL_READ_URL.test(url))).toHaveLength(
     1,
   );
@@ -31,7 +37,6 @@ test('one request marks every message as read', async ({app, owner}) => {
 test('the button is hidden when no message is unread', async ({app, owner}) => {
   await owner.api.post('/messages/mark-all-read');
 
-  await expect(getMessageRow(app, 'First')).toBeVisible();
   await expect(getButton(app, 'Mark all as read')).toBeHidden();
 });
 
@@ -49,7 +54,7 @@ test('a failed request leaves the messages unread', async ({app}) => {
   await getButton(app, 'Mark all as read').click();
 
   await expect(app.getByText('Try again later')).toBeVisible();
-  await expect(getButton(app, /^Unread, /)).toHaveCount(3);
+  await expect(getUnreadRows(app)).toHaveCount(3);
 });
 
 test('the button is disabled while offline', async ({app, device}) => {

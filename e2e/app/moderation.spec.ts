@@ -53,23 +53,27 @@ test('a report can also block the sender', async ({app, owner, sender}) => {
   await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
 });
 
-test('a block refuses that browser only', async ({
-  app,
-  openBrowser,
-  owner,
-  sender,
-}) => {
-  await getMessageRow(app, ABUSIVE_TEXT).click();
-  await getButton(app, 'Block').click();
-  await getButton(app, 'Block sender').click();
-  await expect(app.getByText('Sender blocked')).toBeVisible();
+test.describe('a block', () => {
+  test.beforeEach(async ({app}) => {
+    await getMessageRow(app, ABUSIVE_TEXT).click();
+    await getButton(app, 'Block').click();
+    await getButton(app, 'Block sender').click();
+    await expect(app.getByText('Sender blocked')).toBeVisible();
+  });
 
-  await sender.goto(owner.link);
-  await submitMessage(sender, 'Me again');
-  await sendMessageInBrowser(await openBrowser(), owner, 'Fav movie?');
+  test('refuses the sender’s browser', async ({owner, sender}) => {
+    await sender.goto(owner.link);
 
-  await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
-  expect(await listInboxTexts(owner)).toEqual(['Fav movie?', ABUSIVE_TEXT]);
+    await submitMessage(sender, 'Me again');
+
+    await expect(sender.getByRole('alert')).toHaveText(SEND_REFUSAL);
+  });
+
+  test('accepts another browser on the same network', async ({owner, page}) => {
+    await sendMessageInBrowser(page, owner, 'Fav movie?');
+
+    expect(await listInboxTexts(owner)).toEqual(['Fav movie?', ABUSIVE_TEXT]);
+  });
 });
 
 test('Unblock all accepts a blocked browser again', async ({

@@ -5,6 +5,7 @@ import {getNewestMessageId} from '../support/ownerApi';
 import {PreviewDevice} from '../support/PreviewDevice';
 import {submitMessage} from '../support/sendPage';
 
+const DELIVERY_TIMEOUT_MS = 5000;
 const NOTIFICATION_NAME = /You have a new anonymous message/;
 
 async function allowNotifications(app) {
@@ -39,10 +40,10 @@ test('acceptance 2: a message arrives unread within 5 s, with a push', async ({
 
   await Promise.all([
     expect(getMessageRow(app, 'Unread, Fav movie?')).toBeVisible({
-      timeout: 5000,
+      timeout: DELIVERY_TIMEOUT_MS,
     }),
     expect(getButton(app, NOTIFICATION_NAME)).toBeVisible({
-      timeout: 5000,
+      timeout: DELIVERY_TIMEOUT_MS,
     }),
   ]);
   await expectRecords(device).toMatchObject({
@@ -68,7 +69,7 @@ test('pressing a notification opens its message', async ({
   ).toBeVisible();
 });
 
-test('reconnecting notifies of the missed message only', async ({
+test('reconnecting adds a notification for the missed message only', async ({
   app,
   device,
   owner,
@@ -83,8 +84,9 @@ test('reconnecting notifies of the missed message only', async ({
   await device.setSwitches({network: 'online'});
 
   const {items} = await owner.api.get('/messages');
+  const [missedMessage, seenMessage] = items;
   await expectRecords(device).toMatchObject({
-    notifications: [{messageId: items[1].id}, {messageId: items[0].id}],
+    notifications: [{messageId: seenMessage.id}, {messageId: missedMessage.id}],
   });
 });
 

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
 import {getButton, getField, getMessageRow} from '../support/locators';
@@ -7,6 +7,10 @@ import {readWebStorage} from '../support/webStorage';
 
 // An Engine.IO message (4) that holds a Socket.IO CONNECT packet (0).
 const CONNECT_PACKET_PREFIX = '40';
+
+function getOfflineBar(app: Page): Locator {
+  return app.getByRole('status').filter({hasText: 'You’re offline.'});
+}
 
 /** Returns a list that grows with each CONNECT packet, including the dropped one. */
 async function dropFirstConnectPacket(app: Page): Promise<string[]> {
@@ -32,39 +36,48 @@ test.beforeEach(async ({app, owner, server}) => {
   await expect.poll(() => readWebStorage(app)).toContain('Fav movie?');
 });
 
-test('a cold start with no network opens a cached message with Send disabled', async ({
-  app,
-  device,
-}) => {
-  await device.setSwitches({network: 'offline'});
-  await app.reload();
-  await expect(app.getByRole('status')).toContainText(
-    'Showing saved messages.',
-  );
+test.describe('a cold start with no network', () => {
+  test.beforeEach(async ({app, device}) => {
+    await device.setSwitches({network: 'offline'});
+    await app.reload();
+  });
 
-  await getMessageRow(app, 'Fav movie?').click();
-  await getField(app, 'Your reply').fill('Dune');
+  test('lists the cached messages under the offline bar', async ({app}) => {
+    await expect(getOfflineBar(app)).toContainText('Showing saved messages.');
+    await expect(getMessageRow(app, 'Fav movie?')).toBeVisible();
+  });
 
-  await expect(getButton(app, 'Send')).toBeDisabled();
-  await expect(
-    app.getByText('You can reply when you’re back online.'),
-  ).toBeVisible();
+  test('opens a cached message with Send disabled', async ({app}) => {
+    await getMessageRow(app, 'Fav movie?').click();
+
+    await getField(app, 'Your reply').fill('Dune');
+
+    await expect(getButton(app, 'Send')).toBeDisabled();
+    await expect(
+      app.getByText('You can reply when you’re back online.'),
+    ).toBeVisible();
+  });
 });
 
-test('reconnecting clears the offline bar and loads the missed messages', async ({
-  app,
-  device,
-  owner,
-  server,
-}) => {
-  await device.setSwitches({network: 'offline'});
-  await expect(app.getByText('You’re offline.')).toBeVisible();
-  await server.sendMessage(owner.handle, 'Fav book?');
+test.describe('reconnecting', () => {
+  test.beforeEach(async ({app, device}) => {
+    await device.setSwitches({network: 'offline'});
+    await expect(getOfflineBar(app)).toBeVisible();
+  });
 
-  await device.setSwitches({network: 'online'});
+  test('clears the offline bar', async ({app, device}) => {
+    await device.setSwitches({network: 'online'});
 
-  await expect(getMessageRow(app, 'Fav book?')).toBeVisible();
-  await expect(app.getByText('You’re offline.')).toBeHidden();
+    await expect(getOfflineBar(app)).toBeHidden();
+  });
+
+  test('loads the missed messages', async ({app, device, owner, server}) => {
+    await server.sendMessage(owner.handle, 'Fav book?');
+
+    await device.setSwitches({network: 'online'});
+
+    await expect(getMessageRow(app, 'Fav book?')).toBeVisible();
+  });
 });
 
 test('the socket reconnects when its handshake is not answered', async ({
@@ -99,10 +112,10 @@ test.describe('with a failing server', () => {
   }) => {
     await failRequests(app, /\/messages/, 503);
     await app.reload();
-    await expect(app.getByText('You’re offline.')).toBeVisible();
+    await expect(getOfflineBar(app)).toBeVisible();
 
     await app.unrouteAll();
 
-    await expect(app.getByText('You’re offline.')).toBeHidden();
+    await expect(getOfflineBar(app)).toBeHidden();
   });
 });

@@ -1,4 +1,4 @@
-import {secondsInHour} from 'date-fns/constants';
+import {secondsInMinute} from 'date-fns/constants';
 
 import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
@@ -19,7 +19,11 @@ test('acceptance 4: a 1 h pause replaces the form for one hour', async ({
   await expect(sender.getByText('is taking a break')).toBeVisible();
   await expect(getMessageField(sender)).toBeHidden();
 
-  await server.advanceClock(secondsInHour);
+  await server.advanceClock(58 * secondsInMinute);
+  await sender.reload();
+  await expect(sender.getByText('is taking a break')).toBeVisible();
+
+  await server.advanceClock(2 * secondsInMinute);
   await sender.reload();
   await expect(getMessageField(sender)).toBeVisible();
 });

@@ -16,6 +16,7 @@ test('acceptance 5: the sender reads the reply, and neither side learns of the o
 
   await expect(sender.getByText('Dune')).toBeVisible();
   expect(await sender.content()).not.toContain(owner.handle);
+  await expect(getButton(app, 'Edit reply')).toBeVisible();
   expect(await app.content()).not.toContain(replyToken);
   const {items} = await owner.api.get('/messages');
   expect(Object.keys(items[0]).sort()).toEqual([

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {SEARCH_URL, searchMessages} from '../support/inbox';
-import {getButton, getMessageRow} from '../support/locators';
+import {getButton, getMessageRow, getUnreadRows} from '../support/locators';
 import {replyToNewestMessage} from '../support/ownerApi';
 import {failRequests, hangRequests} from '../support/requests';
 
@@ -20,21 +20,32 @@ for (const [query, expectedText] of [
   test(`the query ${query} finds only its message`, async ({app}) => {
     await searchMessages(app, query);
 
-    await expect(getButton(app, /^Unread, /)).toContainText(expectedText);
+    await expect(getUnreadRows(app)).toHaveCount(1);
+    await expect(getMessageRow(app, expectedText)).toBeVisible();
   });
 }
 
-test('a query finds a message by its reply', async ({app, owner}) => {
+test('a query finds only the message with that reply', async ({app, owner}) => {
   await replyToNewestMessage(owner, 'Dune');
 
   await searchMessages(app, 'dune');
 
   await expect(getMessageRow(app, 'Fav movie?')).toBeVisible();
-  await expect(getButton(app, /^Unread, /)).toHaveCount(0);
+  await expect(getUnreadRows(app)).toHaveCount(0);
+});
+
+test('a blank query replaces the results with the initial hint', async ({
+  app,
+}) => {
+  await searchMessages(app, 'movie');
+  await expect(getUnreadRows(app)).toHaveCount(1);
+
+  await app.getByRole('searchbox').fill(' ');
+
+  await expect(app.getByText('Find a message')).toBeVisible();
 });
 
 for (const [name, query, expectedText] of [
-  ['a blank query', ' ', 'Find a message'],
   ['a query with no match', 'pasta', 'No results'],
   [
     'a query with a NUL character',

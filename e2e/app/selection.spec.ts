@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
 import {selectTwoMessages} from '../support/inbox';
-import {getButton} from '../support/locators';
+import {getButton, getMessageRow} from '../support/locators';
 import {listInboxTexts} from '../support/ownerApi';
 import {
   failRequests,
@@ -22,15 +22,20 @@ test.beforeEach(({owner, server}) =>
 );
 test.beforeEach(({app}) => selectTwoMessages(app, 'First', 'Third'));
 
-test('one request deletes the selected messages', async ({app, owner}) => {
+test('one request deletes only the selected messages', async ({app, owner}) => {
   const requestUrls = recordRequestUrls(app);
 
   await deleteSelection(app);
 
-  await expect(app.getByRole('heading', {name: 'Inbox'})).toBeVisible();
-  await expect(app.getByRole('dialog')).toBeHidden();
-  expect(await listInboxTexts(owner)).toEqual(['Second']);
+  await expect.poll(() => listInboxTexts(owner)).toEqual(['Second']);
   expect(requestUrls.filter(url => DELETION_URL.test(url))).toHaveLength(1);
+});
+
+test('a deletion closes the sheet and ends the selection', async ({app}) => {
+  await deleteSelection(app);
+
+  await expect(app.getByRole('dialog')).toBeHidden();
+  await expect(getMessageRow(app, 'Second')).toBeVisible();
 });
 
 test('deleting every message shows the empty inbox', async ({app}) => {

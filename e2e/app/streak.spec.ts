@@ -4,10 +4,13 @@ import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 import {replyToNewestMessage} from '../support/ownerApi';
 
+const PLAYBACK_TIMEOUT_MS = 30_000;
+
 /** Replies on `dayCount` consecutive days, at noon so that no test crosses midnight. */
 async function buildStreak(server, owner, dayCount) {
   const secondsSinceMidnight = Math.floor(Date.now() / 1000) % secondsInDay;
-  await server.advanceClock(1.5 * secondsInDay - secondsSinceMidnight);
+  const secondsUntilTomorrowNoon = 1.5 * secondsInDay - secondsSinceMidnight;
+  await server.advanceClock(secondsUntilTomorrowNoon);
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     await server.advanceClock(secondsInDay);
     await server.sendMessage(owner.handle, 'Fav movie?');
@@ -26,7 +29,9 @@ test('acceptance 11: a freeze from the full video covers a skipped day', async (
   await expect(app.getByText('Streak freezes: 0 of 2')).toBeVisible();
 
   await getButton(app, 'Watch a short ad for a freeze').click();
-  await app.getByRole('heading', {name: 'Freeze added'}).waitFor();
+  await expect(app.getByRole('heading', {name: 'Freeze added'})).toBeVisible({
+    timeout: PLAYBACK_TIMEOUT_MS,
+  });
   await expect(app.getByText('Streak freezes: 1 of 2')).toBeVisible();
 
   await server.advanceClock(2 * secondsInDay);

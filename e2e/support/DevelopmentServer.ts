@@ -62,6 +62,9 @@ export class DevelopmentServer {
   async readMailedCode(email: string): Promise<string> {
     const {data} = await this.httpClient.get('/_dev/outbox');
     const latestMail = data.items.findLast(mail => mail.recipient === email);
+    if (!latestMail) {
+      throw new Error(`The outbox has no mail with recipient "${email}"`);
+    }
     return latestMail.body.match(/\b\d{6}\b/)[0];
   }
 

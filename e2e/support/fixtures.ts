@@ -45,7 +45,7 @@ export const test = mergeTests(
 
   async openApp({openBrowser, previewUrl, switches}, provide) {
     await provide(async owner => {
-      const localStorage = [
+      const storageEntries = [
         {name: 'sotto.preview.switches', value: JSON.stringify(switches)},
         ...(owner ? [{name: 'sotto.session.token', value: owner.token}] : []),
       ];
@@ -53,7 +53,7 @@ export const test = mergeTests(
         baseURL: previewUrl,
         storageState: {
           cookies: [],
-          origins: [{origin: previewUrl, localStorage}],
+          origins: [{origin: previewUrl, localStorage: storageEntries}],
         },
       });
       await page.goto('/');

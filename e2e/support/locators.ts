@@ -14,3 +14,7 @@ export function getField(page: Page, name: string): Locator {
 export function getMessageRow(page: Page, text: string): Locator {
   return page.getByRole('button', {name: `${text}, `});
 }
+
+export function getUnreadRows(page: Page): Locator {
+  return getButton(page, /^Unread, /);
+}

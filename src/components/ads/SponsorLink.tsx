@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import type {Ad} from '@sotto/lib/services/ads';
 import {sizes, spacing} from '@sotto/lib/themes';
+import {useOpenUrl} from '@sotto/lib/useOpenUrl';
 
 interface SponsorLinkProps {
   ad: Ad;
@@ -17,16 +17,14 @@ interface SponsorLinkProps {
 /** An ad's headline, labeled as an ad. It opens the sponsor's page. */
 export function SponsorLink({ad, thumbnail}: SponsorLinkProps): ReactNode {
   const {t} = useTranslation();
-  const openTarget = useMutation({
-    mutationFn: () => Linking.openURL(ad.targetUrl),
-  });
+  const openUrl = useOpenUrl();
   const attribution = t('ads.attribution', {sponsorName: ad.sponsorName});
 
   return (
     <Touchable
       role="link"
       label={`${attribution}, ${ad.headline}`}
-      onPress={() => openTarget.mutate()}
+      onPress={() => openUrl(ad.targetUrl)}
       style={styles.link}>
       {thumbnail}
       <View style={styles.texts}>

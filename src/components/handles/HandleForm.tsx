@@ -44,7 +44,7 @@ export function HandleForm({
   const canSubmit = isOnline && (isAvailable || status.kind === 'checking');
 
   function submitHandle(): void {
-    if (canSubmit && !isSubmitting) {
+    if (canSubmit) {
       onSubmit(handle);
     }
   }

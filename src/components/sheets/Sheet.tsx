@@ -20,15 +20,11 @@ import {OpenSheetContext} from './SheetProvider';
 
 const ANIMATION_CONFIG = {duration: durationsMs.medium};
 
-interface SheetProps extends SheetContentProps {
-  isOpen: boolean;
-}
-
 export function Sheet({
   isOpen,
   onClose,
   ...contentProps
-}: SheetProps): ReactNode {
+}: SheetContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -82,7 +78,7 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}>
       <BottomSheetScrollView>
-        <SheetContent onClose={onClose} {...contentProps} />
+        <SheetContent isOpen={isOpen} onClose={onClose} {...contentProps} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

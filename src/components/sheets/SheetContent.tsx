@@ -7,6 +7,7 @@ import {Text} from '@sotto/components/common/Text';
 import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
 
 export interface SheetContentProps {
+  isOpen: boolean;
   /** Called when the user dismisses the sheet. */
   onClose: () => void;
   title: string;
@@ -18,6 +19,7 @@ export interface SheetContentProps {
 
 /** Renders at the app's root, where the insets are the window's, also for a sheet of a tab page. */
 export function SheetContent({
+  isOpen,
   onClose,
   title,
   isTitleHidden = false,
@@ -33,7 +35,11 @@ export function SheetContent({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
+      style={[
+        styles.content,
+        !isOpen && styles.closingContent,
+        {paddingBottom: insets.bottom + spacing.lg},
+      ]}>
       <View style={styles.handle} />
       {!isTitleHidden && (
         <Text role="heading" variant="title">
@@ -56,6 +62,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  // A second tap on the confirm button would repeat the action that closed the sheet.
+  closingContent: {pointerEvents: 'none'},
   handle: {
     width: 40,
     height: 4,

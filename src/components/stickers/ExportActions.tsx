@@ -1,10 +1,10 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@sotto/components/common/Button';
+import {useExclusiveMutation} from '@sotto/lib/queries/useExclusiveMutation';
 import {useServices} from '@sotto/lib/services/context';
 import {saveSticker, shareSticker} from '@sotto/lib/stickers/exportSticker';
 import {spacing} from '@sotto/lib/themes';
@@ -47,7 +47,7 @@ export function ExportActions({sticker}: ExportActionsProps): ReactNode {
     mutate: startExport,
     isPending,
     variables: lastDestination,
-  } = useMutation({
+  } = useExclusiveMutation({
     mutationFn: exportSticker,
     meta: {isErrorToastDisabled: true},
     onMutate: () => setIsDeniedSheetOpen(false),

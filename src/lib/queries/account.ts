@@ -1,5 +1,4 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -10,6 +9,8 @@ import {
 import type {ApiClient} from '@sotto/lib/api/client';
 import type {Account, Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
+
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 export const accountKey = ['account'];
 
@@ -55,7 +56,7 @@ export function useUpdateAccount(): UseMutationResult<
   Schemas['AccountUpdate']
 > {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: changes => api.patch('/account', {body: changes}),
     onSuccess: useCacheAccount(),
   });

@@ -1,4 +1,4 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {type UseMutationResult} from '@tanstack/react-query';
 import {format} from 'date-fns/format';
 import {useTranslation} from 'react-i18next';
 
@@ -6,9 +6,11 @@ import {useSession} from '@sotto/lib/auth/SessionProvider';
 import {usePhoneServices} from '@sotto/lib/services/context';
 import {useToast} from '@sotto/lib/toasts/context';
 
+import {useExclusiveMutation} from './useExclusiveMutation';
+
 export function useExportAccount(): UseMutationResult<void, Error, void> {
   const {api, fileStore, shareSheet} = usePhoneServices();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn() {
       // The receiving app can read a file after the share sheet closes, so cleanup comes first.
       await fileStore.deleteFiles();
@@ -28,7 +30,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const {api} = usePhoneServices();
   const {endSession} = useSession();
   const showToast = useToast();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => api.delete('/account'),
     async onSuccess() {
       await endSession();

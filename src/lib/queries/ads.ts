@@ -12,6 +12,7 @@ import type {Ad, AdKind, AdSlot} from '@sotto/lib/services/ads';
 import {usePhoneServices} from '@sotto/lib/services/context';
 
 import {useAccount, useCacheAccount} from './account';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 const MAX_REDEEM_RETRY_COUNT = 3;
 
@@ -30,7 +31,7 @@ export function useAdQuery(kind: AdKind): UseQueryResult<Ad | null> {
 export function useShowVideoAd(
   adSlot: AdSlot,
 ): UseMutationResult<{rewardToken: string}, Error, Ad> {
-  return useMutation({mutationFn: videoAd => adSlot.show(videoAd)});
+  return useExclusiveMutation({mutationFn: videoAd => adSlot.show(videoAd)});
 }
 
 export function useRedeemReward(

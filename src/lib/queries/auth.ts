@@ -1,9 +1,11 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {type UseMutationResult} from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
 import type {Credentials, EmailCodePurpose} from '@sotto/lib/auth/credentials';
 import {useSession} from '@sotto/lib/auth/SessionProvider';
 import {useServices} from '@sotto/lib/services/context';
+
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 type AuthenticationMutation<Variables> = UseMutationResult<
   Schemas['Authentication'],
@@ -13,7 +15,7 @@ type AuthenticationMutation<Variables> = UseMutationResult<
 
 export function useRequestEmailCode(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: email => api.post('/auth/code', {body: {email}}),
     meta: {isErrorToastDisabled: true},
   });
@@ -26,7 +28,7 @@ export function useConfirmEmailCode(
 ): AuthenticationMutation<string> {
   const {api} = useServices();
   const {startSession} = useSession();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: code =>
       purpose === 'signUp'
         ? api.post('/auth/signup', {
@@ -41,7 +43,7 @@ export function useConfirmEmailCode(
 export function useSignIn(): AuthenticationMutation<Credentials> {
   const {api} = useServices();
   const {startSession} = useSession();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: credentials => api.post('/auth/signin', {body: credentials}),
     onSuccess: startSession,
     meta: {isErrorToastDisabled: true},
@@ -52,7 +54,7 @@ export function useSignIn(): AuthenticationMutation<Credentials> {
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const {api} = useServices();
   const {endSession} = useSession();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => api.post('/auth/signout'),
     onSettled: endSession,
     meta: {isErrorToastDisabled: true},

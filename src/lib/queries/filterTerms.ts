@@ -9,6 +9,7 @@ import type {Schemas} from '@sotto/lib/api/types';
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 
+import {useExclusiveMutation} from './useExclusiveMutation';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
 export type FilterTerm = Schemas['FilterTerm'];
@@ -35,7 +36,7 @@ export function useAddFilterTerm(): UseMutationResult<
   string
 > {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: term => api.post('/filter-terms', {body: {term}}),
     onSuccess: useInvalidateQueries(filterTermsKey),
     meta: {isErrorToastDisabled: true},

@@ -1,6 +1,5 @@
 import {
   skipToken,
-  useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
@@ -10,6 +9,7 @@ import type {Account, Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
 
 import {useCacheAccount} from './account';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 export function useHandleAvailabilityQuery(
   handle: string | null,
@@ -27,7 +27,7 @@ export function useHandleAvailabilityQuery(
 
 export function useClaimHandle(): UseMutationResult<Account, Error, string> {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: handle => api.post('/handles', {body: {handle}}),
     onSuccess: useCacheAccount(),
   });

@@ -24,6 +24,7 @@ import {
   removeListedMessages,
   updateListedMessages,
 } from './messageCache';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 export type MessageListQuery = UseInfiniteQueryResult<Message[]>;
 
@@ -107,7 +108,7 @@ export function useMarkMessageRead(): UseMutationResult<
 export function useMarkAllMessagesRead(): UseMutationResult<void, Error, void> {
   const {api} = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => api.post('/messages/mark-all-read'),
     onSuccess: () =>
       updateListedMessages(queryClient, messages =>
@@ -132,7 +133,7 @@ export function useEvictMessages(): (ids: string[]) => void {
 export function useDeleteMessages(): UseMutationResult<void, Error, string[]> {
   const {api} = useServices();
   const evictMessages = useEvictMessages();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: ids => api.post('/messages/bulk-delete', {body: {ids}}),
     onSuccess: (_response, ids) => evictMessages(ids),
   });

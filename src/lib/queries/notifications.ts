@@ -1,5 +1,4 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -8,6 +7,7 @@ import {
 import {usePhoneServices} from '@sotto/lib/services/context';
 
 import {useAccount, useCacheAccount} from './account';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 type NotificationStatus = 'on' | 'off' | 'denied' | 'undetermined';
 
@@ -49,7 +49,7 @@ export function useSetNotificationsOn(): UseMutationResult<
     return permission === 'granted';
   }
 
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(notifyOn) {
       const isAllowed = !notifyOn || (await requestPermission());
       if (isAllowed && notifyOn !== account.notifyOn) {
@@ -87,7 +87,7 @@ export function useSendTestNotification(): UseMutationResult<
 > {
   const {pushGateway} = usePhoneServices();
   const account = useAccount();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => pushGateway.notifyNewMessage(account.id),
   });
 }

@@ -11,6 +11,7 @@ import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 import {useNow} from '@sotto/lib/time/useNow';
 
+import {useExclusiveMutation} from './useExclusiveMutation';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
 export type PairingCode = Schemas['PairingCode'];
@@ -46,7 +47,7 @@ export function useCreatePairingCode(): UseMutationResult<
 
 export function useRevokeWebSession(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: id => api.delete('/pair/sessions/{id}', {path: {id}}),
     onSettled: useInvalidateQueries(webSessionsKey),
   });

@@ -1,4 +1,4 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {type UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import type {Account} from '@sotto/lib/api/types';
@@ -7,6 +7,7 @@ import {useServices} from '@sotto/lib/services/context';
 import {useToast} from '@sotto/lib/toasts/context';
 
 import {useCacheAccount} from './account';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 export function usePauseLink(): UseMutationResult<
   Account,
@@ -14,7 +15,7 @@ export function usePauseLink(): UseMutationResult<
   PauseDuration
 > {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: duration => api.put('/account/pause', {body: {duration}}),
     onSuccess: useCacheAccount(),
   });
@@ -25,7 +26,7 @@ export function useResumeLink(): UseMutationResult<Account, Error, void> {
   const {api} = useServices();
   const cacheAccount = useCacheAccount();
   const showToast = useToast();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => api.delete('/account/pause'),
     async onSuccess(account) {
       await cacheAccount(account);

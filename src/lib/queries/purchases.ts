@@ -18,6 +18,7 @@ import {usePhoneServices} from '@sotto/lib/services/context';
 import {useForegroundEffect} from '@sotto/lib/useForegroundEffect';
 
 import {useAccount, useCacheAccount} from './account';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 type VerifiedState = Schemas['PurchaseResult']['state'];
 export type PurchaseOutcome = VerifiedState | PurchaseFailure | 'notFound';
@@ -75,7 +76,7 @@ export function useRemoveAds(): UseMutationResult<
   const billing = useBilling();
   const queryClient = useQueryClient();
   const verifyPurchase = useVerifyPurchase();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(method) {
       const result = (await billing[method]()) ?? 'notFound';
       return typeof result === 'string' ? result : verifyPurchase(result);

@@ -1,8 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {type UseMutationResult, useQueryClient} from '@tanstack/react-query';
 
 import type {Message} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
@@ -10,6 +6,7 @@ import {deleteReplyDraft} from '@sotto/lib/storage/replyDrafts';
 
 import {accountKey} from './account';
 import {cacheMessage, messageKeys, removeListedMessages} from './messageCache';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 const unansweredListKey = messageKeys.list({filter: 'unanswered'});
 
@@ -20,7 +17,7 @@ export function useSaveReply(
 ): UseMutationResult<Message, Error, string> {
   const {api} = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: text =>
       api.post('/messages/{id}/reply', {path: {id}, body: {text}}),
     async onSuccess(repliedMessage) {
@@ -39,7 +36,7 @@ export function useDeleteReply(
 ): UseMutationResult<void, Error, void> {
   const {api, accountStore} = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () =>
       api.delete('/messages/{id}/reply', {path: {id: message.id}}),
     async onSuccess() {

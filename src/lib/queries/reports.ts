@@ -1,9 +1,10 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {type UseMutationResult} from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
 import {useServices} from '@sotto/lib/services/context';
 
 import {useEvictMessages} from './messages';
+import {useExclusiveMutation} from './useExclusiveMutation';
 
 export type ReportReason = Schemas['ReportReason'];
 
@@ -20,7 +21,7 @@ export function useReportMessage(
 ): UseMutationResult<void, Error, ReportReason> {
   const {api} = useServices();
   const evictMessages = useEvictMessages();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: reason =>
       api.post('/messages/{id}/report', {
         path: {id: messageId},

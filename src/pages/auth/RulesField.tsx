@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -11,10 +11,12 @@ import {TextButton} from '@sotto/components/common/TextButton';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {useWebsiteUrl} from '@sotto/lib/queries/serverInfo';
 import {sizes, spacing} from '@sotto/lib/themes';
+import {useOpenUrl} from '@sotto/lib/useOpenUrl';
 
 export function RulesField(): ReactNode {
   const {t} = useTranslation();
   const websiteUrl = useWebsiteUrl();
+  const openUrl = useOpenUrl();
   const {field, fieldState} = useController<{hasAcceptedRules: boolean}>({
     name: 'hasAcceptedRules',
     rules: {required: t('signUp.acceptRulesRequired')},
@@ -42,11 +44,11 @@ export function RulesField(): ReactNode {
         <View style={styles.links}>
           <TextButton
             label={t('signUp.rules')}
-            onPress={() => Linking.openURL(`${websiteUrl}/rules`)}
+            onPress={() => openUrl(`${websiteUrl}/rules`)}
           />
           <TextButton
             label={t('signUp.privacy')}
-            onPress={() => Linking.openURL(`${websiteUrl}/privacy`)}
+            onPress={() => openUrl(`${websiteUrl}/privacy`)}
           />
         </View>
       </View>

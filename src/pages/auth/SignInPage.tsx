@@ -20,11 +20,9 @@ export function SignInPage({
   const form = useForm({
     defaultValues: {email: route.params?.email ?? '', password: ''},
   });
-  const submitForm = form.handleSubmit(credentials => {
-    if (!signIn.isPending) {
-      signIn.mutate(credentials);
-    }
-  });
+  const submitForm = form.handleSubmit(credentials =>
+    signIn.mutate(credentials),
+  );
 
   return (
     <AuthScreen

@@ -1,9 +1,10 @@
 import {Linking} from 'react-native';
 
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {EMAIL_CODE} from '../../../dev/server/routes/auth';
 import {pressButton} from '../../../test/presses';
+import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 import {flushUpdates} from '../../../test/timers';
 
@@ -51,6 +52,27 @@ it.each([
   await renderSubmittedForm(options);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('mails one code for a double tap', async () => {
+  const {server, user} = await renderFilledForm();
+  await user.press(screen.getByRole('checkbox'));
+  const button = getButton('Continue');
+
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+  await flushUpdates();
+
+  expect(server.listRequests('POST /auth/code')).toHaveLength(1);
+});
+
+it('says when no app can open the rules', async () => {
+  await renderFilledForm();
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity'));
+
+  await pressButton('Read the rules');
+
+  expect(screen.getByText(/^No app on this phone can open/)).toBeOnTheScreen();
 });
 
 it('opens Claim handle after a code that is pasted with spaces', async () => {

@@ -15,9 +15,6 @@ export function useEmailCodeStep(purpose: EmailCodePurpose): EmailCodeStep {
   const {mutate, isPending, error} = useRequestEmailCode();
 
   function requestCode({email, password}: Credentials): void {
-    if (isPending) {
-      return;
-    }
     const credentials = {email: email.trim(), password};
     mutate(credentials.email, {
       onSuccess: () => navigation.navigate('EmailCode', {purpose, credentials}),

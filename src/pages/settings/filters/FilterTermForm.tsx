@@ -33,7 +33,7 @@ export function FilterTermForm(): ReactNode {
   }
 
   const submitTerm = handleSubmit(({term}) => {
-    if (!isOnline || addFilterTerm.isPending) {
+    if (!isOnline) {
       return;
     }
     addFilterTerm.mutate(term.trim(), {

@@ -76,6 +76,16 @@ describe('handleBackgroundFetch', () => {
     expect(device.records).toMatchObject(STOPPED_RECORDS);
   });
 
+  it('deletes an exported file when the session has ended', async () => {
+    const {device, owner, server, services} = await prepareClosedApp();
+    await services.fileStore.writeFile('', 'sotto-export.json');
+    server.endSessions(owner, 'account_deleted');
+
+    await handleBackgroundFetch(services);
+
+    expect(device.records.temporaryFileUris).toEqual([]);
+  });
+
   it('keeps a new session when the previous token is refused late', async () => {
     const {owner, server, services} = await prepareClosedApp();
     server.endSessions(owner, 'password_reset');

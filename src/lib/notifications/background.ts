@@ -22,6 +22,7 @@ export async function stopNotifications({
 async function endSessionInBackground(services: PhoneServices): Promise<void> {
   services.accountStore.clear();
   await services.tokenStore.clearToken();
+  await services.fileStore.deleteFiles();
   await stopNotifications(services);
 }
 

@@ -17,7 +17,7 @@ async function deleteAccount(page: Page) {
 defineAppShots({
   'handle current': {
     steps: ({page}) => openSetting(page, 'Handle'),
-    expected: 'That’s your handle now',
+    expected: 'That’s your current handle',
   },
   'handle taken': {
     otherOwners: [{handle: 'alex'}],

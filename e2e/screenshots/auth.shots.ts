@@ -43,6 +43,11 @@ defineAppShots({
     steps: ({page}) => enterCode(page, 'new@example.com', '481'),
     expected: 'Check your email',
   },
+  'code refused': {
+    ...SIGNED_OUT,
+    steps: ({page}) => enterCode(page, 'new@example.com', '000000'),
+    expected: /^That code is wrong/,
+  },
   'code for an existing account': {
     ...SIGNED_OUT,
     steps: ({page}) => enterCode(page, 'sam@example.com', EMAIL_CODE),
@@ -82,6 +87,10 @@ defineAppShots({
     ...WITHOUT_HANDLE,
     steps: ({page}) => getField(page, 'Handle').fill('sam'),
     expected: 'That handle is taken.',
+  },
+  'account loading': {
+    faults: {'*': 'hang'},
+    expected: page => page.getByLabel('Loading'),
   },
   'account error': {faults: {'*': 'unreachable'}, expected: 'This didn’t load'},
 });

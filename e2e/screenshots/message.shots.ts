@@ -28,6 +28,11 @@ defineAppShots({
     steps: ({device}) => device.pressNotification('uncached-message'),
     expected: page => page.getByRole('heading', {name: 'Message', exact: true}),
   },
+  error: {
+    faults: {'GET /messages/{id}': 'unreachable'},
+    steps: ({device}) => device.pressNotification('uncached-message'),
+    expected: 'This didn’t load',
+  },
   unanswered: {
     ...UNANSWERED,
     steps: ({page}) => openMessage(page),
@@ -42,6 +47,24 @@ defineAppShots({
     ...UNANSWERED,
     steps: ({page}) => typeReply(page, 'So many songs. '.repeat(35)),
     expected: /too long/,
+  },
+  sending: {
+    ...UNANSWERED,
+    faults: {'POST /messages/{id}/reply': 'hang'},
+    async steps({page}) {
+      await typeReply(page, 'The Dune soundtrack');
+      await getButton(page, 'Send').click();
+    },
+    expected: page => page.locator('[aria-busy=true]'),
+  },
+  'reply refused': {
+    ...UNANSWERED,
+    faults: {'POST /messages/{id}/reply': {status: 429}},
+    async steps({page}) {
+      await typeReply(page, 'The Dune soundtrack');
+      await getButton(page, 'Send').click();
+    },
+    expected: 'Try again later',
   },
   replied: {
     ...UNANSWERED,

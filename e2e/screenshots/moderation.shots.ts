@@ -49,6 +49,14 @@ defineAppShots({
     steps: ({page}) => openActionSheet(page, 'Block'),
     expected: 'Block this sender?',
   },
+  'block done': {
+    owner: OWNER,
+    async steps({page}) {
+      await openActionSheet(page, 'Block');
+      await getButton(page, 'Block sender').click();
+    },
+    expected: 'Sender blocked',
+  },
   'blocked senders empty': {
     steps: ({page}) => openSetting(page, 'Blocked senders'),
     expected: 'Nobody is blocked',

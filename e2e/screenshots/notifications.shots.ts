@@ -39,6 +39,7 @@ defineAppShots({
     switches: {notificationPermission: 'denied'},
     steps: ({page}) => openTab(page, 'Settings'),
     expected: 'Open system settings',
+    isScrolled: true,
   },
   android: {
     steps: ({page}) => openOptions(page),
@@ -47,7 +48,7 @@ defineAppShots({
   ios: {
     switches: {platform: 'ios'},
     steps: ({page}) => openOptions(page),
-    expected: 'They can be late on iPhone',
+    expected: 'iPhone can deliver them late',
   },
   off: {
     async steps({page}) {

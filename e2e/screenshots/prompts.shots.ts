@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 
 import prompts from '../../assets/data/prompts.json';
+import {testWithConsoleGuard} from '../support/consoleGuard';
 import {getButton} from '../support/locators';
 import {openTab} from '../support/navigation';
-import {hangRequests} from '../support/requests';
+import {disconnectRequests, hangRequests} from '../support/requests';
 import {defineAppShots} from './harness/appShots';
 
 const PROMPTS_CHUNK_PATTERN = '**/assets/prompts-*.js';
@@ -20,6 +21,8 @@ async function openPrompts(page: Page, promptLength = TYPICAL_PROMPT_LENGTH) {
   }, randomValue);
   await openTab(page, 'Prompts');
 }
+
+testWithConsoleGuard.use({expectedConsolePattern: /assets\/prompts-/});
 
 defineAppShots({
   roulette: {steps: ({page}) => openPrompts(page), expected: 'Spin'},
@@ -51,6 +54,13 @@ defineAppShots({
       await openPrompts(page);
     },
     expected: 'Spin',
+  },
+  error: {
+    async steps({page}) {
+      await disconnectRequests(page, PROMPTS_CHUNK_PATTERN);
+      await openPrompts(page);
+    },
+    expected: 'This didn’t load',
   },
   loading: {
     async steps({page}) {

@@ -19,7 +19,7 @@ async function finishVideo(page: Page) {
 }
 
 defineAppShots({
-  playing: {steps: ({page}) => openVideo(page), expected: 'Freeze in 4 s'},
+  playing: {steps: ({page}) => openVideo(page), expected: 'Reward in 4 s'},
   'closing early': {
     async steps({page}) {
       await openVideo(page);

@@ -1,7 +1,19 @@
+import type {Page} from '@playwright/test';
+
+import {testWithConsoleGuard} from '../support/consoleGuard';
 import {getButton} from '../support/locators';
 import {openSetting, openTab} from '../support/navigation';
 import {disconnectRequests, hangRequests} from '../support/requests';
 import {defineAppShots} from './harness/appShots';
+
+const LICENSES_CHUNK_PATTERN = '**/assets/licenses-*.js';
+
+async function openLicenses(page: Page) {
+  await openSetting(page, 'About');
+  await getButton(page, 'Licenses').click();
+}
+
+testWithConsoleGuard.use({expectedConsolePattern: /assets\/licenses-/});
 
 defineAppShots({
   full: {
@@ -19,7 +31,7 @@ defineAppShots({
       await openTab(page, 'Settings');
       await device.setSwitches({network: 'offline'});
     },
-    expected: 'Available when you’re back online',
+    expected: 'You can export when you’re online.',
     isScrolled: true,
   },
   'export loading': {
@@ -57,16 +69,26 @@ defineAppShots({
     expected: 'Version',
   },
   licenses: {
-    async steps({page}) {
-      await openSetting(page, 'About');
-      await getButton(page, 'Licenses').click();
-    },
+    steps: ({page}) => openLicenses(page),
     expected: 'MIT',
+  },
+  'licenses loading': {
+    async steps({page}) {
+      await hangRequests(page, LICENSES_CHUNK_PATTERN);
+      await openLicenses(page);
+    },
+    expected: page => page.getByLabel('Loading'),
+  },
+  'licenses error': {
+    async steps({page}) {
+      await disconnectRequests(page, LICENSES_CHUNK_PATTERN);
+      await openLicenses(page);
+    },
+    expected: 'This didn’t load',
   },
   'license text': {
     async steps({page}) {
-      await openSetting(page, 'About');
-      await getButton(page, 'Licenses').click();
+      await openLicenses(page);
       await page.getByText('MIT', {exact: true}).first().click();
     },
     expected: 'Permission is hereby granted',

@@ -31,6 +31,20 @@ defineAppShots({
     steps: ({page}) => typeQuestion(page, 'What should I watch next?'),
     expected: '25/100',
   },
+  'question offline': {
+    async steps({page, device}) {
+      await typeQuestion(page, 'What should I watch next?');
+      await device.setSwitches({network: 'offline'});
+    },
+    expected: /back online/,
+  },
+  'question discard': {
+    async steps({page}) {
+      await typeQuestion(page, 'What should I watch next?');
+      await getButton(page, 'Back').click();
+    },
+    expected: 'Discard your changes?',
+  },
   'question too long': {
     steps: ({page}) => typeQuestion(page, 'Tell me everything. '.repeat(6)),
     expected: /too long/,

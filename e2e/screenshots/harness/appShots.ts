@@ -1,9 +1,4 @@
-import {
-  type CDPSession,
-  expect,
-  type Locator,
-  type Page,
-} from '@playwright/test';
+import {test, expect, type Locator, type Page} from '@playwright/test';
 
 import {type Scenario, SCENARIO_START_TIME} from '../../../dev/scenario';
 import {testWithConsoleGuard} from '../../support/consoleGuard';
@@ -11,10 +6,12 @@ import {PreviewDevice} from '../../support/PreviewDevice';
 import {captureColorSchemes, PHONE_SCREENS, waitForFrames} from './capture';
 import {InMemoryServerProxy} from './InMemoryServerProxy';
 
-// Four captures advance the clock by 1.6 s in total, which is less than a toast's duration.
+// Two captures advance the clock by 0.8 s in total, which is less than a toast's duration.
 const RENDER_STEP_COUNT = 4;
 const RENDER_STEP_MS = 100;
 const FRAME_DURATION_MS = 16;
+
+type PhoneScreen = (typeof PHONE_SCREENS)[number];
 
 interface StepContext {
   page: Page;
@@ -32,9 +29,9 @@ interface AppShot extends Scenario {
 
 async function emulateScreen(
   page: Page,
-  session: CDPSession,
-  {viewport, insets}: (typeof PHONE_SCREENS)[number],
+  {viewport, insets}: PhoneScreen,
 ): Promise<void> {
+  const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.setViewportSize(viewport);
 }
@@ -74,37 +71,46 @@ async function advanceRendering(page: Page): Promise<void> {
   }
 }
 
-/** Declares one test for each state. It reaches the state once, then captures each size and color scheme. */
-export function defineAppShots(shots: Record<string, AppShot>): void {
-  for (const [stateName, shot] of Object.entries(shots)) {
-    const {steps, expected, isScrolled, ...scenario} = shot;
-    testWithConsoleGuard(stateName, async ({page, context}) => {
-      const session = await context.newCDPSession(page);
-      await emulateScreen(page, session, PHONE_SCREENS[0]);
-      await launchApp(page, scenario);
-      await steps?.({
-        page,
-        server: new InMemoryServerProxy(page),
-        device: new PreviewDevice(page),
-      });
-      const locator =
-        typeof expected === 'function'
-          ? expected(page)
-          : page.getByText(expected);
-      await expect(locator.filter({visible: true}).first()).toBeVisible();
+function defineAppShot(
+  stateName: string,
+  shot: AppShot,
+  screen: PhoneScreen,
+): void {
+  const {steps, expected, isScrolled, ...scenario} = shot;
 
-      await pauseClock(page);
-      for (const screen of PHONE_SCREENS) {
-        await emulateScreen(page, session, screen);
-        if (isScrolled) {
-          await locator.evaluate(element =>
-            element.scrollIntoView({block: 'center'}),
-          );
-        }
-        await captureColorSchemes(page, {
-          fullPage: false,
-          waitForRender: () => advanceRendering(page),
-        });
+  testWithConsoleGuard(stateName, async ({page}) => {
+    await emulateScreen(page, screen);
+    await launchApp(page, scenario);
+    await steps?.({
+      page,
+      server: new InMemoryServerProxy(page),
+      device: new PreviewDevice(page),
+    });
+    const locator =
+      typeof expected === 'function'
+        ? expected(page)
+        : page.getByText(expected);
+    await expect(locator.filter({visible: true}).first()).toBeVisible();
+
+    await pauseClock(page);
+    if (isScrolled) {
+      await locator.evaluate(element =>
+        element.scrollIntoView({block: 'center'}),
+      );
+    }
+    await captureColorSchemes(page, {
+      fullPage: false,
+      waitForRender: () => advanceRendering(page),
+    });
+  });
+}
+
+/** Declares one test for each state and size, since an open sheet keeps its height through a resize. */
+export function defineAppShots(shots: Record<string, AppShot>): void {
+  for (const screen of PHONE_SCREENS) {
+    test.describe(String(screen.viewport.width), () => {
+      for (const [stateName, shot] of Object.entries(shots)) {
+        defineAppShot(stateName, shot, screen);
       }
     });
   }

@@ -26,9 +26,10 @@ export async function captureColorSchemes(
   page: Page,
   options: {fullPage: boolean; waitForRender: () => Promise<void>},
 ): Promise<void> {
-  const [fileName = '', ...titles] = test.info().titlePath;
+  const {title, titlePath} = test.info();
+  const [fileName = ''] = titlePath;
   const featureName = path.basename(fileName, '.shots.ts');
-  const stateName = titles.join(' ').replace(/\W+/g, '-');
+  const stateName = title.replace(/\W+/g, '-');
   const width = page.viewportSize()?.width;
 
   for (const colorScheme of COLOR_SCHEMES) {

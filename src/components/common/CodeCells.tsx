@@ -28,8 +28,8 @@ export function CodeCells({
           key={index}
           style={[
             styles.cell,
-            isInvalid && styles.invalidCell,
             index === focusedIndex && styles.focusedCell,
+            isInvalid && styles.invalidCell,
           ]}>
           <Text variant="code">{code[index]}</Text>
         </View>

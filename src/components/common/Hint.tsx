@@ -12,7 +12,7 @@ interface HintProps {
 export function Hint({icon, text}: HintProps): ReactNode {
   return (
     <View style={styles.hint}>
-      <Icon name={icon} size={15} color="textMuted" />
+      <Icon name={icon} size={16} color="textMuted" />
       <Text variant="caption" color="textMuted" style={styles.text}>
         {text}
       </Text>
@@ -23,7 +23,6 @@ export function Hint({icon, text}: HintProps): ReactNode {
 const styles = StyleSheet.create({
   hint: {
     flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
   },

@@ -23,12 +23,12 @@ export function OfflineBar({detail}: OfflineBarProps): ReactNode {
   }
   return (
     <View accessible role="status" aria-live="polite" style={styles.bar}>
-      <Icon name="cloud-off-outline" size={16} color="canvas" />
-      <Text variant="captionStrong" color="canvas">
+      <Icon name="cloud-off-outline" size={16} color="onOfflineBar" />
+      <Text variant="captionStrong" color="onOfflineBar">
         {t('offline.title')}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" color="canvas">
+        <Text variant="caption" color="onOfflineBar">
           {detail}
         </Text>
       )}
@@ -44,6 +44,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     columnGap: 6,
     padding: spacing.sm,
-    backgroundColor: colors.text,
+    backgroundColor: colors.offlineBar,
   },
 }));

@@ -16,7 +16,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** When false, the children fill the screen with no gutter and handle their own scrolling. */
+  /** When false, the children fill the screen, and handle their own gutter, scrolling and bottom inset. */
   isScrollable?: boolean;
   offlineDetail?: string;
   children: ReactNode;
@@ -39,7 +39,7 @@ export function Screen({
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
-    paddingBottom: insets.bottom,
+    paddingBottom: footer ? insets.bottom : 0,
     paddingLeft: insets.left,
   };
 
@@ -58,7 +58,10 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               onLayout={handleViewportLayout}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
-              contentContainerStyle={styles.scrollContent}>
+              contentContainerStyle={[
+                styles.scrollContent,
+                !footer && {paddingBottom: spacing.lg + insets.bottom},
+              ]}>
               {children}
             </KeyboardAwareScrollView>
           ) : (

@@ -14,6 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   prefix?: ReactNode;
   suffix?: ReactNode;
+  /** Shown below the field, after the hint or error. */
+  counter?: ReactNode;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   hint,
   prefix,
   suffix,
+  counter,
   onFocus,
   onBlur,
   style,
@@ -59,11 +62,18 @@ export function TextField({
         />
         {suffix}
       </View>
-      <ErrorText message={errorMessage} />
-      {hint !== undefined && !hasError && (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
+      {(hasError || hint || counter) && (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            <ErrorText message={errorMessage} />
+            {hint !== undefined && !hasError && (
+              <Text variant="caption" color="textMuted">
+                {hint}
+              </Text>
+            )}
+          </View>
+          {counter}
+        </View>
       )}
     </View>
   );
@@ -83,5 +93,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   focusedFrame: {borderColor: colors.accentText},
   invalidFrame: {borderColor: colors.danger},
+  footer: {flexDirection: 'row', gap: spacing.md},
+  message: {flex: 1},
   input: {minHeight: sizes.button, paddingVertical: spacing.md},
 }));

@@ -9,6 +9,7 @@ import {Text} from '@sotto/components/common/Text';
 import {useWebsiteUrl} from '@sotto/lib/queries/serverInfo';
 import {formatLink} from '@sotto/lib/text';
 import {radii, spacing} from '@sotto/lib/themes';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 interface LinkPreviewProps {
   handle: string;
@@ -17,11 +18,15 @@ interface LinkPreviewProps {
 export function LinkPreview({handle}: LinkPreviewProps): ReactNode {
   const {t} = useTranslation();
   const websiteUrl = useWebsiteUrl();
+  const isCompact = useIsCompactWindow();
 
   return (
-    <GradientView style={styles.card}>
-      <Logo size={40} />
-      <Text variant="captionStrong" color="onAccent" style={styles.label}>
+    <GradientView style={[styles.card, isCompact && styles.compactCard]}>
+      <Logo size={isCompact ? 28 : 40} />
+      <Text
+        variant="captionStrong"
+        color="onAccent"
+        style={!isCompact && styles.label}>
         {t('handle.linkLabel')}
       </Text>
       <Text
@@ -29,7 +34,7 @@ export function LinkPreview({handle}: LinkPreviewProps): ReactNode {
         color="onAccent"
         align="center"
         numberOfLines={3}
-        style={styles.link}>
+        style={[styles.link, isCompact && styles.compactLink]}>
         {formatLink(`${websiteUrl}/${handle}`)}
       </Text>
     </GradientView>
@@ -45,6 +50,8 @@ const styles = StyleSheet.create({
     paddingVertical: 36,
     borderRadius: radii.sheet,
   },
+  compactCard: {gap: spacing.xs, marginTop: 0, paddingVertical: spacing.lg},
   label: {marginTop: spacing.sm},
   link: {alignSelf: 'stretch'},
+  compactLink: {fontSize: 20, lineHeight: 24},
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {useTranslation} from 'react-i18next';
 
@@ -13,7 +13,15 @@ import {formatPastDateTime} from '@sotto/lib/time/format';
 import {useNow} from '@sotto/lib/time/useNow';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
-export const MESSAGE_CARD_MIN_HEIGHT = 220;
+export const MESSAGE_CARD_STYLE: ViewStyle = {
+  minHeight: 220,
+  justifyContent: 'space-between',
+  gap: spacing.xl,
+  padding: spacing.xl,
+  borderRadius: radii.sheet,
+  borderBottomLeftRadius: radii.bubbleTail,
+  overflow: 'hidden',
+};
 
 function selectTextVariant(text: string, isCompact: boolean): TextVariant {
   const characterCount = countCharacters(text);
@@ -34,7 +42,7 @@ export function MessageCard({message}: MessageCardProps): ReactNode {
   const isCompact = useIsCompactWindow();
 
   return (
-    <GradientView style={styles.card}>
+    <GradientView style={MESSAGE_CARD_STYLE}>
       <View style={styles.sender}>
         <Logo size={18} />
         <Text variant="captionStrong" color="onAccent">
@@ -55,14 +63,5 @@ export function MessageCard({message}: MessageCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: MESSAGE_CARD_MIN_HEIGHT,
-    justifyContent: 'space-between',
-    gap: spacing.xl,
-    padding: spacing.xl,
-    borderRadius: radii.sheet,
-    borderBottomLeftRadius: radii.bubbleTail,
-    overflow: 'hidden',
-  },
   sender: {flexDirection: 'row', alignItems: 'center', gap: 10},
 });

@@ -2,6 +2,7 @@ import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {FlatList, RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import type {Message} from '@sotto/lib/api/types';
@@ -23,6 +24,8 @@ interface MessageListProps {
   header?: ReactElement;
   /** Recycled rows are mounted out of order, which breaks a browser's Tab order. */
   isRecycled?: boolean;
+  /** Adds each reply's first line to its row, since a search also matches replies. */
+  isReplyShown?: boolean;
   /** Shows the rows as checkboxes. */
   isSelectable?: boolean;
   selectedIds?: string[];
@@ -36,12 +39,14 @@ export function MessageList({
   emptyState,
   header,
   isRecycled = true,
+  isReplyShown = false,
   isSelectable = false,
   selectedIds = [],
   onPressMessage,
   onLongPressMessage,
 }: MessageListProps): ReactNode {
   const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
   const now = useNow();
   const {
     data: messages,
@@ -113,6 +118,7 @@ export function MessageList({
         timeLabel={formatRelativeTime(message.createdAt, now)}
         isRead={message.read}
         hasReply={message.reply !== null}
+        replyPreview={isReplyShown ? message.reply?.text : undefined}
         isNew={index < newMessageCount && !message.read}
         isSelectable={isSelectable}
         isSelected={selectedIds.includes(message.id)}
@@ -126,7 +132,10 @@ export function MessageList({
     onEndReachedThreshold: 1,
     refreshControl,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: styles.content,
+    contentContainerStyle: [
+      styles.content,
+      {paddingBottom: spacing.sm + insets.bottom},
+    ],
   } satisfies FlashListProps<Message>;
 
   return isRecycled ? (

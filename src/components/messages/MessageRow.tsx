@@ -21,6 +21,7 @@ interface MessageRowProps {
   timeLabel: string;
   isRead: boolean;
   hasReply: boolean;
+  replyPreview?: string;
   /** The message arrived while the list was on screen. */
   isNew: boolean;
   isSelectable: boolean;
@@ -35,6 +36,7 @@ export const MessageRow = memo(function MessageRowContent({
   timeLabel,
   isRead,
   hasReply,
+  replyPreview,
   isNew,
   isSelectable,
   isSelected,
@@ -49,6 +51,7 @@ export const MessageRow = memo(function MessageRowContent({
     text,
     timeLabel,
     hasReply && t('message.replied'),
+    replyPreview,
   ];
 
   return (
@@ -65,6 +68,13 @@ export const MessageRow = memo(function MessageRowContent({
           <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={2}>
             {collapseWhitespace(text)}
           </Text>
+          {replyPreview !== undefined && (
+            <Text variant="caption" color="accentText" numberOfLines={1}>
+              {t('search.replyPreview', {
+                text: collapseWhitespace(replyPreview),
+              })}
+            </Text>
+          )}
           <View style={styles.details}>
             <Text variant="caption" color="textMuted">
               {timeLabel}

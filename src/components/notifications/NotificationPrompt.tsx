@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Icon} from '@sotto/components/common/Icon';
 import {IconButton} from '@sotto/components/common/IconButton';
+import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {ConfirmationSheet} from '@sotto/components/sheets/ConfirmationSheet';
@@ -73,7 +74,11 @@ export function NotificationPrompt({
         onConfirm={handleConfirm}
         variant="primary"
         isAvailableOffline>
-        {foregroundService && <InstantNotificationsSwitch />}
+        {foregroundService && (
+          <RowGroup>
+            <InstantNotificationsSwitch />
+          </RowGroup>
+        )}
       </ConfirmationSheet>
     </>
   );

@@ -9,7 +9,7 @@ import {RadioRow} from '@sotto/components/common/rows/RadioRow';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {SwitchRow} from '@sotto/components/common/rows/SwitchRow';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-import {useBlockSender} from '@sotto/lib/queries/blocks';
+import {useBlockSender, useIsSenderBlocked} from '@sotto/lib/queries/blocks';
 import {
   REPORT_REASONS,
   type ReportReason,
@@ -37,6 +37,7 @@ export function ReportMessageSheet({
   const isOnline = useIsOnline();
   const reportMessage = useReportMessage(messageId);
   const blockSender = useBlockSender();
+  const isSenderBlocked = useIsSenderBlocked(messageId);
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
   const [shouldBlock, setShouldBlock] = useState(false);
   const isSubmitting = blockSender.isPending || reportMessage.isPending;
@@ -84,9 +85,9 @@ export function ReportMessageSheet({
         <SwitchRow
           label={t('report.block.label')}
           description={t('report.block.description')}
-          isOn={shouldBlock}
+          isOn={shouldBlock || isSenderBlocked}
           onChange={setShouldBlock}
-          isDisabled={isSubmitting}
+          isDisabled={isSubmitting || isSenderBlocked}
         />
       </RowGroup>
       {selectedReason === 'threat' && (

@@ -5,12 +5,12 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {durationsMs, spacing} from '@sotto/lib/themes';
+import {durationsMs, sizes, spacing} from '@sotto/lib/themes';
 import {useBackPress} from '@sotto/lib/useBackPress';
 
 import {SheetBackdrop} from './SheetBackdrop';
@@ -26,6 +26,7 @@ export function Sheet({
   ...contentProps
 }: SheetContentProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const registerOpenSheet = useContext(OpenSheetContext);
@@ -68,6 +69,9 @@ export function Sheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      style={{
+        marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
+      }}
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from '@sotto/components/common/Text';
-import {createThemedStyles, sizes, spacing} from '@sotto/lib/themes';
+import {createThemedStyles, spacing} from '@sotto/lib/themes';
 
 export interface SheetContentProps {
   isOpen: boolean;
@@ -56,9 +56,6 @@ export function SheetContent({
 
 const useStyles = createThemedStyles(colors => ({
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },

@@ -31,7 +31,9 @@ export function CustomTextEditor({
         isLabelHidden
         placeholder={t('studio.editor.placeholder')}
         errorMessage={lengthError}
-        suffix={<CharacterCounter text={text} maxLength={MAX_MESSAGE_LENGTH} />}
+        counter={
+          <CharacterCounter text={text} maxLength={MAX_MESSAGE_LENGTH} />
+        }
         value={text}
         onChangeText={onChangeText}
         autoFocus

@@ -96,6 +96,6 @@ it('shows an error and allows a retry when the capture fails', async () => {
 
   await exportSticker('Save PNG');
 
-  expect(screen.getByText(/Couldn’t export your sticker/)).toBeOnTheScreen();
+  expect(screen.getByText(/We couldn’t export your sticker/)).toBeOnTheScreen();
   expect(getButton('Save PNG')).toBeEnabled();
 });

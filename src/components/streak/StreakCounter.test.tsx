@@ -50,7 +50,7 @@ it('offers a video at 1 of 2 freezes', async () => {
 
 it.each([
   [{owner: {streakFreezes: 2}}, 'That’s as many as you can hold.'],
-  [{owner: {adsRemoved: true}}, 'You removed ads, freeze videos included.'],
+  [{owner: {adsRemoved: true}}, 'Without ads, you can’t earn new freezes.'],
   [{switches: {platform: 'ios'}}, 'One reply a day'],
   [
     {switches: {platform: 'ios'}, owner: {streakFreezes: 1}},

@@ -1,17 +1,39 @@
-import {type UseMutationResult} from '@tanstack/react-query';
+import {type UseMutationResult, useQuery} from '@tanstack/react-query';
 
+import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 
 import {accountKey} from './account';
 import {useExclusiveMutation} from './useExclusiveMutation';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
+const blocksKey = ['blocks'];
+
+/** True only for a message that a block was made from. The server can't link its sender's other messages. */
+export function useIsSenderBlocked(messageId: string): boolean {
+  const {api} = useServices();
+  useLiveEvent('account:changed', useInvalidateQueries(blocksKey));
+
+  const {data: blocks} = useQuery({
+    queryKey: blocksKey,
+    queryFn: () => api.get('/blocks'),
+    meta: {isPersisted: true},
+  });
+  return blocks?.items.some(block => block.messageId === messageId) ?? false;
+}
+
+function useInvalidateBlocks(): () => Promise<unknown> {
+  const invalidateBlocks = useInvalidateQueries(blocksKey);
+  const invalidateAccount = useInvalidateQueries(accountKey);
+  return () => Promise.all([invalidateBlocks(), invalidateAccount()]);
+}
+
 export function useBlockSender(): UseMutationResult<void, Error, string> {
   const {api} = useServices();
   return useExclusiveMutation({
     mutationFn: messageId =>
       api.post('/messages/{id}/block', {path: {id: messageId}}),
-    onSuccess: useInvalidateQueries(accountKey),
+    onSuccess: useInvalidateBlocks(),
   });
 }
 
@@ -19,6 +41,6 @@ export function useUnblockAllSenders(): UseMutationResult<void, Error, void> {
   const {api} = useServices();
   return useExclusiveMutation({
     mutationFn: () => api.delete('/blocks'),
-    onSuccess: useInvalidateQueries(accountKey),
+    onSuccess: useInvalidateBlocks(),
   });
 }

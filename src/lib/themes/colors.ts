@@ -28,6 +28,8 @@ const darkColors = {
   warningContainer: '#352B15',
   danger: '#FF8A8F',
   onDanger: '#2B0709',
+  offlineBar: '#2E383E',
+  onOfflineBar: '#F3F7F6',
 };
 
 export type ThemeColors = typeof darkColors;
@@ -47,6 +49,8 @@ const lightColors: ThemeColors = {
   warningContainer: '#FFEFC9',
   danger: '#BE2230',
   onDanger: '#FFFFFF',
+  offlineBar: '#101817',
+  onOfflineBar: '#F3F7F6',
 };
 
 export const themeColors = {

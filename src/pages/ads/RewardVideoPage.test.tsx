@@ -24,7 +24,7 @@ it('shows the time left', async () => {
 
   await emitPlayerEvent('onProgress', 2.4);
 
-  expect(screen.getByRole('timer')).toHaveTextContent(/Freeze in 6 s/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/Reward in 6 s/);
 });
 
 it('mutes the video', async () => {
@@ -89,7 +89,7 @@ it('restarts the video after a playback error', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('timer')).toHaveTextContent(/Freeze in 8 s/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/Reward in 8 s/);
 });
 
 it('keeps the reward when the server is unreachable at the end', async () => {

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@sotto/components/common/Button';
-import {ErrorText} from '@sotto/components/common/ErrorText';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {Text} from '@sotto/components/common/Text';
-import {getErrorMessage} from '@sotto/lib/api/ApiError';
 import {spacing} from '@sotto/lib/themes';
 import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
+
+import {RequestError} from './RequestError';
 
 interface AuthScreenProps {
   title: string;
@@ -33,10 +33,10 @@ export function AuthScreen({
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<StackHeader title={isCompact ? title : undefined} />}
       footer={
         <>
-          {error && <ErrorText message={getErrorMessage(error)} />}
+          {error && <RequestError error={error} />}
           <Button
             label={submitLabel}
             onPress={onSubmit}
@@ -44,15 +44,20 @@ export function AuthScreen({
           />
         </>
       }>
-      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
-        {title}
-      </Text>
+      {!isCompact && (
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+      )}
       <Text color="textMuted">{description}</Text>
-      <View style={styles.fields}>{children}</View>
+      <View style={isCompact ? styles.compactFields : styles.fields}>
+        {children}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fields: {gap: spacing.lg, marginTop: spacing.md},
+  compactFields: {gap: spacing.md},
 });

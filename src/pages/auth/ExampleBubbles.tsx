@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.bubbleTail,
   },
   compactBubble: {
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,
     borderRadius: radii.card,

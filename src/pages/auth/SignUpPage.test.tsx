@@ -54,8 +54,11 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('mails one code for a double tap', async () => {
-  const {server, user} = await renderFilledForm();
+it.each([
+  ['is pending', {'POST /auth/code': 'hang'}],
+  ['has succeeded', {}],
+])('ignores a second tap when the request %s', async (_state, faults) => {
+  const {server, user} = await renderFilledForm({faults});
   await user.press(screen.getByRole('checkbox'));
   const button = getButton('Continue');
 

@@ -45,7 +45,9 @@ export function WelcomePage(): ReactNode {
         style={isCompact ? styles.compactTitle : styles.largeTitle}>
         {t('welcome.title')}
       </Text>
-      <Text color="textMuted">{t('welcome.description')}</Text>
+      <Text color="textMuted" style={isCompact && styles.compactDescription}>
+        {t('welcome.description')}
+      </Text>
     </Screen>
   );
 }
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   compactTitle: {fontSize: 28, lineHeight: 31},
+  compactDescription: {fontSize: 14, lineHeight: 20},
   largeTitle: {fontSize: 42, lineHeight: 45, letterSpacing: -1},
 });

@@ -15,6 +15,10 @@ export function useEmailCodeStep(purpose: EmailCodePurpose): EmailCodeStep {
   const {mutate, isPending, error} = useRequestEmailCode();
 
   function requestCode({email, password}: Credentials): void {
+    // After a fast response, a second tap lands on this page while it slides away.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const credentials = {email: email.trim(), password};
     mutate(credentials.email, {
       onSuccess: () => navigation.navigate('EmailCode', {purpose, credentials}),

@@ -59,7 +59,7 @@ export function InboxPage(): ReactNode {
       offlineDetail={queries[filter].data && t('inbox.offlineDetail')}>
       <View style={styles.toolbar}>
         <MessageFilterTabs filter={filter} onChange={changeFilter} />
-        <MarkAllReadButton />
+        {!selection.isActive && <MarkAllReadButton />}
       </View>
       <PausedBanner />
       <SelectableMessageList

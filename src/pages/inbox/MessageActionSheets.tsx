@@ -4,7 +4,7 @@ import {BlockSenderSheet} from '@sotto/components/sheets/BlockSenderSheet';
 import {DeleteMessagesSheet} from '@sotto/components/sheets/DeleteMessagesSheet';
 import {ReportMessageSheet} from '@sotto/components/sheets/ReportMessageSheet';
 
-import type {MessageAction} from './messageActions';
+import type {MessageAction} from './useMessageActions';
 
 interface MessageActionSheetsProps {
   messageId: string;

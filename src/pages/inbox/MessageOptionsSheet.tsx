@@ -9,10 +9,10 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {Text} from '@sotto/components/common/Text';
 import {Sheet} from '@sotto/components/sheets/Sheet';
 import type {Message} from '@sotto/lib/api/types';
-import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useCopyText} from '@sotto/lib/sharing/useCopyText';
+import {collapseWhitespace} from '@sotto/lib/text';
 
-import {MESSAGE_ACTIONS, type MessageAction} from './messageActions';
+import {useMessageActions, type MessageAction} from './useMessageActions';
 import {useOpenMessageSticker} from './useOpenMessageSticker';
 
 interface MessageOptionsSheetProps {
@@ -31,7 +31,7 @@ export function MessageOptionsSheet({
   onAction,
 }: MessageOptionsSheetProps): ReactNode {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
+  const actions = useMessageActions(message.id);
   const copyText = useCopyText(t('message.copied'));
   const openSticker = useOpenMessageSticker(message);
   const localOptions: {label: string; icon: IconName; onPress: () => void}[] = [
@@ -59,7 +59,7 @@ export function MessageOptionsSheet({
       title={t('message.actions')}
       isTitleHidden>
       <Text variant="heading" numberOfLines={2}>
-        {message.text}
+        {collapseWhitespace(message.text)}
       </Text>
       <RowGroup>
         {localOptions.map(({label, icon, onPress}) => (
@@ -76,14 +76,14 @@ export function MessageOptionsSheet({
         ))}
       </RowGroup>
       <RowGroup>
-        {MESSAGE_ACTIONS.map(({action, icon}) => (
+        {actions.map(({action, label, icon, isDisabled}) => (
           <ActionRow
             key={action}
-            label={t(`message.${action}`)}
+            label={label}
             icon={icon}
             trailingIcon={null}
             isDestructive={action === 'delete'}
-            isDisabled={!isOnline}
+            isDisabled={isDisabled}
             onPress={() => {
               onClose();
               onAction(action);

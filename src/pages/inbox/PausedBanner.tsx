@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {CompactButton} from '@sotto/components/common/CompactButton';
+import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {WarningBanner} from '@sotto/components/common/WarningBanner';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {formatPauseEnd} from '@sotto/lib/pause/format';
@@ -38,12 +39,14 @@ export function PausedBanner(): ReactNode {
           isLoading={resumeLink.isPending}
         />
       </WarningBanner>
+      <OfflineHint text={t('pause.offlineHint')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,

@@ -8,9 +8,9 @@ import type {Message} from '@sotto/lib/api/types';
 import {findListedMessage} from '@sotto/lib/queries/messageCache';
 import type {MessageListQuery} from '@sotto/lib/queries/messages';
 
-import type {MessageAction} from './messageActions';
 import {MessageActionSheets} from './MessageActionSheets';
 import {MessageOptionsSheet} from './MessageOptionsSheet';
+import type {MessageAction} from './useMessageActions';
 import type {MessageSelection} from './useMessageSelection';
 
 interface SelectableMessageListProps {
@@ -18,6 +18,7 @@ interface SelectableMessageListProps {
   selection: MessageSelection;
   emptyState: ReactElement;
   header?: ReactElement;
+  isReplyShown?: boolean;
 }
 
 /** A message list in which a press opens or selects a message, and a long press shows its actions. */

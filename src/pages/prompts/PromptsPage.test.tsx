@@ -88,7 +88,5 @@ it('disables "Use as my question" while offline, and says why', async () => {
   await act(() => device.setSwitches({network: 'offline'}));
 
   expect(getButton('Use as my question')).toBeDisabled();
-  expect(
-    screen.getByText('Reconnect to change your question.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('You can’t change your question.')).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ export function DeleteAccountPage(): ReactNode {
             autoCorrect={false}
             enterKeyHint="done"
           />
-          <OfflineHint text={t('deleteAccount.offlineHint')} />
+          <OfflineHint />
           <Button
             label={t('deleteAccount.submit')}
             variant="danger"

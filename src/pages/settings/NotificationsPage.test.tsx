@@ -44,7 +44,7 @@ it('keeps instant notifications off after a restart', async () => {
 it('explains the delay on iOS instead of offering instant notifications', async () => {
   await renderNotificationsPage({platform: 'ios'});
 
-  expect(screen.getByText('They can be late on iPhone')).toBeOnTheScreen();
+  expect(screen.getByText('iPhone can deliver them late')).toBeOnTheScreen();
   expect(screen.queryByText('Instant notifications')).not.toBeOnTheScreen();
 });
 

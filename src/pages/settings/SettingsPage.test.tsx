@@ -75,7 +75,7 @@ describe('Export my data', () => {
 
     expect(getButton('Export my data')).toBeDisabled();
     expect(
-      screen.getByText('Available when you’re back online'),
+      screen.getByText('You can export when you’re online.'),
     ).toBeOnTheScreen();
   });
 });

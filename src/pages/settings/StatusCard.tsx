@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {radii, spacing, useTheme} from '@sotto/lib/themes';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 const VARIANT_COLORS = {
   accent: {background: 'accentContainer', foreground: 'accentText'},
@@ -24,11 +25,17 @@ export function StatusCard({
   description,
 }: StatusCardProps): ReactNode {
   const {colors} = useTheme();
+  const isCompact = useIsCompactWindow();
   const {background, foreground} = VARIANT_COLORS[variant];
 
   return (
-    <View style={[styles.card, {backgroundColor: colors[background]}]}>
-      <Icon name={icon} size={56} color={foreground} />
+    <View
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        {backgroundColor: colors[background]},
+      ]}>
+      <Icon name={icon} size={isCompact ? 32 : 56} color={foreground} />
       <Text role="heading" variant="title" color={foreground} align="center">
         {title}
       </Text>
@@ -46,5 +53,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: 28,
     borderRadius: radii.sheet,
+  },
+  compactCard: {
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
   },
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 
 import {useNavigation} from '@react-navigation/native';
 import {useForm, useWatch} from 'react-hook-form';
@@ -11,6 +11,7 @@ import {OfflineHint} from '@sotto/components/common/OfflineHint';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {Text} from '@sotto/components/common/Text';
+import {DiscardChangesSheet} from '@sotto/components/sheets/DiscardChangesSheet';
 import {findLengthError} from '@sotto/lib/forms/length';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {useAccount, useUpdateAccount} from '@sotto/lib/queries/account';
@@ -33,16 +34,19 @@ export function HeadlinePage(): ReactNode {
   });
   const headline = useWatch({control, name: 'headline'}).trim();
   const lengthError = findLengthError(headline, MAX_HEADLINE_LENGTH);
+  const isSaved = updateAccount.isSuccess;
+
+  // Leaving in `onSuccess` would come before the render that disables the discard sheet.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
 
   function saveHeadline(): void {
     updateAccount.mutate(
       {sendPageHeadline: headline || null},
-      {
-        onSuccess() {
-          showToast(t('headline.saved'));
-          navigation.goBack();
-        },
-      },
+      {onSuccess: () => showToast(t('headline.saved'))},
     );
   }
 
@@ -68,7 +72,7 @@ export function HeadlinePage(): ReactNode {
         placeholder={t('headline.placeholder')}
         hint={t('headline.hint')}
         errorMessage={lengthError}
-        suffix={
+        counter={
           <CharacterCounter text={headline} maxLength={MAX_HEADLINE_LENGTH} />
         }
         multiline
@@ -79,6 +83,9 @@ export function HeadlinePage(): ReactNode {
       <HeadlineCard
         handle={handle}
         headline={headline || t('share.defaultHeadline')}
+      />
+      <DiscardChangesSheet
+        hasUnsavedChanges={!isSaved && headline !== (sendPageHeadline ?? '')}
       />
     </Screen>
   );

@@ -59,3 +59,25 @@ it('disables saving the question while offline', async () => {
 
   expect(getButton('Save')).toBeDisabled();
 });
+
+describe('leaving an unsaved question', () => {
+  it('keeps the text after Cancel', async () => {
+    await renderHeadlinePage('What should I read?');
+    await pressButton('Back');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue(
+      'What should I read?',
+    );
+  });
+
+  it('keeps the saved question after Discard', async () => {
+    await renderHeadlinePage('What should I read?');
+    await pressButton('Back');
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('Roast my playlist')).toBeOnTheScreen();
+  });
+});

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

@@ -5,11 +5,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {Message} from '@sotto/lib/api/types';
-import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {spacing} from '@sotto/lib/themes';
 
-import {MESSAGE_ACTIONS, type MessageAction} from '../messageActions';
 import {MessageActionSheets} from '../MessageActionSheets';
+import {useMessageActions, type MessageAction} from '../useMessageActions';
 import {useOpenMessageSticker} from '../useOpenMessageSticker';
 import {ActionTile} from './ActionTile';
 
@@ -20,7 +19,7 @@ interface MessageActionBarProps {
 export function MessageActionBar({message}: MessageActionBarProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const actions = useMessageActions(message.id);
   const openSticker = useOpenMessageSticker(message);
   const [openAction, setOpenAction] = useState<MessageAction | null>(null);
 
@@ -32,13 +31,13 @@ export function MessageActionBar({message}: MessageActionBarProps): ReactNode {
         iconColor="accentText"
         onPress={openSticker}
       />
-      {MESSAGE_ACTIONS.map(({action, icon}) => (
+      {actions.map(({action, label, icon, isDisabled}) => (
         <ActionTile
           key={action}
-          label={t(`message.${action}`)}
+          label={label}
           icon={icon}
           onPress={() => setOpenAction(action)}
-          isDisabled={!isOnline}
+          isDisabled={isDisabled}
         />
       ))}
       <MessageActionSheets

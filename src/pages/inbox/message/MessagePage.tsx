@@ -2,6 +2,7 @@ import {type ReactNode, useEffect} from 'react';
 
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '@sotto/components/common/Button';
 import {Screen} from '@sotto/components/common/Screen';
 import {StackHeader} from '@sotto/components/common/StackHeader';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
@@ -12,7 +13,10 @@ import type {StackPageProps} from '@sotto/navigation/routes';
 
 import {Conversation} from './Conversation';
 
-export function MessagePage({route}: StackPageProps<'Message'>): ReactNode {
+export function MessagePage({
+  navigation,
+  route,
+}: StackPageProps<'Message'>): ReactNode {
   const {t} = useTranslation();
   const {messageId} = route.params;
   const isOnline = useIsOnline();
@@ -31,7 +35,13 @@ export function MessagePage({route}: StackPageProps<'Message'>): ReactNode {
   if (message === undefined || hasStatus(error, 404)) {
     return (
       <Screen header={header}>
-        <MessagePlaceholder error={error} onRetry={refetch} />
+        <MessagePlaceholder error={error} onRetry={refetch}>
+          <Button
+            label={t('message.notFound.openInbox')}
+            icon="inbox"
+            onPress={() => navigation.popTo('Tabs', {screen: 'Inbox'})}
+          />
+        </MessagePlaceholder>
       </Screen>
     );
   }

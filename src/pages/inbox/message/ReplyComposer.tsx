@@ -82,7 +82,12 @@ export function ReplyComposer({
   return (
     <View style={styles.composer}>
       {renderStatus()}
-      <View style={[styles.frame, isFocused && styles.focusedFrame]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          lengthError !== undefined && styles.invalidFrame,
+        ]}>
         <TextInput
           label={t('reply.label')}
           placeholder={t('reply.placeholder')}
@@ -132,6 +137,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   focusedFrame: {borderColor: colors.accentText},
+  invalidFrame: {borderColor: colors.danger},
   input: {maxHeight: 140, paddingTop: spacing.md, paddingBottom: spacing.md},
   controls: {
     flexDirection: 'row',

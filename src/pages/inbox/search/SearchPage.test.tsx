@@ -23,6 +23,12 @@ it('finds a message by its reply', async () => {
   expect(screen.queryByText('Fav song?')).not.toBeOnTheScreen();
 });
 
+it('shows the reply in its result', async () => {
+  await renderSearchPage('dune');
+
+  expect(await screen.findByText('You: Dune')).toBeOnTheScreen();
+});
+
 it('quotes a query with no results as typed', async () => {
   await renderSearchPage('$t(common.back) <b>');
 

@@ -22,6 +22,7 @@ export function SearchResults({
       key={searchText}
       query={query}
       selection={selection}
+      isReplyShown
       emptyState={<NoSearchResults searchText={searchText} />}
     />
   );

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '@sotto/components/common/Button';
 import {Card} from '@sotto/components/common/Card';
@@ -28,6 +29,7 @@ function unwrapParagraphs(text: string): string {
 
 export function LicenseList({notices}: LicenseListProps): ReactNode {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   const [selectedNotice, setSelectedNotice] = useState<LicenseNotice>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -56,7 +58,7 @@ export function LicenseList({notices}: LicenseListProps): ReactNode {
             {t('licenses.description')}
           </Text>
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, {paddingBottom: insets.bottom}]}
       />
       {selectedNotice && (
         <Sheet
@@ -81,7 +83,7 @@ export function LicenseList({notices}: LicenseListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  content: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
   description: {marginBottom: spacing.md},
   row: {paddingBottom: spacing.sm},
 });

@@ -40,10 +40,17 @@ export function FilterTermList(): ReactNode {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
     ) : (
-      <Skeleton style={[styles.list, styles.chips]}>
-        {SKELETON_CHIP_WIDTHS.map(width => (
-          <SkeletonBlock key={width} width={width} height={sizes.touchTarget} />
-        ))}
+      <Skeleton style={styles.list}>
+        <SkeletonBlock width={64} height={18} />
+        <View style={styles.chips}>
+          {SKELETON_CHIP_WIDTHS.map(width => (
+            <SkeletonBlock
+              key={width}
+              width={width}
+              height={sizes.touchTarget}
+            />
+          ))}
+        </View>
       </Skeleton>
     );
   }

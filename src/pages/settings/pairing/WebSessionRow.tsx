@@ -67,5 +67,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, marginRight: spacing.sm},
 }));

@@ -9,6 +9,7 @@ import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {RowLayout} from '@sotto/components/common/rows/RowLayout';
 import {Text} from '@sotto/components/common/Text';
 import {brandColors, radii, spacing} from '@sotto/lib/themes';
+import {useIsCompactWindow} from '@sotto/lib/useIsCompactWindow';
 
 const TERMS = [
   {name: 'banner', icon: 'inbox'},
@@ -18,13 +19,16 @@ const TERMS = [
 
 export function RemoveAdsOffer(): ReactNode {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWindow();
 
   return (
     <>
       <GradientView style={styles.card}>
-        <View style={styles.badge}>
-          <Icon name="creation" size={34} color="teal" />
-        </View>
+        {!isCompact && (
+          <View style={styles.badge}>
+            <Icon name="creation" size={34} color="teal" />
+          </View>
+        )}
         <Text role="heading" variant="display" color="onAccent" align="center">
           {t('removeAds.headline')}
         </Text>

@@ -97,7 +97,9 @@ it('disables buying and restoring while offline', async () => {
 
   await act(() => device.setSwitches({network: 'offline'}));
 
-  expect(screen.getByText('Go online to buy or restore.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You can buy or restore when you’re online.'),
+  ).toBeOnTheScreen();
   expect(getButton(PURCHASE_LABEL)).toBeDisabled();
   expect(getButton(RESTORE_LABEL)).toBeDisabled();
 });

@@ -8,10 +8,28 @@ import {
 
 type SecretName = 'sessionToken' | 'encryptionKey';
 
-/** Resolves to null if the secret does not exist, and rejects if the Keychain is locked. */
+/**
+ * When Android's Keystore loses a key, the library generates another, which can never decrypt
+ * the stored secret. The error's code is the same as for a temporary failure.
+ */
+function isWrongKeyError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    error.message.includes('Authentication tag verification failed')
+  );
+}
+
+/** Resolves to null if the secret is missing or unrecoverable, and rejects if the Keychain is locked. */
 export async function readSecret(name: SecretName): Promise<string | null> {
-  const credentials = await getGenericPassword({service: name});
-  return credentials ? credentials.password : null;
+  try {
+    const credentials = await getGenericPassword({service: name});
+    return credentials ? credentials.password : null;
+  } catch (error) {
+    if (isWrongKeyError(error)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 export async function writeSecret(

@@ -50,7 +50,6 @@ async function openSignedInStores() {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   mockSecrets.clear();
   mockStoreFiles.clear();
 });
@@ -113,6 +112,19 @@ it('discards data whose encryption key is lost', async () => {
   const {accountStore} = await openStores();
 
   expect(accountStore.getItem('draft')).toBeNull();
+});
+
+it('starts signed out when the Android Keystore has lost its key', async () => {
+  await openSignedInStores();
+  jest
+    .mocked(getGenericPassword)
+    .mockRejectedValueOnce(
+      new Error('Decryption failed: Authentication tag verification failed.'),
+    );
+
+  const {tokenStore} = await openStores();
+
+  expect(tokenStore.getToken()).toBeNull();
 });
 
 it('loses nothing to a launch while the Keychain is locked', async () => {

@@ -26,7 +26,7 @@ export function BrowserVideoPlayer({
       src={uri}
       muted={isMuted}
       playsInline
-      onCanPlay={event => isPaused || event.currentTarget.play()}
+      onCanPlay={isPaused ? undefined : event => event.currentTarget.play()}
       onTimeUpdate={event => onProgress(event.currentTarget.currentTime)}
       onEnded={onEnd}
       onError={onError}

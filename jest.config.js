@@ -23,6 +23,8 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     ],
+    clearMocks: true,
+    restoreMocks: true,
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 
-/** Makes `Platform` report `os`, whichever Jest project runs the test. */
+/** Makes `Platform` report `os` until the test ends, whichever Jest project runs it. */
 export function mockPlatform(os: 'android' | 'ios', version?: number): void {
   jest.replaceProperty(Platform, 'OS', os);
-  Object.defineProperty(Platform, 'Version', {value: version});
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 }

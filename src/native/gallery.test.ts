@@ -16,21 +16,23 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 const URI = 'file:///cache/sticker.png';
 const saveAsset = jest.mocked(CameraRoll.saveAsset);
 const requestIosPermission = jest.mocked(iosRequestAddOnlyGalleryPermission);
-const requestAndroidPermission = jest.spyOn(PermissionsAndroid, 'request');
 
-beforeEach(() => jest.clearAllMocks());
+function mockAndroidPermission(status) {
+  return jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(status);
+}
 
 describe('on Android', () => {
   it('requests no permission from API 29', async () => {
     mockPlatform('android', 29);
+    const requestPermission = mockAndroidPermission('denied');
 
     await expect(gallery.saveImage(URI)).resolves.toBe('saved');
-    expect(requestAndroidPermission).not.toHaveBeenCalled();
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 
   it('saves on API 28 once storage permission is granted', async () => {
     mockPlatform('android', 28);
-    requestAndroidPermission.mockResolvedValueOnce('granted');
+    mockAndroidPermission('granted');
 
     await gallery.saveImage(URI);
 
@@ -39,7 +41,7 @@ describe('on Android', () => {
 
   it('saves nothing on API 28 when storage permission is denied', async () => {
     mockPlatform('android', 28);
-    requestAndroidPermission.mockResolvedValueOnce('never_ask_again');
+    mockAndroidPermission('never_ask_again');
 
     await expect(gallery.saveImage(URI)).resolves.toBe('denied');
     expect(saveAsset).not.toHaveBeenCalled();

@@ -1,4 +1,4 @@
-import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 
 import {createNetworkMonitor} from './networkMonitor';
 
@@ -17,9 +17,7 @@ it.each([
     const listener = jest.fn();
     createNetworkMonitor().subscribe(listener);
 
-    jest
-      .mocked(NetInfo.addEventListener)
-      .mock.lastCall?.[0]({isConnected} as NetInfoState);
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({isConnected});
 
     expect(listener).toHaveBeenCalledWith(expected);
   },

@@ -14,18 +14,20 @@ jest.mock('./notifications/backgroundFetch', () => ({
   registerHeadlessFetch: jest.fn(),
 }));
 
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-
 function TestApp({services}: {services: PhoneServices}) {
   return <Text>{services.api.baseUrl}</Text>;
 }
 
 async function renderRegisteredRoot() {
-  const [, getRoot] = registerComponent.mock.lastCall;
+  const [, getRoot] = jest.mocked(AppRegistry.registerComponent).mock.lastCall;
   const Root = getRoot();
   await render(<Root />);
   await flushUpdates();
 }
+
+beforeEach(() => {
+  jest.spyOn(AppRegistry, 'registerComponent');
+});
 
 it('gives the screens and the headless task the same services', async () => {
   const {server, services} = prepareApp();
@@ -56,7 +58,7 @@ it('renders after a launch on which the Keychain was locked', async () => {
 it.each([
   ['ios', true],
   ['android', false],
-] as const)(
+])(
   'on %s, a launch without a screen sets isBackgroundFetchRunning to %s',
   async (os, expected) => {
     mockPlatform(os);

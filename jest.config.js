@@ -1,5 +1,9 @@
 const preset = require('@react-native/jest-preset/jest-preset');
 
+// Workers inherit these V8 flags. By default each retains about 1.5 GB of finished test files,
+// and freeing it outlasts the 500 ms after which Jest force-exits a worker.
+process.execArgv.push('--heap-growing-percent=50', '--max-semi-space-size=16');
+
 // Name prefixes of the packages that are published as ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',

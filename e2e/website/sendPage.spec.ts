@@ -6,7 +6,7 @@ import {
   listInboxTexts,
   pauseLink,
 } from '../support/ownerApi';
-import {disconnectRequests} from '../support/requests';
+import {disconnectRequests, failRequests} from '../support/requests';
 import {createNumberedTexts} from '../support/sampleMessages';
 import {
   getMessageField,
@@ -90,6 +90,17 @@ test('stores one message when Send is tapped twice', async ({
   await sender.waitForURL('**/reply/*');
 
   expect(await listInboxTexts(owner)).toEqual(['Fav movie?']);
+});
+
+test('keeps Send disabled while the reply page loads', async ({sender}) => {
+  // Status 204 cancels the navigation, so the form stays on screen.
+  await failRequests(sender, '**/reply/*', 204);
+  const responsePromise = sender.waitForResponse('**/reply/*');
+
+  await submitMessage(sender, 'Fav movie?');
+  await responsePromise;
+
+  await expect(getButton(sender, 'Send')).toBeDisabled();
 });
 
 test('stores one message after Back and Send', async ({owner, page}) => {

@@ -35,10 +35,15 @@ export function initializeSendPage(): void {
     errorMessage.textContent = '';
   }
 
+  function showError(button: HTMLElement, message: string) {
+    errorMessage.textContent = message;
+    setBusy(button, false);
+  }
+
   async function insertRandomIdea() {
     const response = await fetchWithTimeout('/prompts/random');
     if (!response.ok) {
-      errorMessage.textContent = IDEA_FAILURE_MESSAGE;
+      showError(ideaButton, IDEA_FAILURE_MESSAGE);
       return;
     }
     const {text: idea} = await response.json();
@@ -46,8 +51,10 @@ export function initializeSendPage(): void {
     textArea.scrollTop = textArea.scrollHeight;
     ideaButton.value = idea;
     updateCounter();
+    setBusy(ideaButton, false);
   }
 
+  /** Leaves `sendButton` busy when it navigates, because the next page can take seconds to load. */
   async function sendMessage() {
     const response = await fetchWithTimeout(
       `/s/${form.dataset.handle}/messages`,
@@ -69,7 +76,7 @@ export function initializeSendPage(): void {
       form.submit();
     } else {
       const {message} = await response.json();
-      errorMessage.textContent = message;
+      showError(sendButton, message);
     }
   }
 
@@ -88,9 +95,8 @@ export function initializeSendPage(): void {
       try {
         await sendRequest();
       } catch {
-        errorMessage.textContent = failureMessage;
+        showError(button, failureMessage);
       }
-      setBusy(button, false);
     };
   }
 
@@ -104,8 +110,13 @@ export function initializeSendPage(): void {
   );
   textArea.addEventListener('input', updateCounter);
   textArea.addEventListener('input', clearError);
-  // After Back, the browser restores the text without an input event.
-  window.addEventListener('pageshow', updateCounter);
+  // After Back, the browser restores the busy button, and the text without an input event.
+  window.addEventListener('pageshow', ({persisted}) => {
+    updateCounter();
+    if (persisted) {
+      setBusy(sendButton, false);
+    }
+  });
   updateCounter();
   restoreIdempotencyKey(keyInput);
 }

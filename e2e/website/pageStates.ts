@@ -8,10 +8,12 @@ import {
   deleteNewestMessage,
   pauseLink,
   replyToNewestMessage,
+  setHeadline,
 } from '../support/ownerApi';
 import {disconnectRequests, hangRequests} from '../support/requests';
 import {sendMessageInBrowser, submitMessage} from '../support/sendPage';
 import {removeLocalStorage} from '../support/webStorage';
+import {removeClipboard} from './clipboard';
 
 type OpenState = (page: Page, owner: Owner) => Promise<unknown>;
 
@@ -49,9 +51,7 @@ export const PAGE_STATES: Record<string, OpenState> = {
 
   send: (page, owner) => page.goto(owner.link),
   async 'send longest text'(page, owner) {
-    await owner.api.patch('/account', {
-      body: {sendPageHeadline: 'W'.repeat(100)},
-    });
+    await setHeadline(owner, 'W'.repeat(100));
     await page.goto(owner.link);
     await submitMessage(page, `${WIDEST_TEXT}W`);
     await page.getByText('Keep it to 500').waitFor();
@@ -60,6 +60,11 @@ export const PAGE_STATES: Record<string, OpenState> = {
     await hangRequests(page, '**/s/*/messages');
     await page.goto(owner.link);
     await submitMessage(page, 'Fav movie?');
+  },
+  async 'send idea loading'(page, owner) {
+    await hangRequests(page, '**/prompts/random');
+    await page.goto(owner.link);
+    await getButton(page, 'Give me an idea').click();
   },
   async 'send refused'(page, owner) {
     await addFilterTerm(owner, 'idiot');
@@ -99,6 +104,12 @@ export const PAGE_STATES: Record<string, OpenState> = {
     await getButton(page, 'Copy private link').click();
     await page.getByText('Link copied').waitFor();
   },
+  async 'reply clipboard denied'(page, owner) {
+    await removeClipboard(page);
+    await sendMessageInBrowser(page, owner, 'Fav movie?');
+    await getButton(page, 'Copy private link').click();
+    await page.getByText('Your browser blocked copying').waitFor();
+  },
   async 'reply offline'(page, owner) {
     await sendMessageInBrowser(page, owner, 'Fav movie?');
     await disconnectRequests(page, '**/conversation');
@@ -111,7 +122,7 @@ export const PAGE_STATES: Record<string, OpenState> = {
   'reply longest text': createConversationState(WIDEST_TEXT, 'a\n'.repeat(200)),
   'reply other scripts': createConversationState(
     '😀 ما فيلمك المفضل؟',
-    '好きな映画は？',
+    'Дюна, конечно! 🍿',
   ),
   'reply deleted': page => page.goto('/reply/unknown'),
 
@@ -128,6 +139,10 @@ export const PAGE_STATES: Record<string, OpenState> = {
     await disconnectRequests(page, '**/r/*');
     await openSentList(page, owner);
     await getButton(page, 'Retry').waitFor();
+  },
+  async 'sent forget one'(page, owner) {
+    await openSentList(page, owner);
+    await getButton(page, 'Forget this message').first().click();
   },
   async 'sent forget all'(page, owner) {
     await openSentList(page, owner);

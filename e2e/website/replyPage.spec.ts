@@ -7,6 +7,7 @@ import {
 } from '../support/ownerApi';
 import {disconnectRequests} from '../support/requests';
 import {sendMessageInBrowser} from '../support/sendPage';
+import {removeClipboard} from './clipboard';
 
 test.beforeEach(({owner, page}) =>
   sendMessageInBrowser(page, owner, 'Fav movie?'),
@@ -89,9 +90,8 @@ test('copies the private link', async ({page}) => {
 test('shows the private link when the clipboard is unavailable', async ({
   page,
 }) => {
-  await page.evaluate(() => {
-    Object.defineProperty(navigator, 'clipboard', {value: undefined});
-  });
+  await removeClipboard(page);
+  await page.reload();
 
   await getButton(page, 'Copy private link').click();
 

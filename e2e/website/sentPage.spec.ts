@@ -106,3 +106,12 @@ test('forgets nothing after Cancel', async ({page}) => {
 
   await expect(page.getByRole('listitem')).toHaveCount(2);
 });
+
+test('closes the confirmation on a tap outside it', async ({page}) => {
+  await page.goto('/sent');
+  await getButton(page, 'Forget all').click();
+
+  await page.mouse.click(1, 1);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -15,7 +15,7 @@ def show_sent_messages() -> Response:
     return render_page("sent.html")
 
 
-@blueprint.get("/reply/<reply_token>")
+@blueprint.get("/reply/<reply_token>", strict_slashes=False)
 def show_reply_page(reply_token: str) -> Response:
     conversation = get_conversation(reply_token)
     return render_page("reply/page.html", conversation=conversation, reply_token=reply_token)

@@ -44,6 +44,12 @@ def test_other_confirmation_keeps_the_account(client, deletion_token, confirmati
     assert count_rows(User) == 1
 
 
+def test_wrong_confirmation_marks_its_field_as_invalid(client, deletion_token):
+    response = confirm_deletion(client, deletion_token, "yes")
+
+    assert select_element(response, "[aria-invalid=true]")["name"] == "confirmation"
+
+
 def test_sign_in_ignores_case_and_spaces_in_the_email_address(client, owner):
     response = sign_in(client, f" {owner.email.upper()} ")
 

@@ -3,7 +3,7 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from tests.site.parsing import get_text
+from tests.site.parsing import get_text, select_element
 
 BROWSER_HEADERS = {"Accept": "text/html,application/xhtml+xml,*/*;q=0.8"}
 
@@ -23,6 +23,15 @@ def test_server_error_gets_an_html_page(client, monkeypatch, error):
 
     assert response.status_code == 500
     assert get_text(response, "h1") == "Something went wrong"
+    assert select_element(response, "main a")["href"] == "/sam_q"
+
+
+def test_server_error_shows_the_unsent_message(client, monkeypatch):
+    monkeypatch.setattr("sotto.site.links.submit_from_request", Mock(side_effect=RuntimeError))
+
+    response = client.post("/sam_q", data={"text": "Fav movie?"})
+
+    assert get_text(response, ".unsent-message .user-text") == "Fav movie?"
 
 
 @pytest.mark.parametrize(

@@ -49,6 +49,12 @@ def test_reading_or_reporting_does_not_change_the_page(client, message, columns)
     assert get_reply_page(client, message).text == expected_html
 
 
+def test_page_opens_with_a_trailing_slash(client, message):
+    response = client.get(f"/reply/{message.reply_token}/")
+
+    assert get_text(response, ".bubble-sent .user-text") == "Fav movie?"
+
+
 def test_unknown_token_shows_the_notice(client):
     response = client.get("/reply/unknown")
 

@@ -4,7 +4,7 @@
   justify-content: center;
   gap: 8px;
   min-height: 52px;
-  padding: 8px 24px;
+  padding: 8px 20px;
   border-radius: 999px;
   background: var(--surfaceRaised);
   color: var(--text);
@@ -85,6 +85,11 @@
   outline-offset: -1px;
 }
 
+.field input[aria-invalid='true'] {
+  --focusRing: var(--danger);
+  border-color: var(--danger);
+}
+
 .form-error {
   color: var(--danger);
   font-size: 0.875rem;
@@ -121,11 +126,24 @@
 
 .toast {
   position: fixed;
-  bottom: 8px;
-  align-self: center;
-  padding: 12px 24px;
+  inset: 8px 8px auto;
+  max-width: 480px;
+  margin-inline: auto;
+  padding: 16px 24px;
   border-radius: 999px;
-  background: var(--surfaceRaised);
+  background: var(--canvas);
   color: var(--text);
   font-weight: 600;
+  text-align: center;
+  pointer-events: none;
+}
+
+.toast:not(:empty) {
+  animation: slide-in 200ms ease-out;
+}
+
+@media (min-width: 600px) {
+  .toast {
+    top: 20px;
+  }
 }

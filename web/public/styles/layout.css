@@ -77,11 +77,6 @@ main {
   color: var(--text);
 }
 
-.card p a {
-  color: var(--accentText);
-  font-weight: 600;
-}
-
 .bullet-list {
   display: grid;
   gap: 8px;

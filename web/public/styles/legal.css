@@ -10,6 +10,11 @@
   margin-top: 16px;
 }
 
+.legal a {
+  color: var(--accentText);
+  font-weight: 600;
+}
+
 .legal-tabs {
   display: flex;
   flex-wrap: wrap;
@@ -18,7 +23,7 @@
 
 .legal-tabs .button {
   min-height: 44px;
-  padding: 0 16px;
+  padding: 0 clamp(10px, 10vw - 22px, 16px);
   font-size: 0.875rem;
 }
 

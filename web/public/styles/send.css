@@ -43,19 +43,19 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  padding: 8px 12px 12px;
+  padding: 8px 12px 8px 8px;
 }
 
 .composer-toolbar .button {
   gap: 4px;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 clamp(8px, 10vw - 24px, 12px);
   background: var(--surface);
   font-size: 0.875rem;
 }
 
 .character-count {
+  margin-left: auto;
   font-variant-numeric: tabular-nums;
 }
 

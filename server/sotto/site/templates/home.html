@@ -39,7 +39,7 @@
           {{ render_download_link(settings.app_store_url, "apple", "Get it for iPhone") }}
         {% endif %}
         {% if not (settings.play_store_url or settings.app_store_url) %}
-          {{ render_download_link(settings.source_code_url, "code-tags", "Get the open-source app") }}
+          {{ render_download_link(settings.source_code_url, "code-tags", "Get the source code") }}
         {% endif %}
         <a class="button button-translucent" href="/pair">{{ render_icon("monitor") }}Open my inbox here</a>
       </div>

@@ -3,7 +3,7 @@
 {% from "partials/notice.html" import render_notice %}
 
 {% macro render_dialog(id, title, description, confirm_label) %}
-  <dialog id="{{ id }}" class="sheet" aria-labelledby="{{ id }}-title">
+  <dialog id="{{ id }}" class="sheet" closedby="any" aria-labelledby="{{ id }}-title">
     <form class="card" method="dialog">
       <h2 id="{{ id }}-title" class="title">{{ title }}</h2>
       <p class="muted">{{ description }}</p>

@@ -12,7 +12,8 @@
     <label class="field">
       <span class="caption muted">Type DELETE to confirm</span>
       <input name="confirmation" value="{{ confirmation }}" autocomplete="off"
-        autocapitalize="characters" spellcheck="false" required aria-describedby="form-error">
+        autocapitalize="characters" spellcheck="false" required aria-describedby="form-error"
+        {% if error_message %}aria-invalid="true" autofocus{% endif %}>
     </label>
     <p id="form-error" class="form-error" role="alert">{{ error_message }}</p>
     <input type="hidden" name="deletion_token" value="{{ deletion_token }}">

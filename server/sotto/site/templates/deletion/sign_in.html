@@ -11,7 +11,7 @@
     <label class="field">
       <span class="caption muted">Password</span>
       <input name="password" type="password" autocomplete="current-password" required
-        aria-describedby="form-error">
+        aria-describedby="form-error" {{ "autofocus" if email }}>
     </label>
     <p id="form-error" class="form-error" role="alert">{{ error_message }}</p>
     <button class="button button-primary" type="submit">Sign in</button>

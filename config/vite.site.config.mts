@@ -1,46 +1,18 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {defineConfig, type Plugin, runnerImport} from 'vite';
+import {defineConfig, type Plugin} from 'vite';
 import {compression} from 'vite-plugin-compression2';
 
-import type * as ColorsModule from '@sotto/lib/themes/colors';
-
+import {provideColorVariables} from './colorVariables.mts';
 import {ROOT_DIRECTORY, SOURCE_DIRECTORY} from './paths.mts';
 
-const COLORS_MODULE_ID = 'virtual:colors.css';
 const TEMPLATE_IMAGE_PATHS = [
   'assets/images/logo.svg',
   'web/public/images/apple-touch-icon.png',
   'web/public/images/favicon.ico',
   'web/public/images/link-preview.jpg',
 ];
-
-function formatCssVariables(colors: Record<string, string>): string {
-  return Object.entries(colors)
-    .map(([name, value]) => `--${name}: ${value};`)
-    .join('');
-}
-
-async function createColorsStylesheet(): Promise<string> {
-  const {module} = await runnerImport<typeof ColorsModule>(
-    path.join(SOURCE_DIRECTORY, 'lib/themes/colors.ts'),
-  );
-  const darkVariables = formatCssVariables(module.themeColors.dark);
-  return `
-    :root {${formatCssVariables(module.brandColors)}}
-    :root, .theme-light {${formatCssVariables(module.themeColors.light)}}
-    .theme-dark {${darkVariables}}
-    @media (prefers-color-scheme: dark) {:root {${darkVariables}}}`;
-}
-
-function provideColorVariables(): Plugin {
-  return {
-    name: 'color-variables',
-    resolveId: id => (id === COLORS_MODULE_ID ? id : null),
-    load: id => (id === COLORS_MODULE_ID ? createColorsStylesheet() : null),
-  };
-}
 
 /** No module imports these images, so they are emitted here to get a hashed name in the manifest. */
 function emitTemplateImages(): Plugin {

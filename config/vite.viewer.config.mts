@@ -1,6 +1,9 @@
-import {defineConfig, mergeConfig, type UserConfig} from 'vite';
-import {compression} from 'vite-plugin-compression2';
+import {constants} from 'node:zlib';
 
+import {defineConfig, mergeConfig, type UserConfig} from 'vite';
+import {compression, defineAlgorithm} from 'vite-plugin-compression2';
+
+import {provideColorVariables} from './colorVariables.mts';
 import {ROOT_DIRECTORY} from './paths.mts';
 import {createReactNativeWebConfig} from './reactNativeWeb.mts';
 
@@ -8,8 +11,19 @@ const viewerConfig: UserConfig = {
   root: ROOT_DIRECTORY,
   base: '/static/viewer/',
   publicDir: false,
-  // Brotli would take longer on the fonts than the rest of the build.
-  plugins: [compression({algorithms: ['gzip'], include: /\.(css|js|ttf)$/})],
+  plugins: [
+    provideColorVariables(),
+    compression({
+      algorithms: [
+        'gzip',
+        // The default quality, 11, would take longer than the rest of the build.
+        defineAlgorithm('brotliCompress', {
+          params: {[constants.BROTLI_PARAM_QUALITY]: 9},
+        }),
+      ],
+      include: /\.(css|js|ttf)$/,
+    }),
+  ],
   build: {
     outDir: 'server/sotto/static/viewer',
     manifest: true,

@@ -12,6 +12,16 @@ test('a desktop window shows the list beside the message', async ({viewer}) => {
   await expect(getMessageRow(viewer, 'Fav movie?')).toBeInViewport();
 });
 
+test('the sidebar counts unread messages while another tab is open', async ({
+  viewer,
+}) => {
+  await openTab(viewer, 'Prompts');
+
+  await expect(
+    viewer.getByRole('tab', {name: 'Inbox, 1 unread'}),
+  ).toBeVisible();
+});
+
 test('on a phone the message replaces the list until Back', async ({
   viewer,
 }) => {

@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 
 import {getButton, getMessageRow} from '../support/locators';
 import {openSetting} from '../support/navigation';
-import {enterPairingCode, getCodeField} from '../support/pairPage';
+import {enterPairingCode, getCodeField, pairBrowser} from '../support/pairPage';
+import {removeLocalStorage} from '../support/webStorage';
 import {expect, test} from './fixtures';
 
 const CODE_REFUSAL =
@@ -93,6 +94,21 @@ test('an offline browser keeps the code until it can be submitted', async ({
 
   await context.setOffline(false);
   await getButton(page, 'Open my inbox').click();
+
+  await expect(page.getByText('No messages yet')).toBeVisible();
+});
+
+test('a browser that blocks site data can pair', async ({owner, page}) => {
+  await removeLocalStorage(page);
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'sessionStorage', {
+      get() {
+        throw new DOMException('Access is denied', 'SecurityError');
+      },
+    }),
+  );
+
+  await pairBrowser(page, owner);
 
   await expect(page.getByText('No messages yet')).toBeVisible();
 });

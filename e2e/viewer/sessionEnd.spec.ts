@@ -5,6 +5,7 @@ import {getButton, getMessageRow} from '../support/locators';
 import {openSetting} from '../support/navigation';
 import {revokeBrowser} from '../support/ownerApi';
 import {pairBrowser} from '../support/pairPage';
+import {readWebStorage} from '../support/webStorage';
 import {expect, test} from './fixtures';
 
 const SESSION_LIFETIME_SECONDS = 12 * 3600;
@@ -15,12 +16,6 @@ async function expectClearedScreen(
 ): Promise<void> {
   await expect(viewer.getByRole('alert')).toContainText(reason);
   await expect(viewer.getByText('Fav movie?')).toHaveCount(0);
-}
-
-function readWebStorage(viewer: Page): Promise<string> {
-  return viewer.evaluate(() =>
-    JSON.stringify({...localStorage, ...sessionStorage}),
-  );
 }
 
 test('revoking on the phone clears the screen', async ({app, viewer}) => {

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import type {Owner} from '../support/DevelopmentServer';
 import {searchMessages} from '../support/inbox';
-import {getButton, getMessageRow} from '../support/locators';
+import {getButton, getField, getMessageRow} from '../support/locators';
 import {openTab} from '../support/navigation';
 import {replyToNewestMessage, revokeBrowser} from '../support/ownerApi';
 import {enterPairingCode, pairBrowser} from '../support/pairPage';
@@ -11,7 +11,7 @@ import {SAMPLE_MESSAGES} from '../support/sampleMessages';
 
 interface ViewerState {
   open: (page: Page, owner: Owner) => Promise<unknown>;
-  /** The text or label that shows once the state is reached. */
+  /** The text, label or alternative text that shows once the state is reached. */
   expected: string;
 }
 
@@ -53,14 +53,31 @@ export async function openViewerState(
   await page
     .getByText(expected)
     .or(page.getByLabel(expected))
+    .or(page.getByAltText(expected))
     .filter({visible: true})
     .first()
     .waitFor();
 }
 
 export const VIEWER_STATES: Record<string, ViewerState> = {
+  splash: {
+    async open(page) {
+      await page.route('**/main-*.js', route =>
+        route.fulfill({contentType: 'text/javascript', body: ''}),
+      );
+      await page.goto('/pair');
+    },
+    expected: 'Sotto',
+  },
   pair: {
     open: page => enterPairingCode(page, 'K7M'),
+    expected: 'Pair this browser',
+  },
+  'pair submitting': {
+    async open(page) {
+      await hangRequests(page, '/pair/redeem');
+      await enterPairingCode(page, 'K7M4Q2');
+    },
     expected: 'Pair this browser',
   },
   'pair refused': {
@@ -81,13 +98,12 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
     },
     expected: 'was revoked',
   },
-  'studio loading': {
+  unpaired: {
     async open(page, owner) {
-      await hangRequests(page, '/pair/profile');
       await pairBrowser(page, owner);
-      await openTab(page, 'Studio');
+      await getButton(page, 'Unpair').click();
     },
-    expected: 'Loading',
+    expected: 'This browser is unpaired',
   },
   'inbox loading': {
     async open(page, owner) {
@@ -104,6 +120,13 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
     expected: 'Try again later',
   },
   'inbox empty': {open: pairBrowser, expected: 'No messages yet'},
+  'inbox all answered': {
+    async open(page, owner) {
+      await openInbox(page, owner, [{text: 'Fav movie?', reply: 'Dune'}]);
+      await openTab(page, 'Unanswered');
+    },
+    expected: 'All caught up',
+  },
   inbox: {open: openInbox, expected: 'Fav movie?'},
   message: {
     async open(page, owner) {
@@ -111,6 +134,14 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
       await getMessageRow(page, SAMPLE_MESSAGES[0].text).click();
     },
     expected: 'Reply from the app',
+  },
+  'message loading': {
+    async open(page, owner) {
+      await openInbox(page, owner);
+      await hangRequests(page, '/messages/pending');
+      await page.goto('/pair?messageId=pending');
+    },
+    expected: 'Loading',
   },
   'reply offline': {
     async open(page, owner) {
@@ -147,12 +178,43 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
     open: (page, owner) => openSearch(page, owner, 'pizza'),
     expected: 'No results',
   },
+  'search offline': {
+    async open(page, owner) {
+      await openInbox(page, owner);
+      await page.context().setOffline(true);
+      await searchMessages(page, 'week');
+    },
+    expected: 'Search needs a connection',
+  },
+  'prompts loading': {
+    async open(page, owner) {
+      await hangRequests(page, '**/PromptsPage-*.js');
+      await pairBrowser(page, owner);
+      await openTab(page, 'Prompts');
+    },
+    expected: 'Loading',
+  },
   prompts: {
     async open(page, owner) {
       await pairBrowser(page, owner);
       await openTab(page, 'Prompts');
     },
     expected: 'Spin',
+  },
+  'studio loading': {
+    async open(page, owner) {
+      await hangRequests(page, '/pair/profile');
+      await pairBrowser(page, owner);
+      await openTab(page, 'Studio');
+    },
+    expected: 'Loading',
+  },
+  'studio message not found': {
+    async open(page, owner) {
+      await pairBrowser(page, owner);
+      await page.goto('/pair/studio?messageId=deleted');
+    },
+    expected: 'This message is gone',
   },
   studio: {
     async open(page, owner) {
@@ -161,6 +223,23 @@ export const VIEWER_STATES: Record<string, ViewerState> = {
       await getButton(page, 'Make sticker').click();
     },
     expected: 'Aurora: Fav movie?',
+  },
+  'studio own text': {
+    async open(page, owner) {
+      await pairBrowser(page, owner);
+      await openTab(page, 'Studio');
+      await getButton(page, 'Type your own text').click();
+      await getField(page, 'Sticker text').fill('Ask me anything');
+    },
+    expected: 'Aurora: Ask me anything',
+  },
+  'studio saved': {
+    async open(page, owner) {
+      await pairBrowser(page, owner);
+      await openTab(page, 'Studio');
+      await getButton(page, 'Save PNG').click();
+    },
+    expected: 'Sticker saved',
   },
   'studio text menu': {
     async open(page, owner) {

@@ -21,6 +21,32 @@ export function createBrowserStore(
   };
 }
 
+function createMemoryStore(): KeyValueStore {
+  const items = new Map<string, string>();
+
+  return {
+    getItem: key => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    removeItem: key => items.delete(key),
+    clear: () => items.clear(),
+  };
+}
+
+/** Falls back to memory in a browser that blocks site data, where the storage throws or is null. */
+export function openBrowserStore(
+  storageName: 'localStorage' | 'sessionStorage',
+  namespace: string,
+): KeyValueStore {
+  try {
+    const storage = window[storageName];
+    return storage
+      ? createBrowserStore(storage, namespace)
+      : createMemoryStore();
+  } catch {
+    return createMemoryStore();
+  }
+}
+
 export function createTokenStore(store: KeyValueStore): TokenStore {
   return {
     getToken: () => store.getItem(TOKEN_KEY),

@@ -7,7 +7,6 @@ import {BaseProviders} from '@sotto/components/BaseProviders';
 import {CrashScreen} from '@sotto/components/CrashScreen';
 import type {Services} from '@sotto/lib/services/services';
 
-import {DocumentStyle} from './DocumentStyle';
 import {SessionRouter} from './navigation/SessionRouter';
 
 interface ViewerProps {
@@ -17,7 +16,6 @@ interface ViewerProps {
 export function Viewer({services}: ViewerProps): ReactNode {
   return (
     <BaseProviders services={services}>
-      <DocumentStyle />
       <KeyboardProvider>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <SessionRouter />

@@ -7,13 +7,13 @@ import {createBrowserFileStore} from '../services/fileStore';
 import {browserFontLoader} from '../services/fontLoader';
 import {browserGallery} from '../services/gallery';
 import {browserNetworkMonitor} from '../services/networkMonitor';
-import {createBrowserStore, createTokenStore} from '../services/storage';
+import {createTokenStore, openBrowserStore} from '../services/storage';
 
 /** The computer may be shared, so only the studio's preferences outlive the browser tab. */
 export function createViewerServices(): Services {
   const baseUrl = window.location.origin;
   const tokenStore = createTokenStore(
-    createBrowserStore(sessionStorage, 'session'),
+    openBrowserStore('sessionStorage', 'session'),
   );
 
   return {
@@ -21,8 +21,8 @@ export function createViewerServices(): Services {
     liveUpdates: createSocketLiveUpdates({baseUrl, tokenStore}),
     networkMonitor: browserNetworkMonitor,
     tokenStore,
-    deviceStore: createBrowserStore(localStorage, 'device'),
-    accountStore: createBrowserStore(sessionStorage, 'account'),
+    deviceStore: openBrowserStore('localStorage', 'device'),
+    accountStore: openBrowserStore('sessionStorage', 'account'),
     clipboard: browserClipboard,
     gallery: browserGallery,
     fileStore: createBrowserFileStore(),

@@ -29,6 +29,8 @@ export function SessionSummary({
   const styles = useStyles();
   const {hasSidebar} = useViewerLayout();
   const day = isSameDay(expiresAt, useNow()) ? 'today' : 'tomorrow';
+  // A no-break space keeps "AM" or "PM" on the line of its digits.
+  const time = formatClockTime(expiresAt).replace(' ', '\u00a0');
 
   return (
     <View style={[styles.summary, hasSidebar ? styles.card : styles.bar]}>
@@ -39,7 +41,7 @@ export function SessionSummary({
             : t('viewer.session.loadingTitle')}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t(`viewer.session.until.${day}`, {time: formatClockTime(expiresAt)})}
+          {t(`viewer.session.until.${day}`, {time})}
         </Text>
       </View>
       <TextButton label={t('viewer.session.unpair')} onPress={onUnpair} />

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Wordmark} from '@sotto/components/common/Wordmark';
+import {useMessageCountsQuery} from '@sotto/lib/queries/messages';
 import {createThemedStyles, spacing} from '@sotto/lib/themes';
 
 import {TAB_NAMES, type ViewerTabName} from '../routes';
@@ -19,6 +20,7 @@ export function Sidebar({
   footer,
 }: SidebarProps): ReactNode {
   const styles = useStyles();
+  const unreadCount = useMessageCountsQuery().data?.unread;
 
   return (
     <View role="navigation" style={styles.sidebar}>
@@ -29,6 +31,7 @@ export function Sidebar({
             key={name}
             name={name}
             isSelected={name === selectedName}
+            unreadCount={name === 'Inbox' ? unreadCount : 0}
             onPress={() => onSelect(name)}
           />
         ))}

@@ -1,6 +1,8 @@
 import {lazy, type ReactNode} from 'react';
 
 import {InboxPage} from '../pages/inbox/InboxPage';
+import {PromptsSkeleton} from '../pages/prompts/PromptsSkeleton';
+import {StudioSkeleton} from '../pages/studio/StudioSkeleton';
 import type {ViewerTabName} from '../routes';
 import {TabPanel} from './TabPanel';
 
@@ -21,10 +23,14 @@ export function TabPages({selectedName}: TabPagesProps): ReactNode {
       <TabPanel isSelected={selectedName === 'Inbox'}>
         <InboxPage />
       </TabPanel>
-      <TabPanel isSelected={selectedName === 'Prompts'}>
+      <TabPanel
+        isSelected={selectedName === 'Prompts'}
+        skeleton={<PromptsSkeleton />}>
         <PromptsPage />
       </TabPanel>
-      <TabPanel isSelected={selectedName === 'Studio'}>
+      <TabPanel
+        isSelected={selectedName === 'Studio'}
+        skeleton={<StudioSkeleton />}>
         <StudioPage />
       </TabPanel>
     </>

@@ -2,16 +2,21 @@ import {Activity, type ReactNode, Suspense, useState} from 'react';
 
 import {ErrorBoundary} from 'react-error-boundary';
 
-import {PageSkeleton} from '../pages/PageSkeleton';
 import {PageLoadError} from './PageLoadError';
 
 interface TabPanelProps {
   isSelected: boolean;
+  /** Shown while the script of a lazy page loads. */
+  skeleton?: ReactNode;
   children: ReactNode;
 }
 
 /** Mounts a page when it is first selected, and keeps its state while another one is. */
-export function TabPanel({isSelected, children}: TabPanelProps): ReactNode {
+export function TabPanel({
+  isSelected,
+  skeleton,
+  children,
+}: TabPanelProps): ReactNode {
   const [isMounted, setIsMounted] = useState(isSelected);
 
   if (isSelected && !isMounted) {
@@ -21,7 +26,7 @@ export function TabPanel({isSelected, children}: TabPanelProps): ReactNode {
   return (
     <Activity mode={isSelected ? 'visible' : 'hidden'}>
       <ErrorBoundary FallbackComponent={PageLoadError}>
-        <Suspense fallback={<PageSkeleton />}>{isMounted && children}</Suspense>
+        <Suspense fallback={skeleton}>{isMounted && children}</Suspense>
       </ErrorBoundary>
     </Activity>
   );

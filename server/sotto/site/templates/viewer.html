@@ -11,6 +11,11 @@
 {% endblock %}
 
 {% block body %}
-  <noscript>Turn on JavaScript to read your inbox in this browser.</noscript>
-  <div id="root"></div>
+  <div id="root">
+    {# The first render replaces this element. #}
+    <main class="splash">
+      <img src="{{ assets.logo_url }}" width="72" height="72" alt="Sotto">
+      <noscript>Turn on JavaScript to read your inbox in this browser.</noscript>
+    </main>
+  </div>
 {% endblock %}

@@ -37,7 +37,10 @@ export function InboxPane({filter}: InboxPaneProps): ReactNode {
           />
         </View>
       </TabHeader>
-      <MessageFilterTabs filter={filter} onChange={openList} />
+      {/* Without a wrapper, a long list would shrink the tabs. */}
+      <View>
+        <MessageFilterTabs filter={filter} onChange={openList} />
+      </View>
       <ReadOnlyMessageList
         key={filter}
         parameters={{filter}}

@@ -1,5 +1,4 @@
 import {type ReactNode, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {useSearchParams} from 'wouter';
 
@@ -7,14 +6,11 @@ import {ErrorState} from '@sotto/components/common/ErrorState';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
 import {Studio} from '@sotto/components/stickers/Studio';
 import {useStickerSource} from '@sotto/lib/stickers/useStickerSource';
-import {spacing} from '@sotto/lib/themes';
 
 import {useProfileQuery} from '../../session/queries';
 import {FullHeightPage} from '../FullHeightPage';
-import {PageColumn} from '../PageColumn';
-import {PageSkeleton} from '../PageSkeleton';
-
-const MAX_STUDIO_WIDTH = 1200;
+import {StudioSkeleton} from './StudioSkeleton';
+import {MAX_STUDIO_WIDTH} from './studioWidth';
 
 export function StudioPage(): ReactNode {
   const profileQuery = useProfileQuery();
@@ -26,33 +22,24 @@ export function StudioPage(): ReactNode {
   );
   const {source, error, refetch} = useStickerSource(parameters);
 
-  if (profile === undefined) {
-    return profileQuery.error ? (
-      <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
-    ) : (
-      <PageSkeleton />
-    );
-  }
-  if (source === undefined) {
+  if (profile && source) {
     return (
-      <PageColumn>
-        <View style={styles.placeholder}>
-          <MessagePlaceholder error={error} onRetry={refetch} />
-        </View>
-      </PageColumn>
+      <FullHeightPage maxWidth={MAX_STUDIO_WIDTH}>
+        <Studio
+          link={profile.link}
+          headline={profile.sendPageHeadline}
+          source={source}
+        />
+      </FullHeightPage>
     );
   }
-  return (
-    <FullHeightPage maxWidth={MAX_STUDIO_WIDTH}>
-      <Studio
-        link={profile.link}
-        headline={profile.sendPageHeadline}
-        source={source}
-      />
-    </FullHeightPage>
-  );
+  if (!profile && profileQuery.error) {
+    return (
+      <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
+    );
+  }
+  if (error) {
+    return <MessagePlaceholder error={error} onRetry={refetch} />;
+  }
+  return <StudioSkeleton />;
 }
-
-const styles = StyleSheet.create({
-  placeholder: {flex: 1, padding: spacing.lg},
-});

@@ -1,0 +1,1 @@
+export const MAX_STUDIO_WIDTH = 1200;

@@ -65,6 +65,6 @@ defineAppShots({
       await openFilteredWords(page);
       await device.setSwitches({network: 'offline'});
     },
-    expected: 'You can change this',
+    expected: 'You can do this',
   },
 });

@@ -17,7 +17,7 @@ defineAppShots({
       await openSetting(page, 'Pause');
       await device.setSwitches({network: 'offline'});
     },
-    expected: 'You can change this',
+    expected: 'You can do this',
   },
   banner: {
     owner: {pauseDuration: '6h', messages: [{text: 'Fav movie?'}]},

@@ -47,7 +47,7 @@ defineAppShots({
   'ads removed': {
     owner: {...OWNER, adsRemoved: true},
     steps: ({page}) => openStreakSheet(page),
-    expected: 'You removed ads',
+    expected: 'Without ads',
   },
   ios: {
     owner: {streakDays: 4},

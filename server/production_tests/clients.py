@@ -15,13 +15,13 @@ unused_ip_addresses = IPv4Network("198.18.0.0/15").hosts()
 
 
 class Client(requests.Session):
-    """Reports an IP address of its own, as the proxy would, so that clients share no throttle."""
+    """Sends `ip_address` as the proxy would. The default is unused, so it shares no throttle."""
 
-    def __init__(self, base_url):
+    def __init__(self, base_url, ip_address=None):
         super().__init__()
         self.base_url = base_url
         self.trust_env = False
-        self.ip_address = str(next(unused_ip_addresses))
+        self.ip_address = ip_address or str(next(unused_ip_addresses))
         self.headers["X-Forwarded-For"] = self.ip_address
 
     def request(self, method, url, **options):

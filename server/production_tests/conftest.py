@@ -2,6 +2,7 @@
 
 import pytest
 import trustme
+from celery import Celery
 from moto.server import ThreadedMotoServer
 from sqlalchemy import NullPool, create_engine
 
@@ -21,7 +22,7 @@ from tests.factories import Session, create_owner
 
 
 @pytest.fixture(scope="session")
-def directory(tmp_path_factory):
+def deployment_directory(tmp_path_factory):
     return tmp_path_factory.mktemp("deployment")
 
 
@@ -34,14 +35,14 @@ def engine():
 
 
 @pytest.fixture(scope="session")
-def database_proxy(directory, engine):
-    with create_database_proxy(directory, engine) as process:
+def database_proxy(deployment_directory, engine):
+    with create_database_proxy(deployment_directory, engine) as process:
         yield process
 
 
 @pytest.fixture(scope="session")
-def redis_server(directory):
-    with create_redis_server(directory) as process:
+def redis_server(deployment_directory):
+    with create_redis_server(deployment_directory) as process:
         yield process
 
 
@@ -51,26 +52,26 @@ def mail_sink():
 
 
 @pytest.fixture(scope="session")
-def authority_path(directory):
-    return str(directory / "authority.pem")
+def ca_certificate_path(deployment_directory):
+    return str(deployment_directory / "authority.pem")
 
 
 @pytest.fixture(scope="session")
-def certificate(authority_path):
+def certificate(ca_certificate_path):
     authority = trustme.CA()
-    authority.cert_pem.write_to_path(authority_path)
+    authority.cert_pem.write_to_path(ca_certificate_path)
     return authority.issue_cert(LOOPBACK_HOST)
 
 
 @pytest.fixture(scope="session")
-def smtp_environment(mail_sink, certificate, authority_path):
+def smtp_environment(mail_sink, certificate, ca_certificate_path):
     controller = create_smtp_server(mail_sink, certificate)
     controller.start()
     yield {
         "SMTP_PORT": str(controller.port),
         "SMTP_USERNAME": SMTP_LOGIN.login.decode(),
         "SMTP_PASSWORD": SMTP_LOGIN.password.decode(),
-        "SSL_CERT_FILE": authority_path,
+        "SSL_CERT_FILE": ca_certificate_path,
     }
     controller.stop()
 
@@ -87,14 +88,17 @@ def s3_environment():
 
 
 @pytest.fixture(scope="session")
-def release(directory, engine, database_proxy, redis_server, smtp_environment, s3_environment):
+def release(
+    deployment_directory, engine, database_proxy, redis_server, smtp_environment, s3_environment
+):
+    """The migrated release, with its Celery worker and beat running."""
     proxied_url = engine.url.set(host=LOOPBACK_HOST, port=database_proxy.port)
     settings = DevelopmentSettings.model_construct(
         database_url=proxied_url.render_as_string(hide_password=False),
         public_url="https://localhost",
     )
     release = install_release(
-        directory, settings, redis_server.port, **smtp_environment, **s3_environment
+        deployment_directory, settings, redis_server.port, **smtp_environment, **s3_environment
     )
     with (
         release.create_celery_process("worker", "--concurrency=1"),
@@ -111,22 +115,8 @@ def web_server(release):
 
 
 @pytest.fixture(scope="session")
-def second_web_server(release):
-    with release.create_web_server(worker_count=2) as process:
-        yield process
-
-
-@pytest.fixture
-def new_web_server(release):
-    """A server that has met no fault, so it isn't waiting to retry Redis."""
-    with release.create_web_server(worker_count=1) as process:
-        wait_until(Client(process.http_url).is_healthy)
-        yield process
-
-
-@pytest.fixture(scope="session")
-def tls_proxy(directory, web_server, certificate):
-    with create_tls_proxy(directory, web_server.port, certificate) as process:
+def tls_proxy(deployment_directory, web_server, certificate):
+    with create_tls_proxy(deployment_directory, web_server.port, certificate) as process:
         yield process
 
 
@@ -141,10 +131,16 @@ def client(web_server):
 
 
 @pytest.fixture
-def tls_client(tls_proxy, authority_path):
+def tls_client(tls_proxy, ca_certificate_path):
     client = Client(f"https://{LOOPBACK_HOST}:{tls_proxy.port}")
-    client.verify = authority_path
+    client.verify = ca_certificate_path
     return client
+
+
+@pytest.fixture
+def celery_client(release):
+    with Celery(broker=release.environment["REDIS_URL"], set_as_current=False) as celery:
+        yield celery
 
 
 @pytest.fixture

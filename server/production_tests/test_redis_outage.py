@@ -1,5 +1,7 @@
 import pytest
+from redis import Redis
 
+from dev.deployment.processes import LOOPBACK_HOST, wait_until
 from production_tests.clients import Client, generate_email
 from production_tests.faults import kill_service, suspend_service
 from tests.clients import count_statuses, repeat_request, run_concurrently
@@ -7,14 +9,17 @@ from tests.factories import create_filter_term, create_message
 
 
 @pytest.fixture(params=[kill_service, suspend_service])
-def inject_fault(request):
-    return request.param
+def redis_outage(request, redis_server):
+    with request.param(redis_server):
+        yield
 
 
 @pytest.fixture
-def redis_outage(inject_fault, redis_server):
-    with inject_fault(redis_server):
-        yield
+def new_web_server(release):
+    """Hasn't fallen back to memory yet, so its first concurrent requests all try Redis."""
+    with release.create_web_server(worker_count=1) as process:
+        wait_until(Client(process.http_url).is_healthy)
+        yield process
 
 
 def test_health_reports_the_outage(client, redis_outage):
@@ -66,3 +71,16 @@ def test_sign_up_succeeds_after_five_refused_code_requests(client, redis_server,
         repeat_request(5, lambda _: client.post("/auth/code", json={"email": email}))
 
     assert client.sign_up(email, mail_sink).status_code == 201
+
+
+def test_worker_that_held_a_delayed_task_sends_mail_after_a_redis_restart(
+    client, celery_client, redis_server, mail_sink
+):
+    celery_client.send_task("send_mail", (generate_email(), "Subject", "Body"), countdown=600)
+    with Redis(LOOPBACK_HOST, redis_server.port) as redis:
+        wait_until(lambda: redis.llen("celery") == 0)
+
+    redis_server.kill()
+    redis_server.start()
+
+    assert client.sign_up(generate_email(), mail_sink).status_code == 201

@@ -1,9 +1,9 @@
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from dev.deployment.processes import wait_until
-from dev.deployment.release import Release
 from production_tests.clients import Client, create_owner_client, generate_email
 from sotto.config import REPOSITORY_DIRECTORY
 from sotto.models import SenderQuota
@@ -13,7 +13,19 @@ from tests.factories import count_rows, insert_row, list_values
 BANNER_PATH = REPOSITORY_DIRECTORY / "dev" / "ads" / "banner.png"
 
 
-def test_new_deployment_is_healthy(client):
+@pytest.fixture(scope="module")
+def server_urls(release):
+    """Two new servers: after another module's Redis outage, `web_server` may not be using Redis."""
+    with (
+        release.create_web_server(worker_count=1) as first_server,
+        release.create_web_server(worker_count=1) as second_server,
+    ):
+        wait_until(Client(first_server.http_url).is_healthy)
+        wait_until(Client(second_server.http_url).is_healthy)
+        yield first_server.http_url, second_server.http_url
+
+
+def test_health_reports_each_dependency(client):
     assert client.get("/health").json() == {
         "status": "ok",
         "database": "ok",
@@ -23,35 +35,34 @@ def test_new_deployment_is_healthy(client):
 
 
 def test_server_without_a_required_setting_exits_and_names_it(release):
-    incomplete_release = Release(release.directory, release.environment | {"SECRET_KEY": ""})
+    incomplete_release = replace(release, environment=release.environment | {"SECRET_KEY": ""})
 
     with pytest.raises(ChildProcessError, match="secret_key"):
-        incomplete_release.create_web_server(worker_count=1).run()
+        incomplete_release.create_web_server(worker_count=1).run_to_completion()
 
 
-def test_send_to_one_server_reaches_a_socket_on_another(new_web_server, client, owner):
-    phone_client = create_owner_client(new_web_server.http_url, owner)
+def test_send_to_one_server_reaches_a_socket_on_another(server_urls, owner):
+    phone_client = create_owner_client(server_urls[0], owner)
 
     with phone_client.open_socket() as receive_event:
-        client.send_message(owner.handle)
+        Client(server_urls[1]).send_message(owner.handle)
         event = receive_event()
 
     assert event == ["message:created", {"messageId": phone_client.list_messages()[0]["id"]}]
 
 
-def test_servers_share_the_throttle_of_wrong_passwords(web_server, second_web_server, owner):
-    clients = [Client(server.http_url) for server in [web_server, second_web_server] * 15]
+def test_servers_share_the_throttle_of_wrong_passwords(server_urls, owner):
+    clients = [Client(url) for url in server_urls * 15]
 
     responses = run_concurrently(30, lambda index: clients[index].sign_in(owner, "wrong"))
 
     assert count_statuses(responses) == {422: 10, 429: 20}
 
 
-def test_servers_share_the_sender_limit(web_server, second_web_server, owner):
-    clients = [Client(web_server.http_url), Client(second_web_server.http_url)]
-    clients[1].headers = clients[0].headers
+def test_servers_share_the_sender_limit(server_urls, owner):
+    clients = [Client(url, ip_address="192.0.2.1") for url in server_urls * 15]
 
-    responses = run_concurrently(30, lambda index: clients[index % 2].send_message(owner.handle))
+    responses = run_concurrently(30, lambda index: clients[index].send_message(owner.handle))
 
     assert count_statuses(responses) == {201: 10, 429: 20}
 

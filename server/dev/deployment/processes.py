@@ -76,9 +76,9 @@ class Process:
                 process_group=0,
             )
 
-    def run(self) -> None:
+    def run_to_completion(self) -> None:
         with self:
-            if self._popen.wait() != 0:
+            if self._popen.wait(WAIT_TIMEOUT_SECONDS) != 0:
                 raise self._create_exit_error()
 
     def send_signal(self, signal_number: signal.Signals) -> None:
@@ -109,6 +109,11 @@ class ServerProcess(Process):
 
     def start(self) -> None:
         super().start()
-        wait_until(lambda: is_port_open(self.port) or self._popen.poll() is not None)
+        try:
+            wait_until(lambda: is_port_open(self.port) or self._popen.poll() is not None)
+        except BaseException:
+            # Ctrl-C doesn't reach another process group, and `__exit__` doesn't run yet.
+            self.kill()
+            raise
         if self._popen.returncode is not None:
             raise self._create_exit_error()

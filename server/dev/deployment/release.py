@@ -17,7 +17,8 @@ class Release:
     environment: Mapping[str, str]
 
     def run_flask_command(self, *arguments: str) -> None:
-        self._create_process("console", ["flask", "--app=sotto.wsgi", *arguments]).run()
+        command = ["flask", "--app=sotto.wsgi", *arguments]
+        self._create_process("console", command).run_to_completion()
 
     def create_celery_process(self, subcommand: str, *arguments: str) -> Process:
         command = ["celery", "--quiet", "--app=sotto.worker", subcommand, *arguments]

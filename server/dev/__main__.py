@@ -7,7 +7,7 @@ import click
 from werkzeug.serving import WSGIRequestHandler, make_server
 
 from dev.app import create_app
-from dev.databases import create_missing_database, create_temporary_database
+from dev.databases import create_database_if_missing, create_temporary_database
 from dev.seeding import seed_database
 from dev.settings import DevelopmentSettings
 from sotto.cli.database import apply_migrations
@@ -42,7 +42,7 @@ def run_server(host: str, port: int, temporary_database: bool) -> None:
             settings.database_url = stack.enter_context(database)
             settings.storage_directory = Path(stack.enter_context(TemporaryDirectory()))
         else:
-            create_missing_database(settings.sqlalchemy_url)
+            create_database_if_missing(settings.sqlalchemy_url)
 
         app = create_app(settings)
         with app.app_context():

@@ -11,4 +11,5 @@ def check_database() -> None:
         click.echo("PostgreSQL is ready.")
 
 
-check_database()
+if __name__ == "__main__":
+    check_database()

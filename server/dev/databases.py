@@ -9,12 +9,14 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from sotto.config import DATABASE_CONNECT_TIMEOUT_SECONDS
 
 
-def create_missing_database(url: URL) -> None:
+def create_database_if_missing(url: URL) -> None:
+    if not url.database:
+        raise click.ClickException("DATABASE_URL has no database name: append one, such as /sotto.")
     with _connect_to_server(url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if connection.scalar(query, {"name": url.database}):
             return
-        name = connection.dialect.identifier_preparer.quote(str(url.database))
+        name = connection.dialect.identifier_preparer.quote(url.database)
         try:
             connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
         except ProgrammingError as error:
@@ -27,7 +29,7 @@ def create_missing_database(url: URL) -> None:
 def create_temporary_database(server_url: URL) -> Iterator[str]:
     """Yields the URL of an empty database on the same server, and drops it on exit."""
     url = server_url.set(database=f"sotto_temporary_{secrets.token_hex(6)}")
-    create_missing_database(url)
+    create_database_if_missing(url)
     try:
         yield url.render_as_string(hide_password=False)
     finally:

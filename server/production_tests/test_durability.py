@@ -58,7 +58,7 @@ def test_health_reports_an_unreachable_database(client, database_proxy):
 
 @pytest.fixture
 def closed_database_connections(database_proxy, phone_client):
-    """The health check used the autocommit pool, and `phone_client` the transaction pool."""
+    """Both pools hold a connection: one from the health check, and one from the sign-in."""
     database_proxy.kill()
     database_proxy.start()
 

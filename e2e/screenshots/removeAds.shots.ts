@@ -74,7 +74,7 @@ defineAppShots({
       await openRemoveAds(page);
       await device.setSwitches({network: 'offline'});
     },
-    expected: 'You can buy or restore when',
+    expected: 'You can buy when',
   },
   owned: {steps: ({page}) => startPurchase(page), expected: 'You’re ad-free'},
 });

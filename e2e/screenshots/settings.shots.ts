@@ -31,7 +31,7 @@ defineAppShots({
       await openTab(page, 'Settings');
       await device.setSwitches({network: 'offline'});
     },
-    expected: 'You can export when you’re online.',
+    expected: 'Available when you’re online.',
     isScrolled: true,
   },
   'export loading': {

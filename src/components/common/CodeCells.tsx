@@ -28,8 +28,8 @@ export function CodeCells({
           key={index}
           style={[
             styles.cell,
-            index === focusedIndex && styles.focusedCell,
             isInvalid && styles.invalidCell,
+            index === focusedIndex && styles.focusedCell,
           ]}>
           <Text variant="code">{code[index]}</Text>
         </View>

@@ -20,7 +20,6 @@ export function CodeField({
   ...props
 }: CodeFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const caretIndex = Math.min(props.value.length, length - 1);
 
   return (
     <View style={styles.field}>
@@ -29,7 +28,7 @@ export function CodeField({
           code={props.value}
           length={length}
           isInvalid={errorMessage !== undefined}
-          focusedIndex={isFocused ? caretIndex : undefined}
+          focusedIndex={isFocused ? props.value.length : undefined}
         />
         <TextInput
           caretHidden

@@ -12,7 +12,9 @@ interface HintProps {
 export function Hint({icon, text}: HintProps): ReactNode {
   return (
     <View style={styles.hint}>
-      <Icon name={icon} size={16} color="textMuted" />
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color="textMuted" />
+      </View>
       <Text variant="caption" color="textMuted" style={styles.text}>
         {text}
       </Text>
@@ -26,5 +28,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  icon: {marginTop: 1},
   text: {flexShrink: 1},
 });

@@ -95,5 +95,5 @@ const useStyles = createThemedStyles(colors => ({
   invalidFrame: {borderColor: colors.danger},
   footer: {flexDirection: 'row', gap: spacing.md},
   message: {flex: 1},
-  input: {minHeight: sizes.button, paddingVertical: spacing.md},
+  input: {minHeight: sizes.button, paddingVertical: spacing.lg},
 }));

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {FieldButton} from '@sotto/components/common/FieldButton';
 import {Icon} from '@sotto/components/common/Icon';
 import {TextField} from '@sotto/components/common/TextField';
+import {MAX_MESSAGE_LENGTH} from '@sotto/lib/text';
 import {sizes, spacing} from '@sotto/lib/themes';
 
 interface SearchFieldProps {
@@ -28,6 +29,7 @@ export function SearchField({
         placeholder={t('search.placeholder')}
         value={value}
         onChangeText={onChangeText}
+        maxLength={MAX_MESSAGE_LENGTH}
         autoFocus={value === ''}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -3,8 +3,6 @@ import {t} from 'i18next';
 
 import {formatClockTime} from '@sotto/lib/time/format';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 type PauseEndVariant = 'banner' | 'option' | 'row' | 'title';
 
 /** Says when a pause ends. `endTime` is null for an indefinite pause, and at most 24 hours after `now`. */
@@ -17,6 +15,6 @@ export function formatPauseEnd(
     return t(`pause.end.${variant}.indefinite`);
   }
   const day = isSameDay(endTime, now) ? 'today' : 'tomorrow';
-  const time = formatClockTime(endTime).replace(' ', NO_BREAK_SPACE);
+  const time = formatClockTime(endTime);
   return t(`pause.end.${variant}.${day}`, {time});
 }

@@ -5,14 +5,18 @@ import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
 import {t} from 'i18next';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type DateValue = Date | string;
 
 /** "9:41" or "9:41 AM", by the device's locale. */
 export function formatClockTime(date: DateValue): string {
-  return new Date(date).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  return new Date(date)
+    .toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+    })
+    .replace(' ', NO_BREAK_SPACE);
 }
 
 /** "Today", "Yesterday", "Tuesday", "Mar 4" or "Mar 4, 2026". */

@@ -74,9 +74,7 @@ describe('Export my data', () => {
     await act(() => device.setSwitches({network: 'offline'}));
 
     expect(getButton('Export my data')).toBeDisabled();
-    expect(
-      screen.getByText('You can export when you’re online.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Available when you’re online.')).toBeOnTheScreen();
   });
 });
 

@@ -98,7 +98,7 @@ it('disables buying and restoring while offline', async () => {
   await act(() => device.setSwitches({network: 'offline'}));
 
   expect(
-    screen.getByText('You can buy or restore when you’re online.'),
+    screen.getByText('You can buy when you’re back online.'),
   ).toBeOnTheScreen();
   expect(getButton(PURCHASE_LABEL)).toBeDisabled();
   expect(getButton(RESTORE_LABEL)).toBeDisabled();

@@ -1,14 +1,34 @@
+from datetime import UTC, datetime
+
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import inspect
+from sqlalchemy import inspect, text
 
 from sotto.cli.database import apply_migrations, run_alembic
 from sotto.models import Base, Message, db
-from tests.clients import list_inbox_texts
+from sotto.services.hashing import compute_keyed_hash
+from tests.clients import count_statuses, list_inbox_texts, repeat_request, send_message
 from tests.factories import create_message, create_reply, list_values, update_row
 
 INITIAL_REVISION = "ed2eb136cc3e"
+
+
+def insert_initial_quota(app, owner, ip_address, send_count):
+    """Inserts a `sender_quotas` row in the schema of INITIAL_REVISION."""
+    with app.app_context():
+        db.session.execute(
+            text(
+                "INSERT INTO sender_quotas (sender_ip_hash, owner_id, created_at, send_times) "
+                "VALUES (:ip_hash, :owner_id, now(), :send_times)"
+            ),
+            {
+                "ip_hash": compute_keyed_hash("sender-ip", owner.id, ip_address),
+                "owner_id": owner.id,
+                "send_times": [datetime.now(UTC)] * send_count,
+            },
+        )
+        db.session.commit()
 
 
 @pytest.fixture
@@ -63,3 +83,13 @@ def test_downgrade_restores_the_accents_of_the_search_text(migrate, owner):
     migrate("downgrade", INITIAL_REVISION)
 
     assert list_values(Message.search_text) == ["fav café?\nle dôme"]
+
+
+def test_existing_sends_still_count_toward_the_limit(app, client, migrate, owner):
+    migrate("downgrade", INITIAL_REVISION)
+    insert_initial_quota(app, owner, "192.0.2.1", send_count=9)
+
+    migrate("upgrade", "head")
+
+    responses = repeat_request(2, lambda _: send_message(client, ip_address="192.0.2.1"))
+    assert count_statuses(responses) == {201: 1, 429: 1}

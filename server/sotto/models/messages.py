@@ -1,8 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import DateTime, Index, literal_column
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sotto.models.base import Base, CreatedAt, Id, MessageId, OwnerId
@@ -58,12 +57,10 @@ Index("ix_messages_unanswered", *INBOX_KEY, postgresql_where=IS_UNANSWERED)
 
 
 class SenderQuota(Base):
-    """Kept apart from messages, so that deleting a message returns no quota to its sender."""
+    """One used slot of the sender limit. It outlives its message, so deletion returns no quota."""
 
     __tablename__ = "sender_quotas"
 
     sender_ip_hash: Mapped[bytes] = mapped_column(primary_key=True)
     owner_id: Mapped[OwnerId] = mapped_column(index=True)
-    created_at: Mapped[CreatedAt]
-    # Newest first.
-    send_times: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))
+    sent_at: Mapped[datetime]

@@ -19,15 +19,12 @@ from sotto.services.sessions import SessionEndReason, publish_session_end
 PURGE_TASK_NAME = "purge_expired_rows"
 PURGE_INTERVAL = timedelta(minutes=10)
 MAX_PURGE_DELAY = 3 * PURGE_INTERVAL
-# Keeps the hash of a sender who writes every hour from becoming 24 hours old.
-SENDER_HASH_LIFETIME = timedelta(hours=24) - MAX_PURGE_DELAY
 
 
 def purge_expired_rows() -> None:
     now = datetime.now(UTC)
     for statement in (
-        delete(SenderQuota).where(SenderQuota.send_times[1] <= now - SENDER_LIMIT_WINDOW),
-        delete(SenderQuota).where(SenderQuota.created_at <= now - SENDER_HASH_LIFETIME),
+        delete(SenderQuota).where(SenderQuota.sent_at <= now - SENDER_LIMIT_WINDOW),
         delete(EmailCode).where(EmailCode.created_at <= now - CODE_LIMIT_WINDOW),
         delete(PairingCode).where(PairingCode.expires_at <= now),
         delete(AdReward).where(AdReward.expires_at <= now),

@@ -26,7 +26,7 @@ from sotto.services.handles import normalize_handle
 from sotto.services.hashing import compute_keyed_hash
 from sotto.services.links import LinkNotFoundError
 from sotto.services.pausing import is_paused
-from sotto.services.sender_limit import RECORD_SEND, create_quota_parameters
+from sotto.services.sender_limit import TAKE_SLOT, iterate_slot_parameters
 from sotto.services.text import clean_text, create_search_text, normalize_text
 
 REPLY_TOKEN_BYTES = 16
@@ -50,13 +50,13 @@ SELECT_RECIPIENT = select(
     ).label("session_ids"),
 ).where(User.handle == bindparam("handle"))
 INSERTED_COLUMNS = [column for column in Message.__table__.columns if column.name != "owner_id"]
-# One statement records the send and stores the message, so either both happen or neither does.
-INSERT_MESSAGE_WITHIN_LIMIT = (
+# One statement takes a slot and stores the message, so either both happen or neither does.
+INSERT_MESSAGE_INTO_SLOT = (
     insert(Message)
     .from_select(
         [Message.owner_id, *INSERTED_COLUMNS],
         select(
-            RECORD_SEND.cte(),
+            TAKE_SLOT.cte(),
             *(bindparam(column.name, type_=column.type) for column in INSERTED_COLUMNS),
         ),
     )
@@ -123,7 +123,7 @@ def _deliver_message(handle: str, text: str, sender: Sender, idempotency_hash: b
         "sender_tag": compute_sender_tag(sender.secret, message_id),
         "idempotency_hash": idempotency_hash,
     }
-    _insert_message(message | create_quota_parameters(recipient.id, sender.ip_address))
+    _insert_message(message, recipient.id, sender.ip_address)
 
     payload = {"messageId": message_id}
     publish_event(LiveEvent.MESSAGE_CREATED, recipient.session_ids, payload)
@@ -132,13 +132,14 @@ def _deliver_message(handle: str, text: str, sender: Sender, idempotency_hash: b
     return reply_token
 
 
-def _insert_message(parameters: dict[str, object]) -> None:
+def _insert_message(message: dict[str, object], owner_id: str, ip_address: str) -> None:
     try:
-        inserted_rows = execute_autocommit(INSERT_MESSAGE_WITHIN_LIMIT, parameters)
+        for slot_parameters in iterate_slot_parameters(owner_id, ip_address):
+            if execute_autocommit(INSERT_MESSAGE_INTO_SLOT, message | slot_parameters):
+                return
     except IntegrityError as error:
         if isinstance(error.orig, UniqueViolation):
             raise DuplicateMessageError from error
         # A foreign key fails when the recipient was deleted after SELECT_RECIPIENT.
         raise LinkNotFoundError from error
-    if not inserted_rows:
-        raise RateLimitError
+    raise RateLimitError

@@ -24,6 +24,15 @@ def test_concurrent_sends_store_exactly_ten(app, owner):
     assert count_messages(owner) == 10
 
 
+def test_concurrent_sends_reuse_exactly_ten_expired_slots(app, client, owner, clock):
+    send_messages(client, 10)
+    clock.shift(timedelta(hours=1))
+
+    responses = run_concurrently(30, lambda _: send_message(app.test_client()))
+
+    assert count_statuses(responses) == {201: 10, 429: 20}
+
+
 def test_deleting_messages_returns_no_quota(client, phone_client):
     send_messages(client, 10)
     message_ids = [item["id"] for item in list_inbox(phone_client)]
@@ -80,6 +89,12 @@ def test_limit_is_per_handle(client, owner):
     send_messages(client, 10)
 
     assert send_message(client, handle=create_owner().handle).status_code == 201
+
+
+def test_sends_from_one_network_have_different_hashes(client, owner):
+    send_messages(client, 3)
+
+    assert len(set(list_values(SenderQuota.sender_ip_hash))) == 3
 
 
 def test_ip_hash_differs_between_owners(client, owner):

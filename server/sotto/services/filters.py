@@ -1,6 +1,4 @@
 from collections.abc import Sequence
-from functools import cache
-from importlib.resources import files
 
 from sqlalchemy import delete, select
 
@@ -9,6 +7,7 @@ from sotto.models import FilterTerm, User, db
 from sotto.services.deobfuscation import deobfuscate_text
 from sotto.services.events import LiveEvent
 from sotto.services.matching import contains_any_term
+from sotto.services.safety_filter import contains_safety_term
 from sotto.services.text import clean_text, is_blank, normalize_text
 from sotto.services.transactions import change_owner_data
 
@@ -17,16 +16,11 @@ MAX_TERM_COUNT = 200
 
 
 def is_filtered(normalized_text: str, owner_terms: Sequence[str], safety_filter_on: bool) -> bool:
-    terms = [*owner_terms, *load_safety_terms()] if safety_filter_on else owner_terms
-    variants = {normalized_text, deobfuscate_text(normalized_text)}
-    return any(contains_any_term(variant, terms) for variant in variants)
-
-
-@cache
-def load_safety_terms() -> tuple[str, ...]:
-    content = files("sotto").joinpath("data/safety-terms.txt").read_text(encoding="utf-8")
-    lines = content.splitlines()
-    return tuple(normalize_text(line) for line in lines if line and not line.startswith("#"))
+    return any(
+        contains_any_term(variant, owner_terms)
+        or (safety_filter_on and contains_safety_term(variant))
+        for variant in {normalized_text, deobfuscate_text(normalized_text)}
+    )
 
 
 def list_terms(owner: User) -> Sequence[FilterTerm]:

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Literal, Self
 
 from argon2 import PasswordHasher
@@ -110,13 +111,14 @@ def _create_attempt_counter(settings: ProductionSettings) -> AttemptCounter:
 def _create_storage(settings: ProductionSettings) -> S3Storage | None:
     if settings.s3_bucket is None:
         return None
-    client = create_s3_client(
+    create_client = partial(
+        create_s3_client,
         endpoint_url=settings.s3_endpoint_url,
         region=settings.s3_region,
         access_key_id=settings.s3_access_key_id,
         secret_access_key=settings.s3_secret_access_key.get_secret_value(),
     )
-    return S3Storage(client, settings.s3_bucket)
+    return S3Storage(create_client, settings.s3_bucket)
 
 
 def _create_play_client(settings: ProductionSettings) -> GooglePlayClient | None:

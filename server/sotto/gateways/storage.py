@@ -1,8 +1,7 @@
+from collections.abc import Callable
+from functools import cached_property
 from pathlib import Path
 from typing import TYPE_CHECKING, Protocol
-
-import boto3
-from botocore.config import Config
 
 if TYPE_CHECKING:
     from types_boto3_s3 import S3Client
@@ -19,9 +18,15 @@ class ObjectStorage(Protocol):
 
 
 class S3Storage:
-    def __init__(self, client: "S3Client", bucket: str) -> None:
-        self._client = client
+    """Creates its client on first use. It takes 23 MB, and Celery's processes never need it."""
+
+    def __init__(self, create_client: Callable[[], "S3Client"], bucket: str) -> None:
+        self._create_client = create_client
         self._bucket = bucket
+
+    @cached_property
+    def _client(self) -> "S3Client":
+        return self._create_client()
 
     def upload_object(self, key: str, source_path: Path, content_type: str) -> None:
         with source_path.open("rb") as file:
@@ -43,6 +48,10 @@ class S3Storage:
 def create_s3_client(
     *, endpoint_url: str | None, region: str, access_key_id: str, secret_access_key: str
 ) -> "S3Client":
+    # A top-level import would load boto3 in every process.
+    import boto3
+    from botocore.config import Config
+
     return boto3.client(
         "s3",
         endpoint_url=endpoint_url,

@@ -1,3 +1,6 @@
+from functools import partial
+from unittest.mock import Mock
+
 import pytest
 
 from sotto.gateways.storage import S3Storage, create_s3_client
@@ -8,13 +11,14 @@ OBJECT_PATH = "/creatives/ads/fern.png"
 @pytest.fixture
 def storage(httpserver):
     httpserver.expect_request(OBJECT_PATH).respond_with_data()
-    client = create_s3_client(
+    create_client = partial(
+        create_s3_client,
         endpoint_url=httpserver.url_for("/"),
         region="us-east-1",
         access_key_id="access-key",
         secret_access_key="secret-key",
     )
-    return S3Storage(client, "creatives")
+    return S3Storage(create_client, "creatives")
 
 
 def test_upload_puts_the_file_with_its_content_type(storage, httpserver, tmp_path):
@@ -39,3 +43,11 @@ def test_download_url_is_presigned(storage, httpserver):
 
     assert url.startswith(httpserver.url_for(OBJECT_PATH))
     assert "X-Amz-Signature=" in url
+
+
+def test_unused_storage_creates_no_client():
+    create_client = Mock()
+
+    S3Storage(create_client, "creatives")
+
+    create_client.assert_not_called()

@@ -21,8 +21,7 @@ def sign_up(email: str, code: str, password: str, has_accepted_rules: bool) -> A
             "rules_not_accepted", "Confirm that you’re 18 or over and accept the rules."
         )
     email = clean_email(email)
-    consume_code(email, code)
-    if _find_owner_by_email(email) is not None:
+    if _consume_code_and_find_owner(email, code) is not None:
         raise ConflictError("account_exists", "You already have an account. Sign in instead.")
     owner = User(email=email, password_hash=hash_password(password))
     db.session.add(owner)
@@ -49,8 +48,7 @@ def start_phone_session(owner: User) -> AuthSession:
 
 def reset_password(email: str, code: str, password: str) -> AuthSession:
     email = clean_email(email)
-    consume_code(email, code)
-    owner = _find_owner_by_email(email)
+    owner = _consume_code_and_find_owner(email, code)
     if owner is None:
         raise NotFoundError("account_not_found", "No account uses this email. Sign up instead.")
     owner.password_hash = hash_password(password)
@@ -69,6 +67,13 @@ def sign_out(session: AuthSession) -> None:
         unregister_device(session.owner)
     db.session.commit()
     publish_session_end(revoked_ids, SessionEndReason.SIGNED_OUT)
+
+
+def _consume_code_and_find_owner(email: str, code: str) -> User | None:
+    # Locks the owner before the code, as deletion does, so that the two can't deadlock.
+    owner = _find_owner_by_email(email)
+    consume_code(email, code)
+    return owner
 
 
 def _find_owner_by_email(email: str) -> User | None:

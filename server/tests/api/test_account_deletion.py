@@ -1,5 +1,17 @@
+from concurrent.futures import ThreadPoolExecutor, wait
+from unittest.mock import patch
+
+import pytest
+
 from sotto.models import Base, Message
-from tests.auth_flows import create_pairing_code, redeem_pairing_code
+from sotto.services.email_codes import consume_code
+from tests.auth_flows import (
+    create_pairing_code,
+    redeem_pairing_code,
+    request_code,
+    reset_password,
+    sign_up,
+)
 from tests.clients import (
     count_statuses,
     create_owner_client,
@@ -11,6 +23,7 @@ from tests.clients import (
 from tests.factories import count_messages, count_rows, create_message, create_owner, dump_tables
 
 TABLES_WITHOUT_OWNER_DATA = {"ads", "retired_handles", "task_runs"}
+LOCK_WAIT_SECONDS = 0.5
 
 
 def list_populated_tables():
@@ -53,11 +66,10 @@ def test_deletion_keeps_other_accounts(phone_client):
 
 
 def test_deletion_during_sends_leaves_no_message(app, phone_client):
-    requests = [lambda: phone_client.delete("/account")] + 9 * [
-        lambda: send_message(app.test_client())
-    ]
+    sends = [lambda: send_message(app.test_client())] * 9
+    requests = [lambda: phone_client.delete("/account"), *sends]
 
-    responses = run_concurrently(10, lambda index: requests[index]())
+    responses = run_concurrently(len(requests), lambda index: requests[index]())
 
     assert set(count_statuses(responses)) <= {201, 204, 404}
     assert count_rows(Message) == 0
@@ -75,3 +87,24 @@ def test_deletion_does_not_deadlock_with_pairing_or_a_purchase(app, owner, phone
     responses = run_concurrently(len(requests), lambda index: requests[index]())
 
     assert max(count_statuses(responses)) < 500
+
+
+@pytest.mark.parametrize(("use_code", "expected_status"), [(reset_password, 200), (sign_up, 409)])
+def test_deletion_does_not_deadlock_with_a_mailed_code(
+    client, phone_client, use_code, expected_status
+):
+    code = request_code(client)
+    deletions = []
+
+    def consume_code_and_start_deletion(*arguments):
+        consume_code(*arguments)
+        deletions.append(executor.submit(phone_client.delete, "/account"))
+        wait(deletions, LOCK_WAIT_SECONDS)
+
+    with (
+        ThreadPoolExecutor() as executor,
+        patch("sotto.services.authentication.consume_code", consume_code_and_start_deletion),
+    ):
+        response = use_code(client, code)
+
+    assert (response.status_code, deletions[0].result().status_code) == (expected_status, 204)

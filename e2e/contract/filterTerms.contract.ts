@@ -40,6 +40,16 @@ test('a duplicate term is refused', async ({owner}) => {
   await expectRefusal(addFilterTerm(owner, 'Idiot'), 'duplicate_term');
 });
 
+test('a term beyond the limit of 200 is refused', async ({owner}) => {
+  await Promise.all(
+    Array.from({length: 200}, (_, index) =>
+      addFilterTerm(owner, `term${index}`),
+    ),
+  );
+
+  await expectRefusal(addFilterTerm(owner, 'idiot'), 'term_list_full');
+});
+
 test('a term that normalizes to nothing is refused', async ({owner}) => {
   await expectRefusal(addFilterTerm(owner, '\u200b'), 'empty_term');
 });

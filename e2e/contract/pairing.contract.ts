@@ -1,6 +1,6 @@
 import {revokeBrowser} from '../support/ownerApi';
 import {expectRefusal} from './expectRefusal';
-import {expect, test} from './fixtures';
+import {expect, generateName, test} from './fixtures';
 
 test('a pairing code works once', async ({publicApi, owner}) => {
   const {code} = await owner.api.post('/pair/code');
@@ -11,7 +11,24 @@ test('a pairing code works once', async ({publicApi, owner}) => {
   await expect(response).rejects.toMatchObject({
     code: 'invalid_code',
     status: 422,
+    userMessage: 'That code is wrong or has expired. Get a new one in the app.',
   });
+});
+
+test('a pairing code needs a handle', async ({
+  target,
+  publicApi,
+  requestCode,
+}) => {
+  const email = `${generateName()}@example.com`;
+  const code = await requestCode(email);
+  const {token} = await publicApi.post('/auth/signup', {
+    body: {email, code, password: generateName(), hasAcceptedRules: true},
+  });
+
+  const response = target.createClient(token).api.post('/pair/code');
+
+  await expectRefusal(response, 'handle_required');
 });
 
 test('a web session reads the profile', async ({
@@ -48,4 +65,12 @@ test('a revoked web session is refused', async ({owner, viewer}) => {
   await revokeBrowser(owner);
 
   await expectRefusal(viewer.api.get('/messages'), 'session_ended');
+});
+
+test('an unknown web session cannot be revoked', async ({owner}) => {
+  const response = owner.api.delete('/pair/sessions/{id}', {
+    path: {id: 'unknown'},
+  });
+
+  await expectRefusal(response, 'session_not_found');
 });

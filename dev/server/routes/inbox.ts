@@ -5,7 +5,7 @@ import {serializeMessage} from '../serializers';
 import {createSearchText} from '../text';
 
 const DEFAULT_PAGE_SIZE = 20;
-const MAX_COUNT = 100;
+const MAX_COUNTED_MESSAGES = 100;
 
 export function listVisibleMessages(owner: Owner): StoredMessage[] {
   return owner.messages.filter(message => message.reportReason === null);
@@ -45,8 +45,8 @@ export const inboxRoutes: OwnerRoutes = {
     const unreadCount = messages.filter(({read}) => !read).length;
     const unansweredCount = messages.filter(({reply}) => !reply).length;
     return {
-      unread: Math.min(unreadCount, MAX_COUNT),
-      unanswered: Math.min(unansweredCount, MAX_COUNT),
+      unread: Math.min(unreadCount, MAX_COUNTED_MESSAGES),
+      unanswered: Math.min(unansweredCount, MAX_COUNTED_MESSAGES),
     };
   },
 

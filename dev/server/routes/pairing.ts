@@ -4,7 +4,7 @@ import type {Schemas} from '@sotto/lib/api/types';
 
 import {refuseRequest} from '../errors';
 import {HttpError} from '../HttpError';
-import type {Session} from '../models';
+import type {Owner, Session} from '../models';
 import type {OwnerContext, OwnerRoutes, PublicRoutes} from '../routeTypes';
 import {buildLink} from '../serializers';
 import {getTimestamp, hasExpired} from '../time';
@@ -12,6 +12,10 @@ import {getTimestamp, hasExpired} from '../time';
 const CODE_LIFETIME_MINUTES = 5;
 
 const generateCode = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', 6);
+
+function requireHandle({account}: Owner): string {
+  return account.handle ?? refuseRequest('handle_required');
+}
 
 function listWebSessions({database, owner}: OwnerContext): Session[] {
   return database.listSessions(owner).filter(({kind}) => kind === 'web');
@@ -24,6 +28,7 @@ function serializeSession(session: Session): Schemas['WebSession'] {
 
 export const pairingRoutes: OwnerRoutes = {
   'POST /pair/code': ({owner}) => {
+    requireHandle(owner);
     owner.pairingCode = {
       code: generateCode(),
       expiresAt: getTimestamp(CODE_LIFETIME_MINUTES),
@@ -69,7 +74,7 @@ export const publicPairingRoutes: PublicRoutes = {
 export const viewerProfileRoutes: OwnerRoutes = {
   'GET /pair/profile': ({owner, session: {expiresAt}}) => {
     const {sendPageHeadline, streakDays} = owner.account;
-    const handle = owner.account.handle ?? refuseRequest('handle_required');
+    const handle = requireHandle(owner);
     const link = buildLink(handle);
     return {handle, link, sendPageHeadline, streakDays, expiresAt};
   },

@@ -8,7 +8,7 @@ import type {Owner, StoredMessage} from '../models';
 import {isPaused} from '../pausing';
 import type {PublicRoutes, ServerContext} from '../routeTypes';
 import {addMessage} from '../seeding';
-import {validateMessageText, containsTerm} from '../text';
+import {containsTerm, validateMessageText} from '../text';
 
 const MAX_SENDS_PER_HOUR = 10;
 

@@ -89,7 +89,9 @@ def create_message(owner, text="Fav movie?", **columns):
 
 
 def create_messages(owner, message_count, **columns):
-    messages = [build_message(owner, f"Message {i}", **columns) for i in range(message_count)]
+    messages = [
+        build_message(owner, f"Message {index}", **columns) for index in range(message_count)
+    ]
     with Session.begin() as session:
         session.add_all(messages)
     return messages

@@ -29,6 +29,7 @@ def submit_purchase(owner: User, product_id: str, purchase_token: str) -> Purcha
         ) from error
     if state is None or state is PurchaseState.REFUNDED:
         raise InvalidInputError("purchase_refused", "Google Play didn’t confirm this purchase.")
+    # Reloads `ads_removed` for the response.
     lock_owner(owner)
     return state
 

@@ -69,7 +69,7 @@ def test_own_handle_is_available(phone_client):
 
 
 def test_one_of_several_concurrent_claims_succeeds(app):
-    clients = repeat_request(5, lambda _: create_owner_client(app, create_owner()))
+    clients = [create_owner_client(app, create_owner()) for _ in range(5)]
 
     responses = run_concurrently(5, lambda index: claim_handle(clients[index], "sam_q"))
 

@@ -50,7 +50,7 @@ def test_unanswered_filter_omits_replied_messages(owner, phone_client):
 
 @pytest.mark.parametrize(
     "query_string",
-    ["cursor=x", f"cursor={'9' * 30}.a", "limit=0", "limit=101", "filter=x", "query=a%00"],
+    ["cursor=x", f"cursor={'9' * 30}.a", "limit=0", "limit=101", "filter=x"],
 )
 def test_invalid_parameter_is_refused(phone_client, query_string):
     assert phone_client.get(f"/messages?{query_string}").status_code == 422

@@ -7,6 +7,7 @@ from tests.clients import (
     count_statuses,
     create_owner_client,
     get_error,
+    repeat_request,
     run_concurrently,
     run_task,
     submit_purchase,
@@ -16,6 +17,11 @@ from tests.factories import count_rows, create_owner
 
 def has_removed_ads(client):
     return client.get("/account").json["adsRemoved"]
+
+
+def submit_during_play_outage(gateways, client):
+    with patch.object(gateways.play, "find_purchase", side_effect=PlayUnavailableError):
+        return submit_purchase(client, "completed-1")
 
 
 def test_completed_purchase_removes_ads(phone_client):
@@ -45,6 +51,12 @@ def test_unknown_token_is_refused(phone_client):
     assert count_rows(Purchase) == 0
 
 
+def test_verifications_are_throttled(phone_client):
+    responses = repeat_request(31, lambda _: submit_purchase(phone_client, "unknown"))
+
+    assert count_statuses(responses) == {422: 30, 429: 1}
+
+
 def test_server_without_play_settings_refuses_purchases(app, gateways, phone_client):
     app.extensions["gateways"] = replace(gateways, play=None)
 
@@ -69,13 +81,17 @@ def test_token_is_restored_after_its_account_is_deleted(app, phone_client):
     assert has_removed_ads(new_client)
 
 
+def test_play_outage_is_reported(gateways, phone_client):
+    response = submit_during_play_outage(gateways, phone_client)
+
+    assert get_error(response) == (503, "store_unreachable")
+
+
 def test_task_completes_a_purchase_made_during_a_play_outage(app, gateways, phone_client):
-    with patch.object(gateways.play, "find_purchase", side_effect=PlayUnavailableError):
-        response = submit_purchase(phone_client, "completed-1")
+    submit_during_play_outage(gateways, phone_client)
 
     run_task(app, "reconcile_purchases")
 
-    assert get_error(response) == (503, "store_unreachable")
     assert has_removed_ads(phone_client)
 
 
@@ -104,8 +120,16 @@ def test_refund_revokes_the_purchase(app, gateways, phone_client):
 
     run_task(app, "reconcile_purchases")
 
-    assert get_error(submit_purchase(phone_client, "completed-1")) == (422, "purchase_refused")
     assert not has_removed_ads(phone_client)
+
+
+def test_refunded_purchase_cannot_be_restored(app, gateways, phone_client):
+    submit_purchase(phone_client, "completed-1")
+    gateways.play.voided_tokens.append("completed-1")
+
+    run_task(app, "reconcile_purchases")
+
+    assert get_error(submit_purchase(phone_client, "completed-1")) == (422, "purchase_refused")
 
 
 def test_refund_keeps_another_completed_purchase(app, gateways, phone_client):

@@ -1,6 +1,7 @@
 import pytest
 
 from sotto.models import User
+from tests.auth_flows import request_code, reset_password
 from tests.clients import (
     connect_socket,
     create_owner_client,
@@ -58,6 +59,14 @@ def test_sign_out_unregisters_the_device(client, phone_client, device_socket):
     send_message(client)
 
     assert read_events(device_socket) == [("session:ended", {"reason": "signed_out"})]
+    assert list_values(User.push_token) == [None]
+
+
+def test_password_reset_unregisters_the_device(client, phone_client):
+    register_device(phone_client)
+
+    reset_password(client, request_code(client))
+
     assert list_values(User.push_token) == [None]
 
 

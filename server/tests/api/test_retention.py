@@ -49,13 +49,24 @@ def test_purge_deletes_only_expired_sessions(app, phone_client, viewer_client, c
     assert list_values(AuthSession.kind) == [SessionKind.PHONE]
 
 
-def test_purge_deletes_a_retired_handle_after_90_days(app, phone_client, clock):
-    phone_client.delete("/account")
-    clock.shift(timedelta(days=90))
+def test_purge_deletes_a_revoked_session(app, phone_client):
+    phone_client.post("/auth/signout")
 
     run_task(app, "purge_expired_rows")
 
-    assert count_rows(RetiredHandle) == 0
+    assert count_rows(AuthSession) == 0
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_row_count"), [(89, 1), (90, 0)])
+def test_purge_deletes_a_retired_handle_after_90_days(
+    app, phone_client, clock, elapsed_days, expected_row_count
+):
+    phone_client.delete("/account")
+    clock.shift(timedelta(days=elapsed_days))
+
+    run_task(app, "purge_expired_rows")
+
+    assert count_rows(RetiredHandle) == expected_row_count
 
 
 def test_beat_schedules_the_periodic_tasks(app):

@@ -16,6 +16,11 @@ from tests.clients import (
 from tests.factories import dump_tables, list_values
 
 
+def request_code_without_broker(client):
+    with patch("sotto.api.auth.enqueue_mail", side_effect=BrokerError):
+        return client.post("/auth/code", json={"email": EMAIL})
+
+
 def test_sign_up_returns_a_session_without_a_handle(app, client):
     token = sign_up(client, request_code(client)).json["token"]
 
@@ -126,11 +131,6 @@ def test_concurrent_requests_get_five_codes_a_day(app):
     )
 
     assert count_statuses(responses) == {202: 5, 429: 3}
-
-
-def request_code_without_broker(client):
-    with patch("sotto.api.auth.enqueue_mail", side_effect=BrokerError):
-        return client.post("/auth/code", json={"email": EMAIL})
 
 
 def test_failed_enqueue_does_not_count_toward_the_code_limit(client):

@@ -7,7 +7,7 @@ from sqlalchemy.dialects import postgresql
 revision = "c83e2d6f17ab"
 down_revision = "5b1f7c0a94d2"
 
-# Derives the hashes as `iterate_slot_parameters` does, so that earlier sends still count.
+# Derives the hashes as `_compute_slot_hashes` does, so that earlier sends still count.
 SPLIT_ROWS = """
     WITH old_rows AS (DELETE FROM sender_quotas RETURNING *)
     INSERT INTO sender_quotas (sender_ip_hash, owner_id, sent_at)

@@ -18,7 +18,7 @@ class ObjectStorage(Protocol):
 
 
 class S3Storage:
-    """Creates its client on first use. It takes 23 MB, and Celery's processes never need it."""
+    """The client takes 23 MB and Celery never needs it, so it is created on first use."""
 
     def __init__(self, create_client: Callable[[], "S3Client"], bucket: str) -> None:
         self._create_client = create_client

@@ -8,32 +8,26 @@ from collections.abc import Iterator
 from datetime import UTC, datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 
-from sotto.models import SenderQuota
+from sotto.models import SenderQuota, db
 from sotto.services.hashing import compute_keyed_hash
 
 MAX_MESSAGES_PER_WINDOW = 10
 SENDER_LIMIT_WINDOW = timedelta(hours=1)
 IPV6_PREFIX_LENGTH = 64
 
-IS_SLOT_TAKEN = SenderQuota.sent_at > bindparam("window_start")
-# Returns no row if the slot is taken. NOT EXISTS skips such a slot without writing a row lock,
-# and the conflict clause lets exactly one of several concurrent requests take a free one.
+# Returns no row if the slot has one, so exactly one of several concurrent requests takes it.
+# DO UPDATE would lock that row, and its `xmax` would link it to the sender's next message.
 TAKE_SLOT = (
     insert(SenderQuota)
-    .from_select(
-        [SenderQuota.sender_ip_hash, SenderQuota.owner_id, SenderQuota.sent_at],
-        select(bindparam("slot_hash"), bindparam("recipient_id"), bindparam("send_time")).where(
-            ~exists().where(SenderQuota.sender_ip_hash == bindparam("slot_hash"), IS_SLOT_TAKEN)
-        ),
+    .values(
+        sender_ip_hash=bindparam("slot_hash"),
+        owner_id=bindparam("recipient_id"),
+        sent_at=bindparam("send_time"),
     )
-    .on_conflict_do_update(
-        index_elements=[SenderQuota.sender_ip_hash],
-        set_={"sent_at": bindparam("send_time")},
-        where=~IS_SLOT_TAKEN,
-    )
+    .on_conflict_do_nothing()
     .returning(SenderQuota.owner_id)
 )
 
@@ -48,13 +42,32 @@ def get_network_id(ip_address: str) -> str:
 
 
 def iterate_slot_parameters(owner_id: str, ip_address: str) -> Iterator[dict[str, object]]:
-    """Yields the parameters of TAKE_SLOT for each slot of the network of `ip_address`."""
+    """Yields parameters for TAKE_SLOT. If none of them takes a slot, the limit is reached."""
     now = datetime.now(UTC)
+    slot_hashes = _compute_slot_hashes(owner_id, ip_address)
+    slot_parameters: list[dict[str, object]] = [
+        {"slot_hash": slot_hash, "recipient_id": owner_id, "send_time": now}
+        for slot_hash in slot_hashes
+    ]
+    yield from slot_parameters
+    # Every slot has a row, but some may have expired since the last purge.
+    _delete_expired_slots(slot_hashes, now)
+    yield from slot_parameters
+
+
+def _compute_slot_hashes(owner_id: str, ip_address: str) -> list[bytes]:
     network_hash = compute_keyed_hash("sender-ip", owner_id, get_network_id(ip_address))
-    for slot_index in range(MAX_MESSAGES_PER_WINDOW):
-        yield {
-            "slot_hash": hashlib.sha256(network_hash + str(slot_index).encode()).digest(),
-            "recipient_id": owner_id,
-            "send_time": now,
-            "window_start": now - SENDER_LIMIT_WINDOW,
-        }
+    return [
+        hashlib.sha256(network_hash + str(slot_index).encode()).digest()
+        for slot_index in range(MAX_MESSAGES_PER_WINDOW)
+    ]
+
+
+def _delete_expired_slots(slot_hashes: list[bytes], now: datetime) -> None:
+    db.session.execute(
+        delete(SenderQuota).where(
+            SenderQuota.sender_ip_hash.in_(slot_hashes),
+            SenderQuota.sent_at <= now - SENDER_LIMIT_WINDOW,
+        )
+    )
+    db.session.commit()

@@ -8,7 +8,7 @@ from sqlalchemy import inspect, text
 from sotto.cli.database import apply_migrations, run_alembic
 from sotto.models import Base, Message, db
 from sotto.services.hashing import compute_keyed_hash
-from tests.clients import count_statuses, list_inbox_texts, repeat_request, send_message
+from tests.clients import list_inbox_texts, send_message
 from tests.factories import create_message, create_reply, list_values, update_row
 
 INITIAL_REVISION = "ed2eb136cc3e"
@@ -85,11 +85,13 @@ def test_downgrade_restores_the_accents_of_the_search_text(migrate, owner):
     assert list_values(Message.search_text) == ["fav café?\nle dôme"]
 
 
-def test_existing_sends_still_count_toward_the_limit(app, client, migrate, owner):
+@pytest.mark.parametrize(("send_count", "expected_status"), [(9, 201), (10, 429)])
+def test_existing_sends_still_count_toward_the_limit(
+    app, client, migrate, owner, send_count, expected_status
+):
     migrate("downgrade", INITIAL_REVISION)
-    insert_initial_quota(app, owner, "192.0.2.1", send_count=9)
+    insert_initial_quota(app, owner, "192.0.2.1", send_count)
 
     migrate("upgrade", "head")
 
-    responses = repeat_request(2, lambda _: send_message(client, ip_address="192.0.2.1"))
-    assert count_statuses(responses) == {201: 1, 429: 1}
+    assert send_message(client, ip_address="192.0.2.1").status_code == expected_status

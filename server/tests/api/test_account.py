@@ -1,9 +1,7 @@
 import pytest
 
 from tests.clients import get_error
-from tests.factories import (
-    update_row,
-)
+from tests.factories import update_row
 
 
 @pytest.mark.parametrize(

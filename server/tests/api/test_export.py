@@ -2,11 +2,7 @@ import pytest
 
 from sotto.services.inbox import EXPORT_BATCH_SIZE
 from tests.clients import list_inbox
-from tests.factories import (
-    create_filter_term,
-    create_messages,
-    create_reply,
-)
+from tests.factories import create_filter_term, create_messages, create_reply
 
 
 def test_export_holds_the_profile_terms_and_messages(owner, message, phone_client):

@@ -3,9 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.clients import get_error, send_message
-from tests.factories import (
-    count_messages,
-)
+from tests.factories import count_messages
 
 TIMED_PAUSES = [("1h", 1), ("6h", 6), ("24h", 24)]
 

@@ -17,12 +17,11 @@ it('shows a banner that is labeled as an ad', async () => {
 });
 
 it('opens the sponsor’s page', async () => {
-  const openURL = jest.spyOn(Linking, 'openURL');
   const {user} = await renderApp(ANDROID);
 
   await user.press(screen.getByRole('link', BANNER_QUERY));
 
-  expect(openURL).toHaveBeenCalledWith('https://example.com/stickers');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/stickers');
 });
 
 it('shows no banner outside the inbox', async () => {

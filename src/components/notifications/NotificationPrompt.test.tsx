@@ -21,18 +21,29 @@ it('shows its explanation before it requests the permission', async () => {
   expect(device.switches.notificationPermission).toBe('undetermined');
 });
 
+it.each(['allow', 'deny'] as const)(
+  'closes its sheet and its card after the answer "%s"',
+  async permissionPrompt => {
+    await renderPromptSheet({permissionPrompt});
+
+    await pressButton('Notify me');
+
+    expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+    expect(screen.queryByText(CARD_LABEL)).not.toBeOnTheScreen();
+  },
+);
+
 it.each([
-  {permissionPrompt: 'allow', isBackgroundFetchRunning: true},
-  {permissionPrompt: 'deny', isBackgroundFetchRunning: false},
+  {permissionPrompt: 'allow', expected: true},
+  {permissionPrompt: 'deny', expected: false},
 ] as const)(
-  'closes after the answer "$permissionPrompt"',
-  async ({permissionPrompt, isBackgroundFetchRunning}) => {
+  'sets isBackgroundFetchRunning to $expected after the answer "$permissionPrompt"',
+  async ({permissionPrompt, expected}) => {
     const {device} = await renderPromptSheet({permissionPrompt});
 
     await pressButton('Notify me');
 
-    expect(screen.queryByText(CARD_LABEL)).not.toBeOnTheScreen();
-    expect(device.records).toMatchObject({isBackgroundFetchRunning});
+    expect(device.records.isBackgroundFetchRunning).toBe(expected);
   },
 );
 

@@ -17,7 +17,7 @@ async function exportSticker(buttonName: string) {
 }
 
 beforeEach(() => {
-  jest.mocked(captureRef).mockReset().mockResolvedValue('iVBORw0KGgo=');
+  jest.mocked(captureRef).mockResolvedValue('iVBORw0KGgo=');
 });
 
 it('captures a PNG of 1080 by 1920 pixels', async () => {

@@ -23,8 +23,6 @@ function sampleSortedIds(
   ).sort();
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it('returns each prompt of the category once before any repeats', () => {
   expect(sampleSortedIds(createMemoryStore(), 'food', 3)).toEqual([1, 2, 3]);
 });

@@ -128,14 +128,41 @@ describe('Block', () => {
 
     expect(getButton('Blocked')).toBeDisabled();
   });
+});
 
-  it('is offered again after another phone unblocks everyone', async () => {
-    const {services} = await renderApp({
+describe('a message whose sender is blocked', () => {
+  async function renderBlockedMessage() {
+    const app = await renderApp({
       owner: {...OWNER, blockedMessageIds: ['insult']},
     });
     await pressButton(/Nobody likes you/);
+    return app;
+  }
 
-    await services.api.delete('/blocks');
+  it('does not offer Block', async () => {
+    await renderBlockedMessage();
+
+    expect(getButton('Blocked')).toBeDisabled();
+  });
+
+  it('shows the block as done in the report sheet', async () => {
+    await renderBlockedMessage();
+
+    await pressButton('Report');
+
+    expect(
+      screen.getByRole('switch', {
+        name: 'Block this sender too',
+        checked: true,
+      }),
+    ).toBeDisabled();
+  });
+
+  it('offers Block after another phone unblocks everyone', async () => {
+    const {owner, server} = await renderBlockedMessage();
+    const otherPhoneApi = server.createApiClient(server.startSession(owner));
+
+    await otherPhoneApi.delete('/blocks');
     await flushUpdates();
 
     expect(getButton('Block')).toBeEnabled();

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../../../test/presses';
+import {mockBackButton} from '../../../test/mockBackButton';
+import {openTab, pressButton} from '../../../test/presses';
 import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
 
@@ -43,10 +44,22 @@ it('ends the selection when its last message is deselected', async () => {
 });
 
 it('ends the selection when the filter changes', async () => {
-  const {user} = await renderMessageOptions();
+  await renderMessageOptions();
   await pressButton('Select');
+  const selectionTitle = screen.getByText('1 selected');
 
-  await user.press(screen.getByRole('tab', {name: 'Unanswered 3'}));
+  await openTab('Unanswered 3');
 
-  expect(screen.getByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+  expect(selectionTitle).not.toBeOnTheScreen();
+});
+
+it('ends the selection on Android’s Back button', async () => {
+  const pressBackButton = mockBackButton();
+  await renderMessageOptions();
+  await pressButton('Select');
+  const selectionTitle = screen.getByText('1 selected');
+
+  await pressBackButton();
+
+  expect(selectionTitle).not.toBeOnTheScreen();
 });

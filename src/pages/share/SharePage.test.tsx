@@ -60,6 +60,14 @@ it('disables saving the question while offline', async () => {
   expect(getButton('Save')).toBeDisabled();
 });
 
+it('leaves an unchanged question without asking', async () => {
+  await renderHeadlinePage(' Roast my playlist ');
+
+  await pressButton('Back');
+
+  expect(getButton('Edit question')).toBeOnTheScreen();
+});
+
 describe('leaving an unsaved question', () => {
   it('keeps the text after Cancel', async () => {
     await renderHeadlinePage('What should I read?');

@@ -1,4 +1,4 @@
-import {act, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
 import {openTab, pressButton} from '../../../../test/presses';
 import {getButton} from '../../../../test/queries';
@@ -27,28 +27,28 @@ it('marks the message as read in the inbox', async () => {
   expect(getButton(/Fav movie/)).not.toHaveAccessibleName(/Unread/);
 });
 
-it('says when the message was deleted on another device', async () => {
-  await renderMessagePage({
-    faults: {
-      'GET /messages/{id}': {status: 404},
-      'PATCH /messages/{id}': {status: 404},
-    },
+describe('a message that is deleted on the server', () => {
+  async function renderDeletedMessage() {
+    const {owner} = await renderApp({
+      owner: {messages: [{text: 'Fav movie?'}]},
+    });
+    owner.messages = [];
+    await pressButton(/Fav movie/);
+  }
+
+  it('says that it is gone', async () => {
+    await renderDeletedMessage();
+
+    expect(screen.getByText('This message is gone')).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('This message is gone')).toBeOnTheScreen();
-});
+  it('leads to an Inbox without it', async () => {
+    await renderDeletedMessage();
 
-it('removes a message that is gone from the inbox', async () => {
-  await renderMessagePage({
-    faults: {
-      'GET /messages/{id}': {status: 404},
-      'PATCH /messages/{id}': {status: 404},
-    },
+    await pressButton('Back to inbox');
+
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   });
-
-  await pressButton('Back');
-
-  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 });
 
 describe.each(['<script>alert(1)</script>', '{{7*7}}', '$t(common.back)'])(
@@ -116,14 +116,15 @@ describe('composer', () => {
     ).toBeOnTheScreen();
   });
 
-  it('ignores a second press of Send', async () => {
+  it('ignores a second press of Send before the next render', async () => {
     const {server, user} = await renderMessagePage({
       faults: {'POST /messages/{id}/reply': 'hang'},
     });
     await user.paste(getReplyField(), 'Dune');
 
-    await user.press(getButton('Send'));
-    await user.press(getButton('Send'));
+    await fireEvent.press(getButton('Send'));
+    await fireEvent.press(getButton('Send'));
+    await flushUpdates();
 
     expect(server.listRequests('POST /messages/{id}/reply')).toHaveLength(1);
   });

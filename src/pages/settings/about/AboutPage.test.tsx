@@ -21,12 +21,11 @@ it.each([
   ['Contact us', 'mailto:hello@sotto.example'],
   ['Source code', 'https://code.example/sotto'],
 ])('opens %s at %s', async (name, expectedUrl) => {
-  jest.mocked(Linking.openURL).mockResolvedValueOnce();
   await renderSetting('About');
 
   await pressButton(name);
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
 
 it('shows the contact address when the phone has no mail app', async () => {

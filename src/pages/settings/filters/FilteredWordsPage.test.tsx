@@ -125,7 +125,8 @@ it.each([
   ['button', 'Remove idiot'],
   ['switch', 'Safety filter'],
 ])('disables the %s "%s" while offline', async (role, name) => {
-  const {device} = await renderFilteredWordsPage(ONE_TERM);
+  const {device, user} = await renderFilteredWordsPage(ONE_TERM);
+  await user.paste(getTermField(), 'loser');
 
   await act(() => device.setSwitches({network: 'offline'}));
 

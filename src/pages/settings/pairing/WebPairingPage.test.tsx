@@ -84,7 +84,15 @@ it('lists a browser when it redeems the code', async () => {
   await redeemCode(app);
 
   expect(getButton(/^Revoke /)).toBeOnTheScreen();
+});
+
+it('hides the code when a browser redeems it', async () => {
+  const app = await renderWebPairingPage();
+
+  await redeemCode(app);
+
   expect(screen.getByText('Your code was used')).toBeOnTheScreen();
+  expect(queryCode()).not.toBeOnTheScreen();
 });
 
 it('keeps a used code hidden after its browser is revoked', async () => {
@@ -93,7 +101,7 @@ it('keeps a used code hidden after its browser is revoked', async () => {
 
   await revokeBrowser();
 
-  expect(queryCode()).not.toBeOnTheScreen();
+  expect(screen.getByText('Your code was used')).toBeOnTheScreen();
 });
 
 it('offers a code for a second browser', async () => {

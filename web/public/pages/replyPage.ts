@@ -9,7 +9,7 @@ function startPolling(replyToken: string): void {
   const container = getElement('#conversation');
   const connectionStatus = getElement('#connection-status');
 
-  async function refreshConversation() {
+  async function refreshConversation(): Promise<void> {
     const response = await fetchResource(`/reply/${replyToken}/conversation`);
     if (!response) {
       location.reload();
@@ -25,7 +25,7 @@ function startPolling(replyToken: string): void {
     }
   }
 
-  async function pollConversation() {
+  async function pollConversation(): Promise<void> {
     if (!document.hidden) {
       try {
         await refreshConversation();

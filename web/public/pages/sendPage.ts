@@ -25,22 +25,22 @@ export function initializeSendPage(): void {
   const counter = getElement('#character-count');
   const errorMessage = getElement('#form-error');
 
-  function updateCounter() {
+  function updateCounter(): void {
     const characterCount = countCharacters(textArea.value);
     counter.textContent = `${characterCount}/${MAX_MESSAGE_LENGTH}`;
     counter.classList.toggle('is-invalid', characterCount > MAX_MESSAGE_LENGTH);
   }
 
-  function clearError() {
+  function clearError(): void {
     errorMessage.textContent = '';
   }
 
-  function showError(button: HTMLElement, message: string) {
+  function showError(button: HTMLElement, message: string): void {
     errorMessage.textContent = message;
     setBusy(button, false);
   }
 
-  async function insertRandomIdea() {
+  async function insertRandomIdea(): Promise<void> {
     const response = await fetchWithTimeout('/prompts/random');
     if (!response.ok) {
       showError(ideaButton, IDEA_FAILURE_MESSAGE);
@@ -55,7 +55,7 @@ export function initializeSendPage(): void {
   }
 
   /** Leaves `sendButton` busy when it navigates, because the next page can take seconds to load. */
-  async function sendMessage() {
+  async function sendMessage(): Promise<void> {
     const response = await fetchWithTimeout(
       `/s/${form.dataset.handle}/messages`,
       {
@@ -84,8 +84,8 @@ export function initializeSendPage(): void {
     button: HTMLElement,
     sendRequest: () => Promise<void>,
     failureMessage: string,
-  ) {
-    return async (event: Event) => {
+  ): (event: Event) => Promise<void> {
+    return async event => {
       event.preventDefault();
       if (isBusy(button)) {
         return;

@@ -113,6 +113,10 @@ main {
   animation: slide-in 200ms ease-out;
 }
 
+.sheet .card {
+  border: 1px solid var(--border);
+}
+
 .sheet::backdrop {
   background: rgb(0 0 0 / 60%);
 }
@@ -135,6 +139,7 @@ main {
   }
 
   .sheet {
+    max-width: 416px;
     margin-bottom: auto;
   }
 }

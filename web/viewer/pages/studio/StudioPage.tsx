@@ -1,8 +1,10 @@
 import {type ReactNode, useMemo} from 'react';
 
+import {useTranslation} from 'react-i18next';
 import {useSearchParams} from 'wouter';
 
 import {ErrorState} from '@sotto/components/common/ErrorState';
+import {TabHeader} from '@sotto/components/common/TabHeader';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
 import {Studio} from '@sotto/components/stickers/Studio';
 import {useStickerSource} from '@sotto/lib/stickers/useStickerSource';
@@ -13,6 +15,7 @@ import {StudioSkeleton} from './StudioSkeleton';
 import {MAX_STUDIO_WIDTH} from './studioWidth';
 
 export function StudioPage(): ReactNode {
+  const {t} = useTranslation();
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
   const [searchParams] = useSearchParams();
@@ -33,13 +36,17 @@ export function StudioPage(): ReactNode {
       </FullHeightPage>
     );
   }
-  if (!profile && profileQuery.error) {
-    return (
-      <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
-    );
+  if (!error && !profileQuery.error) {
+    return <StudioSkeleton />;
   }
-  if (error) {
-    return <MessagePlaceholder error={error} onRetry={refetch} />;
-  }
-  return <StudioSkeleton />;
+  return (
+    <FullHeightPage maxWidth={MAX_STUDIO_WIDTH}>
+      <TabHeader title={t('studio.title')} />
+      {error ? (
+        <MessagePlaceholder error={error} onRetry={refetch} />
+      ) : (
+        <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
+      )}
+    </FullHeightPage>
+  );
 }

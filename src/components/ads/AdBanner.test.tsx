@@ -4,6 +4,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {openTab, pressButton} from '../../../test/presses';
 import {renderApp} from '../../../test/renderApp';
+import {advanceTime} from '../../../test/timers';
 
 const ANDROID = {switches: {platform: 'android'}};
 const BANNER_QUERY = {name: 'Ad · Sotto, Make it a sticker'};
@@ -41,6 +42,14 @@ it.each(['none', 'fail'])(
     expect(screen.queryByText(/went wrong/)).not.toBeOnTheScreen();
   },
 );
+
+it('returns online while only the ad route fails', async () => {
+  await renderApp({...ANDROID, faults: {'GET /ads/banner': {status: 500}}});
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByText('You’re offline.')).not.toBeOnTheScreen();
+});
 
 it('hides the slot when the image fails to load', async () => {
   await renderApp(ANDROID);

@@ -19,11 +19,7 @@ export function ErrorText({message}: ErrorTextProps): ReactNode {
     return null;
   }
   return (
-    <Text
-      role="alert"
-
-      variant="captionStrong"
-      color="danger">
+    <Text role="alert" variant="captionStrong" color="danger">
       {message}
     </Text>
   );

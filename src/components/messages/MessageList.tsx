@@ -76,6 +76,10 @@ export function MessageList({
     setIsRefreshing(false);
   }
 
+  const contentStyle = [
+    styles.content,
+    {paddingBottom: spacing.sm + insets.bottom},
+  ];
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
@@ -101,7 +105,7 @@ export function MessageList({
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.placeholder]}>
+        contentContainerStyle={[contentStyle, styles.placeholder]}>
         {header}
         {renderPlaceholder()}
       </ScrollView>
@@ -132,10 +136,7 @@ export function MessageList({
     onEndReachedThreshold: 1,
     refreshControl,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [
-      styles.content,
-      {paddingBottom: spacing.sm + insets.bottom},
-    ],
+    contentContainerStyle: contentStyle,
   } satisfies FlashListProps<Message>;
 
   return isRecycled ? (

@@ -9,7 +9,7 @@ import {RadioRow} from '@sotto/components/common/rows/RadioRow';
 import {RowGroup} from '@sotto/components/common/rows/RowGroup';
 import {SwitchRow} from '@sotto/components/common/rows/SwitchRow';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
-import {useBlockSender, useIsSenderBlocked} from '@sotto/lib/queries/blocks';
+import {useIsSenderBlocked} from '@sotto/lib/queries/blocks';
 import {
   REPORT_REASONS,
   type ReportReason,
@@ -36,11 +36,10 @@ export function ReportMessageSheet({
   const showToast = useToast();
   const isOnline = useIsOnline();
   const reportMessage = useReportMessage(messageId);
-  const blockSender = useBlockSender();
   const isSenderBlocked = useIsSenderBlocked(messageId);
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
   const [shouldBlock, setShouldBlock] = useState(false);
-  const isSubmitting = blockSender.isPending || reportMessage.isPending;
+  const isSubmitting = reportMessage.isPending;
 
   function handleReported(): void {
     showToast(t(shouldBlock ? 'report.doneAndBlocked' : 'report.done'));
@@ -48,19 +47,8 @@ export function ReportMessageSheet({
     onReported?.();
   }
 
-  function reportAndHideMessage(reason: ReportReason): void {
-    reportMessage.mutate(reason, {onSuccess: handleReported});
-  }
-
   function submitReport(reason: ReportReason): void {
-    if (shouldBlock) {
-      // The block goes first: if it fails, the message is still visible for a retry.
-      blockSender.mutate(messageId, {
-        onSuccess: () => reportAndHideMessage(reason),
-      });
-    } else {
-      reportAndHideMessage(reason);
-    }
+    reportMessage.mutate({reason, shouldBlock}, {onSuccess: handleReported});
   }
 
   return (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {accountKey} from '@sotto/lib/queries/account';
+import {blocksKey} from '@sotto/lib/queries/blocks';
 import {useInvalidateQueries} from '@sotto/lib/queries/useInvalidateQueries';
 import {useToast} from '@sotto/lib/toasts/context';
 
@@ -15,6 +16,7 @@ export function useAccountSync(): void {
   const {endSession} = useSession();
 
   useLiveEvent('account:changed', useInvalidateQueries(accountKey));
+  useLiveEvent('account:changed', useInvalidateQueries(blocksKey));
 
   useSessionEnd(reason => {
     endSession();

@@ -1,6 +1,5 @@
 import {
   skipToken,
-  useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
@@ -25,6 +24,8 @@ export function useAdQuery(kind: AdKind): UseQueryResult<Ad | null> {
     queryFn: adSlot && !adsRemoved ? () => adSlot.load(kind) : skipToken,
     // `mediaUrl` is signed and expires, so an ad is not reused.
     gcTime: 0,
+    // A 5xx takes the app offline, so a refetch on reconnection would keep it there.
+    refetchOnReconnect: false,
   });
 }
 
@@ -38,7 +39,7 @@ export function useRedeemReward(
   rewardToken: string,
 ): UseMutationResult<Account, Error, void> {
   const {api} = usePhoneServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => api.post('/ads/rewards/redeem', {body: {rewardToken}}),
     onSuccess: useCacheAccount(),
     // `durationSeconds` is rounded, so playback can end slightly before the server expects it.

@@ -1,19 +1,16 @@
 import {type UseMutationResult, useQuery} from '@tanstack/react-query';
 
-import {useLiveEvent} from '@sotto/lib/api/useLiveEvent';
 import {useServices} from '@sotto/lib/services/context';
 
 import {accountKey} from './account';
 import {useExclusiveMutation} from './useExclusiveMutation';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
-const blocksKey = ['blocks'];
+export const blocksKey = ['blocks'];
 
 /** True only for a message that a block was made from. The server can't link its sender's other messages. */
 export function useIsSenderBlocked(messageId: string): boolean {
   const {api} = useServices();
-  useLiveEvent('account:changed', useInvalidateQueries(blocksKey));
-
   const {data: blocks} = useQuery({
     queryKey: blocksKey,
     queryFn: () => api.get('/blocks'),
@@ -22,7 +19,7 @@ export function useIsSenderBlocked(messageId: string): boolean {
   return blocks?.items.some(block => block.messageId === messageId) ?? false;
 }
 
-function useInvalidateBlocks(): () => Promise<unknown> {
+export function useInvalidateBlocks(): () => Promise<unknown> {
   const invalidateBlocks = useInvalidateQueries(blocksKey);
   const invalidateAccount = useInvalidateQueries(accountKey);
   return () => Promise.all([invalidateBlocks(), invalidateAccount()]);

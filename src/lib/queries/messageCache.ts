@@ -20,6 +20,7 @@ export const messageKeys = {
     'list',
     parameters,
   ],
+  details: ['messages', 'detail'],
   detail: (id: string): QueryKey => ['messages', 'detail', id],
 };
 

@@ -10,10 +10,15 @@ import {useExclusiveMutation} from './useExclusiveMutation';
 
 const unansweredListKey = messageKeys.list({filter: 'unanswered'});
 
-/** `onSaved` also runs when the caller has unmounted by then. */
+interface SaveReplyCallbacks {
+  onSaved: () => void;
+  onFailed: () => void;
+}
+
+/** The callbacks also run when the caller has unmounted by then. */
 export function useSaveReply(
   {id}: Message,
-  onSaved: () => void,
+  {onSaved, onFailed}: SaveReplyCallbacks,
 ): UseMutationResult<Message, Error, string> {
   const {api} = useServices();
   const queryClient = useQueryClient();
@@ -27,6 +32,7 @@ export function useSaveReply(
       // A reply can extend the streak.
       queryClient.invalidateQueries({queryKey: accountKey});
     },
+    onError: onFailed,
     meta: {isErrorToastDisabled: true},
   });
 }

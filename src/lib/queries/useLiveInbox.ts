@@ -16,7 +16,7 @@ import {fetchMessagePage} from './messages';
 /** A popular link can deliver many messages a second. */
 const REFRESH_INTERVAL_MS = 1000;
 
-/** Refreshes each list's newest page when messages change, and all queries after a reconnection. */
+/** Refreshes each list's newest page and the open message when messages change, and all queries after a reconnection. */
 export function useLiveInbox(): void {
   const {api} = useServices();
   const queryClient = useQueryClient();
@@ -34,6 +34,7 @@ export function useLiveInbox(): void {
     onSuccess() {
       restartMessageFetches(queryClient);
       queryClient.invalidateQueries({queryKey: messageKeys.counts});
+      queryClient.invalidateQueries({queryKey: messageKeys.details});
     },
     // Mutations in one scope run in order, so an older page never replaces a newer one.
     scope: {id: 'refreshLists'},

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {mockBackButton} from '../../../test/mockBackButton';
 import {pressButton} from '../../../test/presses';
@@ -101,6 +101,20 @@ it('keeps the reward when the server is unreachable at the end', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
+});
+
+it('confirms the freeze after a double tap on Retry', async () => {
+  const {emitPlayerEvent, server} = await renderRewardVideoPage();
+  server.setFaults({'POST /ads/rewards/redeem': 'unreachable'});
+  await emitPlayerEvent('onEnd');
+  server.setFaults({'POST /ads/rewards/redeem': 'hang'});
+  await fireEvent.press(getButton('Retry'));
+  await fireEvent.press(getButton('Retry'));
+
+  server.setFaults({});
+  await flushUpdates();
+
+  expect(screen.getByText('Freeze added')).toBeOnTheScreen();
 });
 
 it('retries when the video ends before the server expects it', async () => {

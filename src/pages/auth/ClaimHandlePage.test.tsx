@@ -40,3 +40,13 @@ it('opens the Inbox after Save', async () => {
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   expect(owner.account.handle).toBe('sam_q');
 });
+
+it('stops calling a handle available after another owner claims it', async () => {
+  const {server} = await renderClaimHandlePage('sam_q');
+  await screen.findByText('It’s available');
+  server.seedOwner({handle: 'sam_q'});
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('It’s available')).not.toBeOnTheScreen();
+});

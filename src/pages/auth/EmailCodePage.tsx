@@ -38,6 +38,13 @@ export function EmailCodePage({
     ? getErrorMessage(confirmCode.error)
     : undefined;
 
+  function handleChangeText(text: string): void {
+    // A code completed during the request would not be sent, yet would show its refusal.
+    if (!confirmCode.isPending) {
+      changeCode(normalizeEmailCode(text));
+    }
+  }
+
   function resendCode(): void {
     resetForm();
     confirmCode.reset();
@@ -65,7 +72,7 @@ export function EmailCodePage({
         label={t('emailCode.label')}
         length={EMAIL_CODE_LENGTH}
         value={code}
-        onChangeText={text => changeCode(normalizeEmailCode(text))}
+        onChangeText={handleChangeText}
         errorMessage={errorMessage ?? refusalMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -86,7 +93,7 @@ export function EmailCodePage({
       <TextButton
         label={t('emailCode.resend')}
         onPress={resendCode}
-        isDisabled={requestCode.isPending}
+        isDisabled={requestCode.isPending || confirmCode.isPending}
       />
     </AuthScreen>
   );

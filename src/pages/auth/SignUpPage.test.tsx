@@ -99,6 +99,20 @@ it('says that a code is wrong', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows a refusal under the code that was refused', async () => {
+  const {server, user} = await renderSubmittedForm({
+    faults: {'POST /auth/signup': 'hang'},
+  });
+  await user.paste(screen.getByLabelText('Code'), '000000');
+  await flushUpdates();
+  await user.paste(screen.getByLabelText('Code'), EMAIL_CODE);
+
+  server.setFaults({});
+  await screen.findByText('That code is wrong or has expired.');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('000000');
+});
+
 it('mails a new code on request', async () => {
   const {server} = await renderSubmittedForm();
 

@@ -1,6 +1,7 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
 import type {Faults} from '../../../dev/server/FaultInjector';
+import {mockBackButton} from '../../../test/mockBackButton';
 import {pressButton} from '../../../test/presses';
 import {getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
@@ -81,6 +82,24 @@ describe('Report', () => {
     });
   });
 
+  it('files the report when the page is closed during the block', async () => {
+    const pressBackButton = mockBackButton();
+    const {owner, server, user} = await renderActionSheet('Report', {
+      'POST /messages/{id}/block': 'hang',
+    });
+    await user.press(
+      screen.getByRole('switch', {name: 'Block this sender too'}),
+    );
+    await submitReport('Threat');
+    await pressBackButton();
+    await pressButton('Back');
+
+    server.setFaults({});
+    await flushUpdates();
+
+    expect(owner.messages).toMatchObject([{reportReason: 'threat'}]);
+  });
+
   it('keeps the chosen reason after a failed request', async () => {
     await renderActionSheet('Report', {
       'POST /messages/{id}/report': {status: 429},
@@ -156,6 +175,17 @@ describe('a message whose sender is blocked', () => {
         checked: true,
       }),
     ).toBeDisabled();
+  });
+
+  it('requests the blocks once for each account change', async () => {
+    const {owner, server} = await renderBlockedMessage();
+    const otherPhoneApi = server.createApiClient(server.startSession(owner));
+    const requestCount = server.listRequests('GET /blocks').length;
+
+    await otherPhoneApi.delete('/blocks');
+    await flushUpdates();
+
+    expect(server.listRequests('GET /blocks')).toHaveLength(requestCount + 1);
   });
 
   it('offers Block after another phone unblocks everyone', async () => {

@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 
 import {useNavigation} from '@react-navigation/native';
 import {useForm, useWatch} from 'react-hook-form';
@@ -29,9 +29,8 @@ export function HeadlinePage(): ReactNode {
   const {sendPageHeadline} = useAccount();
   const {handle} = usePersonalLink();
   const updateAccount = useUpdateAccount();
-  const {control} = useForm({
-    defaultValues: {headline: sendPageHeadline ?? ''},
-  });
+  const [initialHeadline] = useState(sendPageHeadline ?? '');
+  const {control} = useForm({defaultValues: {headline: initialHeadline}});
   const headline = useWatch({control, name: 'headline'}).trim();
   const lengthError = findLengthError(headline, MAX_HEADLINE_LENGTH);
   const isSaved = updateAccount.isSuccess;
@@ -75,6 +74,7 @@ export function HeadlinePage(): ReactNode {
         counter={
           <CharacterCounter text={headline} maxLength={MAX_HEADLINE_LENGTH} />
         }
+        readOnly={updateAccount.isPending}
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
@@ -85,7 +85,7 @@ export function HeadlinePage(): ReactNode {
         headline={headline || t('share.defaultHeadline')}
       />
       <DiscardChangesSheet
-        hasUnsavedChanges={!isSaved && headline !== (sendPageHeadline ?? '')}
+        hasUnsavedChanges={!isSaved && headline !== initialHeadline}
       />
     </Screen>
   );

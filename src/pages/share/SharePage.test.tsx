@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {openTab, pressButton} from '../../../test/presses';
 import {findButton, getButton} from '../../../test/queries';
 import {renderApp} from '../../../test/renderApp';
+import {flushUpdates} from '../../../test/timers';
 
 async function renderSharePage() {
   const app = await renderApp({owner: {sendPageHeadline: 'Roast my playlist'}});
@@ -62,6 +63,20 @@ it('disables saving the question while offline', async () => {
 
 it('leaves an unchanged question without asking', async () => {
   await renderHeadlinePage(' Roast my playlist ');
+
+  await pressButton('Back');
+
+  expect(getButton('Edit question')).toBeOnTheScreen();
+});
+
+it('leaves without asking after another phone changes the question', async () => {
+  const {owner, server} = await renderSharePage();
+  const otherPhoneApi = server.createApiClient(server.startSession(owner));
+  await pressButton('Edit question');
+  await otherPhoneApi.patch('/account', {
+    body: {sendPageHeadline: 'Fav song?'},
+  });
+  await flushUpdates();
 
   await pressButton('Back');
 

@@ -3,7 +3,7 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {openTab, pressButton} from '../../../../test/presses';
 import {getButton} from '../../../../test/queries';
 import {renderApp} from '../../../../test/renderApp';
-import {flushUpdates} from '../../../../test/timers';
+import {advanceTime, flushUpdates} from '../../../../test/timers';
 
 async function renderMessagePage({text = 'Fav movie?', reply, faults} = {}) {
   const app = await renderApp({
@@ -25,6 +25,19 @@ it('marks the message as read in the inbox', async () => {
   await pressButton('Back');
 
   expect(getButton(/Fav movie/)).not.toHaveAccessibleName(/Unread/);
+});
+
+it('shows a reply that is sent from another phone', async () => {
+  const {owner, server} = await renderMessagePage();
+  const otherPhoneApi = server.createApiClient(server.startSession(owner));
+
+  await otherPhoneApi.post('/messages/{id}/reply', {
+    path: {id: owner.messages[0].id},
+    body: {text: 'Dune'},
+  });
+  await advanceTime(1000);
+
+  expect(screen.getByText('Dune')).toBeOnTheScreen();
 });
 
 describe('a message that is deleted on the server', () => {
@@ -127,6 +140,32 @@ describe('composer', () => {
     await flushUpdates();
 
     expect(server.listRequests('POST /messages/{id}/reply')).toHaveLength(1);
+  });
+
+  it('accepts no input while sending', async () => {
+    const {user} = await renderMessagePage({
+      faults: {'POST /messages/{id}/reply': 'hang'},
+    });
+    await user.paste(getReplyField(), 'Dune');
+    await pressButton('Send');
+
+    await user.type(getReplyField(), ' 2');
+
+    expect(getReplyField()).toHaveDisplayValue('Dune');
+  });
+
+  it('reports a failure that comes after leaving the screen', async () => {
+    const {server, user} = await renderMessagePage({
+      faults: {'POST /messages/{id}/reply': 'hang'},
+    });
+    await user.paste(getReplyField(), 'Dune');
+    await pressButton('Send');
+    await pressButton('Back');
+
+    server.setFaults({'POST /messages/{id}/reply': 'unreachable'});
+    await flushUpdates();
+
+    expect(screen.getByText(/^Your reply wasn’t sent/)).toBeOnTheScreen();
   });
 
   it('keeps the text after a refusal', async () => {

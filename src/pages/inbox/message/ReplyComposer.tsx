@@ -1,6 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 
+import {useNavigation} from '@react-navigation/native';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -37,13 +38,22 @@ export function ReplyComposer({
 }: ReplyComposerProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const showToast = useToast();
   const {accountStore} = useServices();
   const isOnline = useIsOnline();
   const [isFocused, setIsFocused] = useState(false);
-  const saveReply = useSaveReply(message, () => {
-    showToast(t(message.reply ? 'reply.updated' : 'reply.sent'));
-    onSaved();
+  const saveReply = useSaveReply(message, {
+    onSaved() {
+      showToast(t(message.reply ? 'reply.updated' : 'reply.sent'));
+      onSaved();
+    },
+    onFailed() {
+      // While the page is focused, the composer shows the error.
+      if (!navigation.isFocused()) {
+        showToast(t('reply.failed'), 'error');
+      }
+    },
   });
   const [initialText] = useState(
     () => loadReplyDraft(accountStore, message.id) ?? message.reply?.text ?? '',
@@ -96,6 +106,7 @@ export function ReplyComposer({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus={message.reply !== null}
+          readOnly={saveReply.isPending}
           multiline
           style={styles.input}
         />

@@ -121,6 +121,22 @@ it('revokes a browser after confirmation', async () => {
   expect(screen.getByText('No browsers are paired')).toBeOnTheScreen();
 });
 
+it('keeps the next confirmation open when a slow revocation ends', async () => {
+  const {server} = await renderWebPairingPage({
+    owner: {webSessions: [FIREFOX, {...FIREFOX, browserName: 'Chrome'}]},
+    faults: {'DELETE /pair/sessions/{id}': 'hang'},
+  });
+  await pressButton('Revoke Firefox on Windows');
+  await pressButton('Revoke access');
+  await pressButton('Cancel');
+  await pressButton('Revoke Chrome on Windows');
+
+  server.setFaults({});
+  await flushUpdates();
+
+  expect(getButton('Revoke access')).toBeEnabled();
+});
+
 it('keeps a browser listed when revoking it fails', async () => {
   const {server} = await renderWebPairingPage(PAIRED_SCENARIO);
   server.setFaults({'DELETE /pair/sessions/{id}': {status: 429}});

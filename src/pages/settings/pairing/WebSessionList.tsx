@@ -37,6 +37,7 @@ export function WebSessionList(): ReactNode {
       {sessions.length > 0 && <OfflineHint />}
       {selectedSession && (
         <RevokeSessionSheet
+          key={selectedSession.id}
           session={selectedSession}
           isOpen={isConfirming}
           onClose={() => setIsConfirming(false)}

@@ -103,6 +103,21 @@ it('keeps the reward when the server is unreachable at the end', async () => {
   expect(screen.getByText('Streak freezes: 1 of 2')).toBeOnTheScreen();
 });
 
+it('confirms a freeze whose response was lost', async () => {
+  const {emitPlayerEvent, owner, server, services} =
+    await renderRewardVideoPage();
+  server.setFaults({'POST /ads/rewards/redeem': 'unreachable'});
+  await emitPlayerEvent('onEnd');
+  server.setFaults({});
+
+  await services.api.post('/ads/rewards/redeem', {
+    body: {rewardToken: owner.rewardToken},
+  });
+  await flushUpdates();
+
+  expect(screen.getByText('Freeze added')).toBeOnTheScreen();
+});
+
 it('confirms the freeze after a double tap on Retry', async () => {
   const {emitPlayerEvent, server} = await renderRewardVideoPage();
   server.setFaults({'POST /ads/rewards/redeem': 'unreachable'});

@@ -3,6 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
+import {useAccount} from '@sotto/lib/queries/account';
 import {useRedeemReward} from '@sotto/lib/queries/ads';
 import type {StackPageProps} from '@sotto/navigation/routes';
 
@@ -17,9 +18,12 @@ export function RewardVideoPage({
   const {ad, rewardToken} = route.params;
   const {t} = useTranslation();
   const redeemReward = useRedeemReward(rewardToken);
+  const {streakFreezes} = useAccount();
+  const [initialFreezeCount] = useState(streakFreezes);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
 
-  if (redeemReward.isSuccess) {
+  // The count also shows a redemption whose response was lost.
+  if (redeemReward.isSuccess || streakFreezes > initialFreezeCount) {
     return <RewardSuccess onClose={navigation.goBack} />;
   }
   if (redeemReward.isError) {

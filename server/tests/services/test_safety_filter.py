@@ -97,6 +97,7 @@ def test_innocent_use_of_a_listed_phrase_does_not_match(text):
         "if you honestly don't kill yourself I will",
         "don't. kill yourself.",
         "dont think just kill yourself",
+        "don't kill yourself yet, I want to watch",
         "it's now or never kill yourself",
         "too bad you didn't kill yourself",
         "give me one reason you shouldn't kill yourself",

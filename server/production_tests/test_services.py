@@ -83,7 +83,7 @@ def test_uploaded_creative_is_served_from_object_storage(release, phone_client):
 def test_beat_purges_only_old_sender_hashes(release, client, owner):
     client.send_message(owner.handle)
     send_time = datetime.now(UTC) - timedelta(hours=2)
-    insert_row(SenderQuota(sender_ip_hash=b"old", owner_id=owner.id, send_times=[send_time]))
+    insert_row(SenderQuota(sender_ip_hash=b"old", owner_id=owner.id, sent_at=send_time))
 
     with release.create_celery_process("beat", "--schedule=second-schedule"):
         wait_until(lambda: b"old" not in list_values(SenderQuota.sender_ip_hash))

@@ -6,6 +6,7 @@ import {compression, defineAlgorithm} from 'vite-plugin-compression2';
 import {provideColorVariables} from './colorVariables.mts';
 import {ROOT_DIRECTORY} from './paths.mts';
 import {createReactNativeWebConfig} from './reactNativeWeb.mts';
+import {provideWebFonts} from './webFonts.mts';
 
 const viewerConfig: UserConfig = {
   root: ROOT_DIRECTORY,
@@ -13,6 +14,7 @@ const viewerConfig: UserConfig = {
   publicDir: false,
   plugins: [
     provideColorVariables(),
+    provideWebFonts(),
     compression({
       algorithms: [
         'gzip',

@@ -1,15 +1,24 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url&glyphs=icons';
 
 import type {FontLoader} from '@sotto/lib/services/display';
 import {fonts} from '@sotto/lib/themes/typography';
 
 const ICON_FONT_FAMILY = 'MaterialDesignIcons';
 
-const fontUrlsByPath = import.meta.glob<string>('../../assets/fonts/*.ttf', {
-  query: '?url',
-  import: 'default',
-  eager: true,
-});
+// Only the fonts of the first load become WOFF2, because each conversion slows the build.
+const fontUrlsByPath = {
+  ...import.meta.glob<string>(
+    '../../assets/fonts/{BricolageGrotesque,Inter,JetBrainsMono}-*.ttf',
+    {query: '?url&glyphs=all', import: 'default', eager: true},
+  ),
+  ...import.meta.glob<string>(
+    [
+      '../../assets/fonts/*.ttf',
+      '!**/{BricolageGrotesque,Inter,JetBrainsMono}-*.ttf',
+    ],
+    {query: '?url', import: 'default', eager: true},
+  ),
+};
 
 const declaredFontFamilies = new Set<string>();
 

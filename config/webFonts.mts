@@ -1,0 +1,60 @@
+import {globSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json' with {type: 'json'};
+import subsetFont from 'subset-font';
+import type {Plugin} from 'vite';
+
+import {ROOT_DIRECTORY} from './paths.mts';
+
+const ICON_SOURCE_PATTERN = '{src,web}/**/*.{ts,tsx}';
+const ALL_GLYPHS_OPTIONS = {
+  targetFormat: 'woff2',
+  keepAllGlyphs: true,
+} as const;
+
+/** Finds icons by their string literals, so an icon name must not be built at run time. */
+function findIconCharacters(): string {
+  const sourceCode = globSync(path.join(ROOT_DIRECTORY, ICON_SOURCE_PATTERN))
+    .map(filePath => readFileSync(filePath, 'utf8'))
+    .join('\n');
+  const literals = new Set(sourceCode.match(/(?<=['"])[\w-]+(?=['"])/g));
+  return Object.entries(glyphMap)
+    .filter(([iconName]) => literals.has(iconName))
+    .map(([, codePoint]) => String.fromCodePoint(codePoint))
+    .join('');
+}
+
+function convertFont(font: Buffer, glyphs: string): Promise<Buffer> {
+  switch (glyphs) {
+    case 'all':
+      return subsetFont(font, '', ALL_GLYPHS_OPTIONS);
+    case 'icons':
+      return subsetFont(font, findIconCharacters(), {targetFormat: 'woff2'});
+    default:
+      throw new Error(`glyphs must be "all" or "icons", got "${glyphs}"`);
+  }
+}
+
+/**
+ * Resolves `Font.ttf?url&glyphs=<set>` to the URL of a WOFF2 file with that set of glyphs.
+ * A build without this plugin, such as the preview, gets the URL of the TTF file.
+ */
+export function provideWebFonts(): Plugin {
+  return {
+    name: 'web-fonts',
+    enforce: 'pre',
+    load: {
+      filter: {id: /\.ttf\?url&glyphs=/},
+      async handler(id) {
+        const [filePath = '', glyphs = ''] = id.split('?url&glyphs=');
+        const referenceId = this.emitFile({
+          type: 'asset',
+          name: `${path.basename(filePath, '.ttf')}.woff2`,
+          source: await convertFont(readFileSync(filePath), glyphs),
+        });
+        return `export default import.meta.ROLLUP_FILE_URL_${referenceId};`;
+      },
+    },
+  };
+}

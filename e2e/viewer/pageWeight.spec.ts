@@ -1,0 +1,21 @@
+import type {Page} from '@playwright/test';
+
+import {getCodeField} from '../support/pairPage';
+import {expect, test} from './fixtures';
+
+/** Sums the bytes that `page` has transferred for the URLs that match `urlPattern`. */
+async function countBytes(page: Page, urlPattern: RegExp): Promise<number> {
+  const transfers = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(entry => entry.toJSON()),
+  );
+  return transfers
+    .filter(({name}) => urlPattern.test(name))
+    .reduce((sum, {transferSize}) => sum + transferSize, 0);
+}
+
+test('the first load transfers at most 800 kB', async ({page}) => {
+  await page.goto('/pair');
+  await getCodeField(page).waitFor();
+
+  expect(await countBytes(page, /\/static\//)).toBeLessThanOrEqual(800_000);
+});

@@ -8,6 +8,8 @@ import type {Plugin} from 'vite';
 import {ROOT_DIRECTORY} from './paths.mts';
 
 const ICON_SOURCE_PATTERN = '{src,web}/**/*.{ts,tsx}';
+// The text of DesignThumbnail.
+const SAMPLE_TEXT = 'Aa';
 const ALL_GLYPHS_OPTIONS = {
   targetFormat: 'woff2',
   keepAllGlyphs: true,
@@ -31,8 +33,12 @@ function convertFont(font: Buffer, glyphs: string): Promise<Buffer> {
       return subsetFont(font, '', ALL_GLYPHS_OPTIONS);
     case 'icons':
       return subsetFont(font, findIconCharacters(), {targetFormat: 'woff2'});
+    case 'sample':
+      return subsetFont(font, SAMPLE_TEXT, {targetFormat: 'woff2'});
     default:
-      throw new Error(`glyphs must be "all" or "icons", got "${glyphs}"`);
+      throw new Error(
+        `glyphs must be "all", "icons" or "sample", got "${glyphs}"`,
+      );
   }
 }
 

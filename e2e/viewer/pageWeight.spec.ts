@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {openTab} from '../support/navigation';
 import {getCodeField} from '../support/pairPage';
 import {expect, test} from './fixtures';
 
@@ -18,4 +19,15 @@ test('the first load transfers at most 800 kB', async ({page}) => {
   await getCodeField(page).waitFor();
 
   expect(await countBytes(page, /\/static\//)).toBeLessThanOrEqual(800_000);
+});
+
+test('the inbox and the grid of designs transfer at most 500 kB of fonts', async ({
+  viewer,
+}) => {
+  await openTab(viewer, 'Studio');
+  await expect(viewer.getByText('Aa', {exact: true})).toHaveCount(32);
+
+  expect(await countBytes(viewer, /\.(ttf|woff2)$/)).toBeLessThanOrEqual(
+    500_000,
+  );
 });

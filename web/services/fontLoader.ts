@@ -20,13 +20,19 @@ const fontUrlsByPath = {
   ),
 };
 
+const sampleUrlsByPath = import.meta.glob<string>('../../assets/fonts/*.ttf', {
+  query: '?url&glyphs=sample',
+  import: 'default',
+  eager: true,
+});
+
 const declaredFontFamilies = new Set<string>();
 
-function getFontUrl(fontFamily: string): string {
-  const url =
-    fontFamily === ICON_FONT_FAMILY
-      ? iconFontUrl
-      : fontUrlsByPath[`../../assets/fonts/${fontFamily}.ttf`];
+function getFontUrl(
+  urlsByPath: Record<string, string>,
+  fontFamily: string,
+): string {
+  const url = urlsByPath[`../../assets/fonts/${fontFamily}.ttf`];
   if (url === undefined) {
     throw new Error(`assets/fonts has no file for fontFamily "${fontFamily}"`);
   }
@@ -34,17 +40,17 @@ function getFontUrl(fontFamily: string): string {
 }
 
 // A sticker export clones the document, which copies CSS rules but not FontFace objects.
-function declareFontFace(fontFamily: string): void {
+function declareFontFace(fontFamily: string, url: string): void {
   const {sheet} = document.head.appendChild(document.createElement('style'));
   sheet?.insertRule(
-    `@font-face {font-family: "${fontFamily}"; src: url("${getFontUrl(fontFamily)}")}`,
+    `@font-face {font-family: "${fontFamily}"; src: url("${url}")}`,
   );
   declaredFontFamilies.add(fontFamily);
 }
 
-async function loadFont(fontFamily: string): Promise<void> {
+async function loadFontFace(fontFamily: string, url: string): Promise<void> {
   if (!declaredFontFamilies.has(fontFamily)) {
-    declareFontFace(fontFamily);
+    declareFontFace(fontFamily, url);
   }
   try {
     await document.fonts.load(`1em "${fontFamily}"`);
@@ -55,11 +61,22 @@ async function loadFont(fontFamily: string): Promise<void> {
   }
 }
 
-export const browserFontLoader: FontLoader = {loadFont};
+async function loadFont(fontFamily: string): Promise<void> {
+  await loadFontFace(fontFamily, getFontUrl(fontUrlsByPath, fontFamily));
+}
+
+async function loadSampleFont(fontFamily: string): Promise<string> {
+  const sampleFamily = `${fontFamily}-Sample`;
+  await loadFontFace(sampleFamily, getFontUrl(sampleUrlsByPath, fontFamily));
+  return sampleFamily;
+}
+
+export const browserFontLoader: FontLoader = {loadFont, loadSampleFont};
 
 /** Resolves after a failed download too, since text then falls back to a system font. */
 export async function loadInterfaceFonts(): Promise<void> {
-  await Promise.allSettled(
-    [...Object.values(fonts), ICON_FONT_FAMILY].map(loadFont),
-  );
+  await Promise.allSettled([
+    loadFontFace(ICON_FONT_FAMILY, iconFontUrl),
+    ...Object.values(fonts).map(loadFont),
+  ]);
 }

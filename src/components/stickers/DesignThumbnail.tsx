@@ -4,7 +4,7 @@ import {type DimensionValue, View} from 'react-native';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {CANVAS_ASPECT_RATIO} from '@sotto/lib/stickers/canvas';
 import type {StickerDesign} from '@sotto/lib/stickers/designs';
-import {useFontStatus} from '@sotto/lib/stickers/useFontStatus';
+import {useSampleFontFamily} from '@sotto/lib/stickers/useSampleFontFamily';
 import {createThemedStyles} from '@sotto/lib/themes';
 
 import {DesignText} from './DesignText';
@@ -30,7 +30,7 @@ export function DesignThumbnail({
   children,
 }: DesignThumbnailProps): ReactNode {
   const styles = useStyles();
-  const fontStatus = useFontStatus(design.fontFamily);
+  const fontFamily = useSampleFontFamily(design.fontFamily);
 
   return (
     <Touchable
@@ -45,9 +45,9 @@ export function DesignThumbnail({
         <View style={styles.image}>
           <StickerArtwork design={design} />
           <View>
-            {fontStatus === 'success' && (
+            {fontFamily !== undefined && (
               <DesignText
-                design={design}
+                design={{...design, fontFamily}}
                 text={SAMPLE_TEXT}
                 fontSize={design.fontSize * SAMPLE_FONT_SCALE}
               />

@@ -63,3 +63,7 @@
   color: var(--danger);
   font-weight: 600;
 }
+
+.consent {
+  text-align: center;
+}

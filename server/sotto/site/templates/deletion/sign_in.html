@@ -15,6 +15,9 @@
     </label>
     <p id="form-error" class="form-error" role="alert">{{ error_message }}</p>
     <button class="button button-primary" type="submit">Sign in</button>
-    <p class="caption muted">Forgot your password? Reset it from the app’s sign-in screen.</p>
+    <p class="caption muted">
+      Forgot your password? Reset it from the app’s sign-in screen, or write to
+      <a href="mailto:{{ settings.contact_email }}">{{ settings.contact_email }}</a>.
+    </p>
   </form>
 {% endblock %}

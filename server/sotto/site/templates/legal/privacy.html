@@ -23,7 +23,7 @@
     {% endcall %}
     {% call render_entry("Your IP address") %}
       Never stored or logged. To limit floods, we keep a keyed hash of it (a scrambled fingerprint)
-      with the times of your last 10 messages to that link, for at most 24 hours.
+      with the time of each message that you send, for about an hour and at most 24 hours.
     {% endcall %}
     {% call render_entry("One cookie") %}
       A random secret, set by your first message and kept in your browser for 90 days. We don’t

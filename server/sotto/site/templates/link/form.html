@@ -28,6 +28,7 @@
     <p id="form-error" class="form-error" role="alert">{{ error_message }}</p>
     <input type="hidden" name="idempotency_key" value="{{ idempotency_key }}">
     <button id="send-button" class="button button-primary" type="submit">Send</button>
+    <p class="consent caption muted">By sending, you confirm you’re 18+ and accept the <a href="/rules">rules</a>.</p>
   </form>
   <p class="footnote caption">{{ render_icon("lock-outline") }}No name, no account, no trackers.</p>
 {% endblock %}

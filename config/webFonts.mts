@@ -1,4 +1,4 @@
-import {globSync, readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json' with {type: 'json'};
@@ -7,7 +7,7 @@ import type {Plugin} from 'vite';
 
 import {ROOT_DIRECTORY} from './paths.mts';
 
-const ICON_SOURCE_PATTERN = '{src,web}/**/*.{ts,tsx}';
+const ICON_SOURCE_DIRECTORIES = ['src', 'web'];
 // The text of DesignThumbnail.
 const SAMPLE_TEXT = 'Aa';
 const ALL_GLYPHS_OPTIONS = {
@@ -15,9 +15,16 @@ const ALL_GLYPHS_OPTIONS = {
   keepAllGlyphs: true,
 } as const;
 
+function listSourceFiles(directoryName: string): string[] {
+  const directory = path.join(ROOT_DIRECTORY, directoryName);
+  return readdirSync(directory, {recursive: true, encoding: 'utf8'})
+    .filter(relativePath => /\.tsx?$/.test(relativePath))
+    .map(relativePath => path.join(directory, relativePath));
+}
+
 /** Finds icons by their string literals, so an icon name must not be built at run time. */
 function findIconCharacters(): string {
-  const sourceCode = globSync(path.join(ROOT_DIRECTORY, ICON_SOURCE_PATTERN))
+  const sourceCode = ICON_SOURCE_DIRECTORIES.flatMap(listSourceFiles)
     .map(filePath => readFileSync(filePath, 'utf8'))
     .join('\n');
   const literals = new Set(sourceCode.match(/(?<=['"])[\w-]+(?=['"])/g));

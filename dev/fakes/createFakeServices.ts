@@ -5,6 +5,7 @@ import {createBackendPushGateway} from '@sotto/lib/notifications/pushGateway';
 import type {LiveUpdates} from '@sotto/lib/services/network';
 import type {PhoneServices} from '@sotto/lib/services/services';
 import type {TokenStore} from '@sotto/lib/services/storage';
+import {createMemoryStore} from '@sotto/lib/storage/memoryStore';
 
 import {FakePushGateway} from '../FakePushGateway';
 import {createFakeAdServices} from './ads';
@@ -16,7 +17,6 @@ import {
   createSwitchableLiveUpdates,
 } from './network';
 import {createFakeBackgroundTask, createFakeNotifier} from './notifications';
-import {createMemoryStore} from './storage';
 import {createFakeVideoPlayer} from './videoPlayer';
 
 /** A connection to Flask or to the in-memory server. */

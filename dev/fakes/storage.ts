@@ -1,15 +1,4 @@
-import type {KeyValueStore, TokenStore} from '@sotto/lib/services/storage';
-
-export function createMemoryStore(): KeyValueStore {
-  const items = new Map<string, string>();
-
-  return {
-    getItem: key => items.get(key) ?? null,
-    setItem: (key, value) => items.set(key, value),
-    removeItem: key => items.delete(key),
-    clear: () => items.clear(),
-  };
-}
+import type {TokenStore} from '@sotto/lib/services/storage';
 
 export function createMemoryTokenStore(
   initialToken: string | null = null,

@@ -1,4 +1,5 @@
 import type {KeyValueStore, TokenStore} from '@sotto/lib/services/storage';
+import {createMemoryStore} from '@sotto/lib/storage/memoryStore';
 
 const TOKEN_KEY = 'token';
 
@@ -18,17 +19,6 @@ export function createBrowserStore(
         .filter(key => key.startsWith(keyPrefix))
         .forEach(key => storage.removeItem(key));
     },
-  };
-}
-
-function createMemoryStore(): KeyValueStore {
-  const items = new Map<string, string>();
-
-  return {
-    getItem: key => items.get(key) ?? null,
-    setItem: (key, value) => items.set(key, value),
-    removeItem: key => items.delete(key),
-    clear: () => items.clear(),
   };
 }
 

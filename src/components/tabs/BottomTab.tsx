@@ -1,44 +1,36 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useTranslation} from 'react-i18next';
-
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
-import {formatCappedCount} from '@sotto/lib/text';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 
-import {TAB_ICONS, type TabName} from './tabIcons';
+import {TAB_ICONS} from './tabIcons';
+import {type TabState, useTabLabels} from './useTabLabels';
 
-interface BottomTabProps {
-  name: TabName;
-  isSelected: boolean;
-  unreadCount?: number;
+interface BottomTabProps extends TabState {
   onPress: () => void;
 }
 
 export function BottomTab({
   name,
   isSelected,
-  unreadCount = 0,
+  unreadCount,
   onPress,
 }: BottomTabProps): ReactNode {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const label = t(`tabs.${name}`);
+  const {label, accessibleName, badgeText} = useTabLabels({
+    name,
+    isSelected,
+    unreadCount,
+  });
   const color = isSelected ? 'accentText' : 'textMuted';
-  const badgeText =
-    unreadCount > 0 && !isSelected ? formatCappedCount(unreadCount) : undefined;
 
   return (
     <Touchable
       role="tab"
-      label={
-        badgeText
-          ? `${label}, ${t('tabs.unreadCount', {unreadCount: badgeText})}`
-          : label
-      }
+      label={accessibleName}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}>

@@ -1,4 +1,5 @@
-import {createMemoryStore} from '../../../dev/fakes/storage';
+import {createMemoryStore} from '@sotto/lib/storage/memoryStore';
+
 import {addToHistory, isOlderThanHistory} from './history';
 
 function createHistory(entryCount: number) {

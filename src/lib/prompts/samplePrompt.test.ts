@@ -1,6 +1,6 @@
 import type {KeyValueStore} from '@sotto/lib/services/storage';
+import {createMemoryStore} from '@sotto/lib/storage/memoryStore';
 
-import {createMemoryStore} from '../../../dev/fakes/storage';
 import type {CategoryFilter, Prompt} from './prompts';
 import {samplePrompt} from './samplePrompt';
 

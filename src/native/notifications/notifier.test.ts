@@ -2,7 +2,8 @@ import {Linking} from 'react-native';
 
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
 
-import {createMemoryStore} from '../../../dev/fakes/storage';
+import {createMemoryStore} from '@sotto/lib/storage/memoryStore';
+
 import {mockPlatform} from '../../../test/mockPlatform';
 import {createNotifier} from './notifier';
 

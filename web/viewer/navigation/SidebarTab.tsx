@@ -1,44 +1,34 @@
 import type {ReactNode} from 'react';
 
-import {useTranslation} from 'react-i18next';
-
 import {Icon} from '@sotto/components/common/Icon';
 import {Text} from '@sotto/components/common/Text';
 import {Touchable} from '@sotto/components/common/Touchable';
 import {TAB_ICONS} from '@sotto/components/tabs/tabIcons';
-import {formatCappedCount} from '@sotto/lib/text';
+import {type TabState, useTabLabels} from '@sotto/components/tabs/useTabLabels';
 import {createThemedStyles, radii, spacing} from '@sotto/lib/themes';
 
-import type {ViewerTabName} from '../routes';
-
-interface SidebarTabProps {
-  name: ViewerTabName;
-  isSelected: boolean;
-  unreadCount?: number;
+interface SidebarTabProps extends TabState {
   onPress: () => void;
 }
 
 export function SidebarTab({
   name,
   isSelected,
-  unreadCount = 0,
+  unreadCount,
   onPress,
 }: SidebarTabProps): ReactNode {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const label = t(`tabs.${name}`);
+  const {label, accessibleName, badgeText} = useTabLabels({
+    name,
+    isSelected,
+    unreadCount,
+  });
   const color = isSelected ? 'accentText' : 'textMuted';
-  const badgeText =
-    unreadCount > 0 && !isSelected ? formatCappedCount(unreadCount) : undefined;
 
   return (
     <Touchable
       role="tab"
-      label={
-        badgeText
-          ? `${label}, ${t('tabs.unreadCount', {unreadCount: badgeText})}`
-          : label
-      }
+      label={accessibleName}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}>

@@ -1,11 +1,11 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type {Schemas} from '@sotto/lib/api/types';
+import {useExclusiveMutation} from '@sotto/lib/queries/useExclusiveMutation';
 import {useServices} from '@sotto/lib/services/context';
 
 export type ViewerProfile = Schemas['ViewerProfile'];
@@ -30,7 +30,7 @@ export function useRedeemPairingCode(
   onSuccess: (authentication: WebAuthentication) => void,
 ): UseMutationResult<WebAuthentication, Error, string> {
   const {api} = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: code => api.post('/pair/redeem', {body: {code}}),
     onSuccess,
     meta: {isErrorToastDisabled: true},

@@ -22,6 +22,7 @@ export function ReadOnlyMessageList({
     <MessageList
       query={query}
       isRecycled={false}
+      isReplyShown={parameters.query !== undefined}
       emptyState={emptyState}
       selectedIds={messageId ? [messageId] : []}
       onPressMessage={openMessage}

@@ -33,7 +33,7 @@ export function PairForm({onPaired}: PairFormProps): ReactNode {
     length: PAIRING_CODE_LENGTH,
     incompleteMessage: t('viewer.pair.incomplete'),
     onSubmit(completeCode) {
-      if (isOnline && !redeemCode.isPending) {
+      if (isOnline) {
         redeemCode.mutate(completeCode);
       }
     },

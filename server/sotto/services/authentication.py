@@ -12,7 +12,7 @@ from sotto.services.sessions import (
     publish_session_end,
     revoke_sessions,
 )
-from sotto.services.transactions import lock_owner
+from sotto.services.transactions import find_locked_owner, lock_owner
 
 
 def sign_up(email: str, code: str, password: str, has_accepted_rules: bool) -> AuthSession:
@@ -34,7 +34,9 @@ def verify_credentials(email: str, password: str) -> User:
     password_hash = db.session.scalar(select(User.password_hash).filter_by(email=email))
     # Releases the connection, so that sign-ins waiting for Argon2 can't exhaust the pool.
     db.session.commit()
-    owner = _find_owner_by_email(email) if verify_password(password_hash, password) else None
+    is_password_valid = verify_password(password_hash, password)
+    # The lock keeps a sign-in with the old password from outliving a concurrent reset.
+    owner = find_locked_owner(User.email == email) if is_password_valid else None
     if owner is None or owner.password_hash != password_hash:
         raise InvalidInputError("invalid_credentials", "Wrong email or password.")
     return owner
@@ -71,11 +73,6 @@ def sign_out(session: AuthSession) -> None:
 
 def _consume_code_and_find_owner(email: str, code: str) -> User | None:
     # Locks the owner before the code, as deletion does, so that the two can't deadlock.
-    owner = _find_owner_by_email(email)
+    owner = find_locked_owner(User.email == email)
     consume_code(email, code)
     return owner
-
-
-def _find_owner_by_email(email: str) -> User | None:
-    # The lock keeps a sign-in with the old password from outliving a concurrent reset.
-    return db.session.scalar(select(User).filter_by(email=email).with_for_update(key_share=True))

@@ -6,7 +6,7 @@ from sotto.errors import ConflictError, NotFoundError
 from sotto.models import MessageStatus, Report, ReportReason, ReportState, User, db
 from sotto.services.events import LiveEvent
 from sotto.services.inbox import get_message
-from sotto.services.transactions import change_owner_data
+from sotto.services.transactions import change_owner_data, find_locked_owner
 
 
 def report_message(owner: User, message_id: str, reason: ReportReason) -> None:
@@ -24,8 +24,8 @@ def list_reports(state: ReportState) -> Sequence[Report]:
     ).all()
 
 
-def get_report(report_id: str, *, for_update: bool = False) -> Report:
-    report = db.session.get(Report, report_id, with_for_update=for_update)
+def get_report(report_id: str) -> Report:
+    report = db.session.get(Report, report_id)
     if report is None:
         raise NotFoundError("report_not_found", f"No report has the id {report_id!r}.")
     return report
@@ -45,7 +45,8 @@ def dismiss_report(report_id: str) -> None:
 
 
 def _lock_open_report(report_id: str) -> Report:
-    report = get_report(report_id, for_update=True)
+    find_locked_owner(User.id == Report.owner_id, Report.id == report_id)
+    report = get_report(report_id)
     if report.state is not ReportState.OPEN:
         raise ConflictError("report_closed", f"Report {report_id} is already {report.state}.")
     return report

@@ -32,6 +32,8 @@ def purge_expired_rows() -> None:
         delete(AuthSession).where(AuthSession.revoked),
     ):
         db.session.execute(statement, execution_options={"synchronize_session": False})
+        # Holding locks in several tables at once could deadlock with an account deletion.
+        db.session.commit()
     expired_session_ids = db.session.scalars(
         delete(AuthSession).where(AuthSession.expires_at <= now).returning(AuthSession.id)
     ).all()

@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor, wait
+from contextlib import contextmanager
+from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
 
-from sotto.models import Base, Message
-from sotto.services.email_codes import consume_code
+from sotto.models import Base, Message, Report
+from sotto.services import accounts, authentication, reports
 from tests.auth_flows import (
     create_pairing_code,
     redeem_pairing_code,
@@ -16,11 +18,20 @@ from tests.clients import (
     count_statuses,
     create_owner_client,
     get_error,
+    run_command,
     run_concurrently,
+    run_task,
     send_message,
     submit_purchase,
 )
-from tests.factories import count_messages, count_rows, create_message, create_owner, dump_tables
+from tests.factories import (
+    count_messages,
+    count_rows,
+    create_message,
+    create_owner,
+    dump_tables,
+    list_values,
+)
 
 TABLES_WITHOUT_OWNER_DATA = {"ads", "retired_handles", "task_runs"}
 LOCK_WAIT_SECONDS = 0.5
@@ -28,6 +39,25 @@ LOCK_WAIT_SECONDS = 0.5
 
 def list_populated_tables():
     return {name for name, rows in dump_tables().items() if rows}
+
+
+@contextmanager
+def start_thread_after_call(module, function_name, run_in_thread):
+    """Interleaves two transactions. Yields a list that receives the thread's future."""
+    original_function = getattr(module, function_name)
+    futures = []
+
+    def call_and_start_thread(*arguments, **options):
+        result = original_function(*arguments, **options)
+        futures.append(executor.submit(run_in_thread))
+        wait(futures, LOCK_WAIT_SECONDS)
+        return result
+
+    with (
+        ThreadPoolExecutor() as executor,
+        patch.object(module, function_name, call_and_start_thread),
+    ):
+        yield futures
 
 
 def test_fixture_populates_every_table_with_owner_data(resource_ids):
@@ -94,17 +124,32 @@ def test_deletion_does_not_deadlock_with_a_mailed_code(
     client, phone_client, use_code, expected_status
 ):
     code = request_code(client)
-    deletions = []
 
-    def consume_code_and_start_deletion(*arguments):
-        consume_code(*arguments)
-        deletions.append(executor.submit(phone_client.delete, "/account"))
-        wait(deletions, LOCK_WAIT_SECONDS)
-
-    with (
-        ThreadPoolExecutor() as executor,
-        patch("sotto.services.authentication.consume_code", consume_code_and_start_deletion),
-    ):
+    with start_thread_after_call(
+        authentication, "consume_code", lambda: phone_client.delete("/account")
+    ) as deletions:
         response = use_code(client, code)
 
     assert (response.status_code, deletions[0].result().status_code) == (expected_status, 204)
+
+
+def test_deletion_does_not_deadlock_with_the_purge(app, phone_client, resource_ids, clock):
+    clock.shift(timedelta(days=1))
+
+    with start_thread_after_call(
+        accounts, "delete_codes", lambda: run_task(app, "purge_expired_rows")
+    ) as purges:
+        response = phone_client.delete("/account")
+
+    assert (response.status_code, purges[0].exception()) == (204, None)
+
+
+def test_deletion_does_not_deadlock_with_a_moderator(app, phone_client, resource_ids):
+    (report_id,) = list_values(Report.id)
+
+    with start_thread_after_call(
+        reports, "get_report", lambda: phone_client.delete("/account")
+    ) as deletions:
+        result = run_command(app, "reports", "uphold", report_id)
+
+    assert (result.exit_code, deletions[0].result().status_code) == (0, 204)

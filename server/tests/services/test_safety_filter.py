@@ -98,6 +98,7 @@ def test_innocent_use_of_a_listed_phrase_does_not_match(text):
         "don't. kill yourself.",
         "dont think just kill yourself",
         "don't kill yourself yet, I want to watch",
+        "don't kill yourself unless you stream it",
         "it's now or never kill yourself",
         "too bad you didn't kill yourself",
         "give me one reason you shouldn't kill yourself",

@@ -14,6 +14,8 @@ export function useQueryManagers(services: Services): void {
       monitorConnectivity(services, setOnline),
     );
     focusManager.setEventListener(setFocused => {
+      // On Android, `focusManager` outlives the activity, and the next one can resume before this subscribes.
+      setFocused(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', status =>
         setFocused(status === 'active'),
       );

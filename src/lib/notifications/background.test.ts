@@ -1,3 +1,5 @@
+import {act} from '@testing-library/react-native';
+
 import {findButton} from '../../../test/queries';
 import {closeApp, renderApp} from '../../../test/renderApp';
 import {flushUpdates} from '../../../test/timers';
@@ -146,5 +148,30 @@ describe('subscribeInBackground', () => {
     server.endSessions(owner, 'account_deleted');
 
     expect(await findButton('Get my link')).toBeOnTheScreen();
+  });
+
+  it('lets an open app return to Welcome when the socket is refused', async () => {
+    const {device, owner, server, services} = await renderApp();
+    subscribeInBackground(services);
+    await act(() => device.setSwitches({network: 'offline'}));
+    server.endSessions(owner, 'password_reset');
+    server.setFaults({'*': 'hang'});
+
+    await act(() => device.setSwitches({network: 'online'}));
+    await flushUpdates();
+    server.setFaults({});
+
+    expect(await findButton('Get my link')).toBeOnTheScreen();
+  });
+
+  it('signs out and stops when the socket is refused', async () => {
+    const {device, owner, server, services} = await prepareClosedApp();
+    server.endSessions(owner, 'password_reset');
+
+    subscribeInBackground(services);
+    await flushUpdates();
+
+    expect(services.tokenStore.getToken()).toBeNull();
+    expect(device.records).toMatchObject(STOPPED_RECORDS);
   });
 });

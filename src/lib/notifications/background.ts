@@ -48,11 +48,14 @@ export function handleBackgroundFetch(services: PhoneServices): Promise<void> {
 /** The foreground service's subscription, which keeps the socket open with the app closed. */
 export function subscribeInBackground(services: PhoneServices): Unsubscribe {
   const {liveUpdates, crashReporter} = services;
-  const handleSessionEnd = (): Promise<void> =>
-    catchErrors(endSessionInBackground(services), crashReporter);
   return combineSubscriptions(
     subscribeToNotifications(services),
-    liveUpdates.subscribe('session:ended', handleSessionEnd),
-    liveUpdates.subscribe('unauthorized', handleSessionEnd),
+    liveUpdates.subscribe('session:ended', () =>
+      catchErrors(endSessionInBackground(services), crashReporter),
+    ),
+    // An open app signs out on a 401, which it would ignore if the token were cleared first.
+    liveUpdates.subscribe('unauthorized', () =>
+      handleBackgroundFetch(services),
+    ),
   );
 }

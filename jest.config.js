@@ -1,9 +1,5 @@
 const preset = require('@react-native/jest-preset/jest-preset');
 
-// Workers inherit these V8 flags. By default each retains about 1.5 GB of finished test files,
-// and freeing it outlasts the 500 ms after which Jest force-exits a worker.
-process.execArgv.push('--heap-growing-percent=50', '--max-semi-space-size=16');
-
 // Name prefixes of the packages that are published as ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -41,4 +37,6 @@ module.exports = {
   projects: ['android', 'ios'].map(createProject),
   // The first render of the whole app loads most of React Native.
   testTimeout: 60_000,
+  // A worker otherwise grows to 1.5 GB, and freeing that outlasts the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '700MB',
 };

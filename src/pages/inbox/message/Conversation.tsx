@@ -26,9 +26,11 @@ export function Conversation({header, message}: ConversationProps): ReactNode {
   const {t} = useTranslation();
   const {accountStore} = useServices();
   const isOnline = useIsOnline();
-  const [isEditing, setIsEditing] = useState(
-    () => loadReplyDraft(accountStore, message.id) !== null,
-  );
+  const [isEditing, setIsEditing] = useState(() => {
+    const draft = loadReplyDraft(accountStore, message.id);
+    // A draft equals the reply when the response to its request was lost.
+    return draft !== null && draft.trim() !== message.reply?.text;
+  });
   const [isDeletingReply, setIsDeletingReply] = useState(false);
 
   function stopEditing(): void {

@@ -1,5 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
+import {saveReplyDraft} from '@sotto/lib/storage/replyDrafts';
+
 import {openTab, pressButton} from '../../../../test/presses';
 import {getButton} from '../../../../test/queries';
 import {renderApp} from '../../../../test/renderApp';
@@ -178,6 +180,17 @@ describe('composer', () => {
 
     expect(await screen.findByText('Try again later')).toBeOnTheScreen();
     expect(getReplyField()).toHaveDisplayValue('Dune');
+  });
+
+  it('ignores a draft that the server already has as the reply', async () => {
+    const {services} = await renderApp({
+      owner: {messages: [{id: 'movie', text: 'Fav movie?', reply: 'Dune'}]},
+    });
+    saveReplyDraft(services.accountStore, 'movie', 'Dune ');
+
+    await pressButton(/Fav movie/);
+
+    expect(getButton('Edit reply')).toBeOnTheScreen();
   });
 
   it('keeps a draft after leaving the screen', async () => {

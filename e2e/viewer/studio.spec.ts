@@ -74,3 +74,11 @@ test('the link sticker follows a question that is changed on the phone', async (
     viewer.getByRole('img', {name: 'Aurora: Roast my playlist'}),
   ).toBeVisible();
 });
+
+test('a missing message leads to the link’s sticker', async ({viewer}) => {
+  await viewer.goto('/pair/studio?messageId=missing');
+
+  await getButton(viewer, 'Make sticker for my link').click();
+
+  await expect(getButton(viewer, 'Sticker text: My link')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {CodeField} from '@sotto/components/common/CodeField';
 import {TextButton} from '@sotto/components/common/TextButton';
-import {getErrorMessage, hasStatus} from '@sotto/lib/api/ApiError';
+import {hasStatus} from '@sotto/lib/api/ApiError';
 import {
   EMAIL_CODE_LENGTH,
   normalizeEmailCode,
@@ -29,25 +29,15 @@ export function EmailCodePage({
   const {email} = credentials;
   const confirmCode = useConfirmEmailCode(purpose, credentials);
   const requestCode = useRequestEmailCode();
-  const {code, errorMessage, changeCode, submitForm, resetForm} = useCodeForm({
+  const {code, errorMessage, changeText, submitForm, resetForm} = useCodeForm({
     length: EMAIL_CODE_LENGTH,
     incompleteMessage: t('emailCode.incomplete'),
-    onSubmit: confirmCode.mutate,
+    normalizeCode: normalizeEmailCode,
+    mutation: confirmCode,
   });
-  const refusalMessage = confirmCode.error
-    ? getErrorMessage(confirmCode.error)
-    : undefined;
-
-  function handleChangeText(text: string): void {
-    // A code completed during the request would not be sent, yet would show its refusal.
-    if (!confirmCode.isPending) {
-      changeCode(normalizeEmailCode(text));
-    }
-  }
 
   function resendCode(): void {
     resetForm();
-    confirmCode.reset();
     requestCode.mutate(email, {
       onSuccess: () => showToast(t('emailCode.resent')),
     });
@@ -72,8 +62,8 @@ export function EmailCodePage({
         label={t('emailCode.label')}
         length={EMAIL_CODE_LENGTH}
         value={code}
-        onChangeText={handleChangeText}
-        errorMessage={errorMessage ?? refusalMessage}
+        onChangeText={changeText}
+        errorMessage={errorMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

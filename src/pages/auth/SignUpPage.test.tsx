@@ -113,6 +113,16 @@ it('shows a refusal under the code that was refused', async () => {
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('000000');
 });
 
+it('starts a new code when typing follows a refusal', async () => {
+  const {user} = await renderSubmittedForm();
+  await user.paste(await screen.findByLabelText('Code'), '000000');
+  await flushUpdates();
+
+  await user.type(screen.getByLabelText('Code'), '48');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('48');
+});
+
 it('mails a new code on request', async () => {
   const {server} = await renderSubmittedForm();
 

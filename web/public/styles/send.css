@@ -66,4 +66,5 @@
 
 .consent {
   text-align: center;
+  text-wrap: balance;
 }

@@ -29,8 +29,8 @@ export function SessionSummary({
   const styles = useStyles();
   const {hasSidebar} = useViewerLayout();
   const day = isSameDay(expiresAt, useNow()) ? 'today' : 'tomorrow';
-  // A no-break space keeps "AM" or "PM" on the line of its digits.
-  const time = formatClockTime(expiresAt).replace(' ', '\u00a0');
+
+  const time = formatClockTime(expiresAt);
 
   return (
     <View style={[styles.summary, hasSidebar ? styles.card : styles.bar]}>

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {BackHeader} from '@sotto/components/common/BackHeader';
+import {Button} from '@sotto/components/common/Button';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
 import {hasStatus} from '@sotto/lib/api/ApiError';
 import {useMessageQuery} from '@sotto/lib/queries/messages';
@@ -38,7 +39,15 @@ export function MessagePane({messageId, onBack}: MessagePaneProps): ReactNode {
         {message && !hasStatus(error, 404) ? (
           <ReadOnlyConversation message={message} />
         ) : (
-          <MessagePlaceholder error={error} onRetry={refetch} />
+          <MessagePlaceholder error={error} onRetry={refetch}>
+            {!hasTwoPanes && (
+              <Button
+                label={t('message.notFound.openInbox')}
+                icon="inbox"
+                onPress={onBack}
+              />
+            )}
+          </MessagePlaceholder>
         )}
       </ScrollView>
     </PageColumn>

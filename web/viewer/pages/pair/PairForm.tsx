@@ -7,7 +7,6 @@ import {Button} from '@sotto/components/common/Button';
 import {CodeField} from '@sotto/components/common/CodeField';
 import {Hint} from '@sotto/components/common/Hint';
 import {OfflineHint} from '@sotto/components/common/OfflineHint';
-import {getErrorMessage, hasStatus} from '@sotto/lib/api/ApiError';
 import {useCodeForm} from '@sotto/lib/forms/useCodeForm';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {
@@ -29,25 +28,13 @@ export function PairForm({onPaired}: PairFormProps): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const redeemCode = useRedeemPairingCode(onPaired);
-  const {code, errorMessage, changeCode, submitForm} = useCodeForm({
+  const {code, errorMessage, changeText, submitForm} = useCodeForm({
     length: PAIRING_CODE_LENGTH,
     incompleteMessage: t('viewer.pair.incomplete'),
-    onSubmit(completeCode) {
-      if (isOnline) {
-        redeemCode.mutate(completeCode);
-      }
-    },
+    normalizeCode: normalizePairingCode,
+    mutation: redeemCode,
+    isDisabled: !isOnline,
   });
-  const requestErrorMessage = redeemCode.error
-    ? getErrorMessage(redeemCode.error)
-    : undefined;
-
-  function handleChangeText(text: string): void {
-    // The field is full after a refusal, so typing or pasting then starts a new code.
-    const isRefused =
-      hasStatus(redeemCode.error, 422) && redeemCode.variables === code;
-    changeCode(normalizePairingCode(isRefused ? text.replace(code, '') : text));
-  }
 
   return (
     <View style={styles.form}>
@@ -55,9 +42,9 @@ export function PairForm({onPaired}: PairFormProps): ReactNode {
         label={t('viewer.pair.codeLabel')}
         length={PAIRING_CODE_LENGTH}
         value={code}
-        onChangeText={handleChangeText}
+        onChangeText={changeText}
         onSubmitEditing={() => submitForm()}
-        errorMessage={errorMessage ?? requestErrorMessage}
+        errorMessage={errorMessage}
         submitBehavior="submit"
         autoCapitalize="characters"
         autoComplete="off"

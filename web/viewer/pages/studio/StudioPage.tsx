@@ -3,6 +3,7 @@ import {type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSearchParams} from 'wouter';
 
+import {Button} from '@sotto/components/common/Button';
 import {ErrorState} from '@sotto/components/common/ErrorState';
 import {TabHeader} from '@sotto/components/common/TabHeader';
 import {MessagePlaceholder} from '@sotto/components/messages/MessagePlaceholder';
@@ -18,7 +19,7 @@ export function StudioPage(): ReactNode {
   const {t} = useTranslation();
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
-  const [searchParams] = useSearchParams();
+  const [searchParams, setSearchParams] = useSearchParams();
   const parameters = useMemo(
     () => Object.fromEntries(searchParams),
     [searchParams],
@@ -43,7 +44,12 @@ export function StudioPage(): ReactNode {
     <FullHeightPage maxWidth={MAX_STUDIO_WIDTH}>
       <TabHeader title={t('studio.title')} />
       {error ? (
-        <MessagePlaceholder error={error} onRetry={refetch} />
+        <MessagePlaceholder error={error} onRetry={refetch}>
+          <Button
+            label={t('share.makeSticker')}
+            onPress={() => setSearchParams({})}
+          />
+        </MessagePlaceholder>
       ) : (
         <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
       )}

@@ -19,6 +19,7 @@ DOTTED_I_PATTERN = regex.compile(r"i\u0307+")
 ACCENT_PATTERN = regex.compile(r"(?<=[\p{Latin}\p{Greek}])\p{Nonspacing_Mark}+")
 # Letters that ACCENT_PATTERN leaves, but that people also type without their mark.
 BASE_LETTER_TABLE = str.maketrans("đħıłøё", "dhilo\N{CYRILLIC SMALL LETTER IE}")
+DOUBLE_QUOTE_PATTERN = regex.compile(r"[\u201c\u201d\u201e]")
 CODE_SEPARATOR_PATTERN = regex.compile(r"[\s\p{Dash}]")
 
 
@@ -57,11 +58,12 @@ def normalize_text(text: str) -> str:
 
 
 def create_search_text(*texts: str) -> str:
-    """Returns the form in which search compares text: normalized, and without accents.
+    """Returns the form in which search compares text: normalized, unaccented, with straight quotes.
 
     The form of a query has no line break, so it can't match across two of `texts`.
     """
-    return "\n".join(_remove_accents(normalize_text(text)) for text in texts)
+    search_text = "\n".join(_remove_accents(normalize_text(text)) for text in texts)
+    return DOUBLE_QUOTE_PATTERN.sub('"', search_text)
 
 
 def normalize_code(code: str) -> str:

@@ -14,6 +14,11 @@ from sotto.services.prompts import get_random_prompt
 from sotto.services.text import MAX_MESSAGE_LENGTH, validate_url_encoding
 from sotto.site.rendering import render_page
 
+# People type these addresses, and a phone's keyboard may capitalize them.
+TYPED_PAGE_NAMES = {"pair", "sent"}
+# A chat app can include the end of a sentence in the link.
+TRAILING_PUNCTUATION = ".,!)"
+
 blueprint = Blueprint("links", __name__)
 
 
@@ -27,8 +32,10 @@ class HandleConverter(BaseConverter):
 
 
 @blueprint.get("/<handle:handle>", strict_slashes=False)
-def show_send_page(handle: str) -> Response:
-    return _render_send_page(handle)
+def show_send_page(handle: str) -> ResponseReturnValue:
+    if handle.lower() in TYPED_PAGE_NAMES:
+        return redirect(f"/{handle.lower()}")
+    return _render_send_page(handle.rstrip(TRAILING_PUNCTUATION))
 
 
 @blueprint.post("/<handle:handle>")

@@ -15,6 +15,7 @@ from tests.factories import create_message
         ("ما فيلمك المفضل؟", "فيلم"),
         ("What’s up?", "what's"),
         ("cafe\u0301?", "café"),
+        ("So “smart”", '"smart"'),
         ("100%_", "%"),
         ("100%_", "_"),
         ("a\\b", "\\"),

@@ -6,11 +6,17 @@ from tests.factories import update_row
 from tests.site.parsing import get_input_value, get_text, select_element
 
 
-@pytest.mark.parametrize("path", ["/sam_q", "/Sam_Q", "/sam_q/", "/@sam_q", "/sam_q?igsh=x"])
+@pytest.mark.parametrize(
+    "path", ["/sam_q", "/Sam_Q", "/sam_q/", "/@sam_q", "/sam_q?igsh=x", "/sam_q)."]
+)
 def test_link_variant_opens_the_owners_form(client, owner, path):
     response = client.get(path)
 
     assert select_element(response, "form")["action"] == "/sam_q"
+
+
+def test_capitalized_page_name_redirects_to_the_page(client):
+    assert client.get("/Pair").location == "/pair"
 
 
 def test_default_headline_is_shown(client, owner):

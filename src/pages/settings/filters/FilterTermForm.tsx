@@ -16,6 +16,14 @@ import {
 import {spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
 
+// The server matches a term literally, so "ugly, stupid" or a quoted word would filter nothing.
+const LIST_PATTERN = /\p{Letter},\s*\p{Letter}/u;
+const QUOTED_PATTERN = /^["“]([^"“”]+)["”]$/;
+
+function removeQuotes(term: string): string {
+  return term.trim().replace(QUOTED_PATTERN, '$1');
+}
+
 export function FilterTermForm(): ReactNode {
   const {t} = useTranslation();
   const showToast = useToast();
@@ -27,16 +35,20 @@ export function FilterTermForm(): ReactNode {
     });
 
   function validateTerm(term: string): string | undefined {
-    return term.trim() === ''
-      ? t('filteredWords.required')
-      : findLengthError(term, MAX_FILTER_TERM_LENGTH);
+    if (term.trim() === '') {
+      return t('filteredWords.required');
+    }
+    if (LIST_PATTERN.test(term)) {
+      return t('filteredWords.oneAtATime');
+    }
+    return findLengthError(removeQuotes(term), MAX_FILTER_TERM_LENGTH);
   }
 
   const submitTerm = handleSubmit(({term}) => {
     if (!isOnline) {
       return;
     }
-    addFilterTerm.mutate(term.trim(), {
+    addFilterTerm.mutate(removeQuotes(term), {
       onSuccess(addedTerm) {
         showToast(t('filteredWords.added', {term: addedTerm.term}));
         // The user may have started the next term during the request.

@@ -40,6 +40,20 @@ it('counts the length in code points', async () => {
   expect(screen.getByText('1 of 200')).toBeOnTheScreen();
 });
 
+it.each(['"loser"', ' “loser” '])('adds %j without its quotes', async term => {
+  await renderSubmittedTerm(term);
+
+  expect(getButton('Remove loser')).toBeOnTheScreen();
+});
+
+it('asks for one term at a time when given a list', async () => {
+  await renderSubmittedTerm('ugly, stupid');
+
+  expect(
+    screen.getByText(/^Add one word or phrase at a time/),
+  ).toBeOnTheScreen();
+});
+
 it.each(['$t(common.save)', '{{term}}', '<b>'])(
   'shows the term %s as typed',
   async term => {

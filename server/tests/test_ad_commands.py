@@ -43,9 +43,9 @@ def test_remove_deletes_the_ad_and_its_media(app, add_ad, gateways):
 @pytest.mark.parametrize(
     ("arguments", "expected_reason"),
     [
-        (["video", "fern.mp4"], "duration_seconds is required"),
+        (["video", "fern.mp4"], "--duration-seconds: required for a video"),
         (["banner", "fern.mp4"], "must be image/png or image/jpeg, got 'fern.mp4'"),
-        (["banner", "fern.png", "--target-url=tel:555"], "target_url"),
+        (["banner", "fern.png", "--target-url=tel:555"], "--target-url"),
     ],
 )
 def test_invalid_ad_is_refused_with_a_reason(add_ad, arguments, expected_reason):

@@ -15,15 +15,17 @@ ads_group = ConsoleGroup("ads", help="Manage banner and video ads.")
 @click.argument("media_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 @click.option("--sponsor-name", required=True)
 @click.option("--headline", required=True)
-@click.option("--target-url", required=True, help="The page that a tap opens.")
+@click.option("--target-url", required=True, help="The https:// page that a tap opens.")
 @click.option("--duration-seconds", type=int, help="The length of a video, rounded down.")
 def add_ad(media_path: Path, **options: object) -> None:
     """Upload a PNG or JPEG banner, or an MP4 video, and start showing it."""
     try:
         details = ads.AdDetails.model_validate(options)
     except ValidationError as error:
-        reasons = [": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors()]
-        raise click.UsageError("; ".join(reasons)) from error
+        [first_error, *_] = error.errors()
+        option_name = "--" + str(first_error["loc"][0]).replace("_", "-")
+        reason = first_error["msg"].removeprefix("Value error, ")
+        raise click.BadParameter(reason, param_hint=option_name) from error
     click.echo(f"Added {details.kind} {ads.add_ad(details, media_path).id}.")
 
 

@@ -1,9 +1,9 @@
 import mimetypes
 from collections.abc import Sequence
 from pathlib import Path
-from typing import Annotated, Self
+from typing import Annotated
 
-from pydantic import BaseModel, Field, HttpUrl, StringConstraints, model_validator
+from pydantic import BaseModel, Field, HttpUrl, StringConstraints, ValidationInfo, field_validator
 from sqlalchemy import func, select
 
 from sotto.errors import InvalidInputError, NotFoundError, UnavailableError
@@ -21,13 +21,16 @@ class AdDetails(BaseModel):
     sponsor_name: Label
     headline: Label
     target_url: HttpUrl
-    duration_seconds: Annotated[int, Field(ge=1, le=120)] | None = None
+    duration_seconds: Annotated[int, Field(ge=1, le=120)] | None = Field(
+        default=None, validate_default=True
+    )
 
-    @model_validator(mode="after")
-    def validate_duration(self) -> Self:
-        if (self.kind is AdKind.VIDEO) != (self.duration_seconds is not None):
-            raise ValueError("duration_seconds is required for a video, and only for a video")
-        return self
+    @field_validator("duration_seconds")
+    @classmethod
+    def validate_duration(cls, duration_seconds: int | None, info: ValidationInfo) -> int | None:
+        if (info.data["kind"] is AdKind.VIDEO) != (duration_seconds is not None):
+            raise ValueError("required for a video, and only for a video")
+        return duration_seconds
 
 
 def find_random_ad(owner: User, kind: AdKind) -> Ad | None:

@@ -46,12 +46,15 @@ export const MessageRow = memo(function MessageRowContent({
   const {t} = useTranslation();
   const styles = useStyles();
   const slideInStyle = useSlideInAnimation(id, isNew);
+  const replyLabel =
+    replyPreview &&
+    t('search.replyPreview', {text: collapseWhitespace(replyPreview)});
   const labelParts = [
     !isRead && t('message.unread'),
     text,
+    replyLabel,
     timeLabel,
     hasReply && t('message.replied'),
-    replyPreview,
   ];
 
   return (
@@ -68,11 +71,9 @@ export const MessageRow = memo(function MessageRowContent({
           <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={2}>
             {collapseWhitespace(text)}
           </Text>
-          {replyPreview !== undefined && (
+          {replyLabel !== undefined && (
             <Text variant="caption" color="accentText" numberOfLines={1}>
-              {t('search.replyPreview', {
-                text: collapseWhitespace(replyPreview),
-              })}
+              {replyLabel}
             </Text>
           )}
           <View style={styles.details}>

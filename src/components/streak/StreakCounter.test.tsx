@@ -28,6 +28,20 @@ it('counts the day after a reply', async () => {
   expect(await findButton('5-day streak')).toBeOnTheScreen();
 });
 
+it('counts a reply from another phone', async () => {
+  const {owner, server} = await renderApp({
+    owner: {streakDays: 4, messages: [{id: 'movie', text: 'Fav movie?'}]},
+  });
+  const otherPhoneApi = server.createApiClient(server.startSession(owner));
+
+  await otherPhoneApi.post('/messages/{id}/reply', {
+    path: {id: 'movie'},
+    body: {text: 'Dune'},
+  });
+
+  expect(await findButton('5-day streak')).toBeOnTheScreen();
+});
+
 it.each([
   [{streakDays: 0}, 'Reply to a message today to start one.'],
   [{streakDays: 4}, 'Reply to a message today to make it 5.'],

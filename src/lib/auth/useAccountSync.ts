@@ -17,6 +17,8 @@ export function useAccountSync(): void {
 
   useLiveEvent('account:changed', useInvalidateQueries(accountKey));
   useLiveEvent('account:changed', useInvalidateQueries(blocksKey));
+  // A reply from another phone can extend the streak.
+  useLiveEvent('messages:changed', useInvalidateQueries(accountKey));
 
   useSessionEnd(reason => {
     endSession();

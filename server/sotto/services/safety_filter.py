@@ -25,7 +25,7 @@ WORTHLESSNESS = (
 # would exempt "don't you think you should kill yourself".
 INNOCENT_WORDINGS = (
     # Pleas and reassurance
-    rf"{NEGATION}( {YOU} dare)? {SELF_HARM}(?! (yet|before|until|unless)\b)",
+    rf"{NEGATION}( {YOU} dare)? {SELF_HARM}(?!(,|\.\.+)? ?(yet|before|until|unless)\b)",
     f"((hope|love) {YOU} {DO_NOT}|glad {YOU} didn'?t) {SELF_HARM}",
     f"(?<!(reason|why) ){YOU} shouldn'?t {SELF_HARM}",
     f"promise( me)? ({YOU} won'?t|you'?ll never) {SELF_HARM}",

@@ -97,6 +97,8 @@ def test_innocent_use_of_a_listed_phrase_does_not_match(text):
         "if you honestly don't kill yourself I will",
         "don't. kill yourself.",
         "dont think just kill yourself",
+        "don't kill yourself, unless you stream it",
+        "don't kill yourself... yet",
         "don't kill yourself yet, I want to watch",
         "don't kill yourself unless you stream it",
         "it's now or never kill yourself",

@@ -17,7 +17,8 @@ import {spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
 
 // The server matches a term literally, so "ugly, stupid" or a quoted word would filter nothing.
-const LIST_PATTERN = /\p{Letter},\s*\p{Letter}/u;
+// One comma in a longer phrase or in a number is part of the term.
+const LIST_PATTERN = /^[^\s,]+,\s*[^\s,\d]+$|,.*,/;
 const QUOTED_PATTERN = /^["“]([^"“”]+)["”]$/;
 
 function removeQuotes(term: string): string {
@@ -38,7 +39,7 @@ export function FilterTermForm(): ReactNode {
     if (term.trim() === '') {
       return t('filteredWords.required');
     }
-    if (LIST_PATTERN.test(term)) {
+    if (LIST_PATTERN.test(term.trim())) {
       return t('filteredWords.oneAtATime');
     }
     return findLengthError(removeQuotes(term), MAX_FILTER_TERM_LENGTH);

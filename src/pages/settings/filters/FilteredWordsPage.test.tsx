@@ -46,13 +46,22 @@ it.each(['"loser"', ' “loser” '])('adds %j without its quotes', async term =
   expect(getButton('Remove loser')).toBeOnTheScreen();
 });
 
-it('asks for one term at a time when given a list', async () => {
-  await renderSubmittedTerm('ugly, stupid');
+it('adds a phrase that has a comma', async () => {
+  await renderSubmittedTerm('shut up, loser');
 
-  expect(
-    screen.getByText(/^Add one word or phrase at a time/),
-  ).toBeOnTheScreen();
+  expect(getButton('Remove shut up, loser')).toBeOnTheScreen();
 });
+
+it.each(['ugly, stupid', '🤡,🐷', 'ugly, go away, stupid'])(
+  'asks for one term at a time when given %j',
+  async list => {
+    await renderSubmittedTerm(list);
+
+    expect(
+      screen.getByText(/^Add one word or phrase at a time/),
+    ).toBeOnTheScreen();
+  },
+);
 
 it.each(['$t(common.save)', '{{term}}', '<b>'])(
   'shows the term %s as typed',

@@ -32,7 +32,7 @@ test('the studio loads when its tab opens', async ({viewer}) => {
   expect(await readResourceUrls(viewer)).toContain('/StudioPage-');
 });
 
-test('a sticker font loads when its design is shown', async ({viewer}) => {
+test('a thumbnail’s font loads when its design is shown', async ({viewer}) => {
   await viewer.setViewportSize(PHONE_VIEWPORT);
   await openTab(viewer, 'Studio');
   await viewer.getByRole('radio', {name: 'Surf'}).getByText('Aa').waitFor();

@@ -45,8 +45,8 @@
     {% endcall %}
     {% call render_entry("Your inbox") %}
       Messages, replies, filtered words and blocks, until you delete them or the account.
-      Reports and reported messages stay until you delete the account, and aren’t in your export.
       Your phone keeps an encrypted copy for offline reading until you sign out.
+      Reports and reported messages stay until you delete the account, and aren’t in your export.
     {% endcall %}
     {% call render_entry("Paired browsers") %}
       The name of the browser and its system, for 12 hours or until you revoke it.

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@sotto/components/common/Button';
 import {FormTextField} from '@sotto/components/common/FormTextField';
 import {getErrorMessage} from '@sotto/lib/api/ApiError';
+import {isTermList, normalizeTerm} from '@sotto/lib/filterTerms';
 import {findLengthError} from '@sotto/lib/forms/length';
 import {useIsOnline} from '@sotto/lib/network/useIsOnline';
 import {
@@ -15,15 +16,6 @@ import {
 } from '@sotto/lib/queries/filterTerms';
 import {spacing} from '@sotto/lib/themes';
 import {useToast} from '@sotto/lib/toasts/context';
-
-// The server matches a term literally, so "ugly, stupid" or a quoted word would filter nothing.
-// One comma in a longer phrase or in a number is part of the term.
-const LIST_PATTERN = /^[^\s,]+,\s*[^\s,\d]+$|,.*,/;
-const QUOTED_PATTERN = /^["“]([^"“”]+)["”]$/;
-
-function removeQuotes(term: string): string {
-  return term.trim().replace(QUOTED_PATTERN, '$1');
-}
 
 export function FilterTermForm(): ReactNode {
   const {t} = useTranslation();
@@ -35,21 +27,22 @@ export function FilterTermForm(): ReactNode {
       defaultValues: {term: ''},
     });
 
-  function validateTerm(term: string): string | undefined {
-    if (term.trim() === '') {
+  function validateTerm(text: string): string | undefined {
+    const term = normalizeTerm(text);
+    if (term === '') {
       return t('filteredWords.required');
     }
-    if (LIST_PATTERN.test(term.trim())) {
+    if (isTermList(term)) {
       return t('filteredWords.oneAtATime');
     }
-    return findLengthError(removeQuotes(term), MAX_FILTER_TERM_LENGTH);
+    return findLengthError(term, MAX_FILTER_TERM_LENGTH);
   }
 
   const submitTerm = handleSubmit(({term}) => {
     if (!isOnline) {
       return;
     }
-    addFilterTerm.mutate(removeQuotes(term), {
+    addFilterTerm.mutate(normalizeTerm(term), {
       onSuccess(addedTerm) {
         showToast(t('filteredWords.added', {term: addedTerm.term}));
         // The user may have started the next term during the request.

@@ -40,11 +40,14 @@ it('counts the length in code points', async () => {
   expect(screen.getByText('1 of 200')).toBeOnTheScreen();
 });
 
-it.each(['"loser"', ' “loser” '])('adds %j without its quotes', async term => {
-  await renderSubmittedTerm(term);
+it.each(['"loser"', ' “loser” ', 'loser,', ', loser'])(
+  'adds %j as the bare word',
+  async term => {
+    await renderSubmittedTerm(term);
 
-  expect(getButton('Remove loser')).toBeOnTheScreen();
-});
+    expect(getButton('Remove loser')).toBeOnTheScreen();
+  },
+);
 
 it('adds a phrase that has a comma', async () => {
   await renderSubmittedTerm('shut up, loser');

@@ -27,15 +27,13 @@ export class DevelopmentServer {
     this.httpClient = axios.create({baseURL: url});
   }
 
-  /** Pass `{handle: null}` for an account that has not claimed a handle. */
-  async createOwner(overrides: {handle?: string | null} = {}): Promise<Owner> {
+  async createOwner(): Promise<Owner> {
     const name = `owner_${randomBytes(4).toString('hex')}`;
     const password = randomBytes(8).toString('hex');
     const {data} = await this.httpClient.post('/_dev/accounts', {
       email: `${name}@example.com`,
       password,
       handle: name,
-      ...overrides,
     });
     const {id, email, handle, link} = data.account;
     const api = createApiClient({

@@ -134,7 +134,3 @@ def create_token(owner, kind=SessionKind.PHONE):
         session = add_session(owner.id, kind)
         db.session.commit()
         return encode_token(session)
-
-
-def create_auth_headers(owner):
-    return {"Authorization": f"Bearer {create_token(owner)}"}

@@ -15,7 +15,7 @@ ads_group = ConsoleGroup("ads", help="Manage banner and video ads.")
 @click.argument("media_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 @click.option("--sponsor-name", required=True)
 @click.option("--headline", required=True)
-@click.option("--target-url", required=True, help="The https:// page that a tap opens.")
+@click.option("--target-url", required=True, help="The web page that a tap opens.")
 @click.option("--duration-seconds", type=int, help="The length of a video, rounded down.")
 def add_ad(media_path: Path, **options: object) -> None:
     """Upload a PNG or JPEG banner, or an MP4 video, and start showing it."""

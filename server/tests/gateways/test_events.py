@@ -41,6 +41,17 @@ def test_events_queue_in_order_while_the_emit_blocks(server):
     assert server.read_events(3) == [("first", "a"), ("first", "b"), ("second", "a")]
 
 
+def test_failed_emit_is_logged(server, caplog):
+    publisher = SocketEventPublisher(server)
+
+    publisher.publish_event("failing", None, ["a"])
+    # The publisher has one thread, so the next event follows the log record.
+    publisher.publish_event("second", None, ["a"])
+    server.read_events(1)
+
+    assert "Failed to emit event failing" in caplog.text
+
+
 def test_failed_emit_does_not_stop_later_events(server):
     publisher = SocketEventPublisher(server)
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from sotto.models import User
-from tests.factories import PASSWORD, count_rows, create_auth_headers, update_row
+from tests.factories import PASSWORD, count_rows, create_token, update_row
 from tests.site.parsing import get_input_value, get_text, select_element
 
 
@@ -112,7 +112,7 @@ def test_deletion_token_is_not_a_session_token(client, deletion_token):
 
 
 def test_session_token_is_not_a_deletion_token(client, owner):
-    session_token = create_auth_headers(owner)["Authorization"].removeprefix("Bearer ")
+    session_token = create_token(owner)
 
     assert confirm_deletion(client, session_token).status_code == 403
 

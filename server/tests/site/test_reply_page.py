@@ -5,11 +5,6 @@ from tests.factories import create_message, create_reply, update_row
 from tests.site.parsing import get_text, select_element
 
 
-@pytest.fixture
-def message(owner):
-    return create_message(owner, "Fav movie?")
-
-
 def get_reply_page(client, message):
     return client.get(f"/reply/{message.reply_token}")
 
